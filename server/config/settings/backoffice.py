@@ -1,0 +1,1 @@
+UNFOLD = {"SITE_TITLE": "Rakan", "SITE_HEADER": "Rakan"}

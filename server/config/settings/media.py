@@ -1,0 +1,3 @@
+from config.settings.environment import env
+
+MEDIA_ROOT = env.str("MEDIA_ROOT")

@@ -1,0 +1,1 @@
+"""Credentials of the APNs and FCM gateways."""

@@ -1,0 +1,5 @@
+from dev.demo.people import DemoCompany
+
+
+def seed_payslips(company: DemoCompany) -> None:
+    pass

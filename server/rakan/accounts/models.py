@@ -1,0 +1,162 @@
+from calendar import SATURDAY, SUNDAY
+from typing import ClassVar
+
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.db.models.functions import Lower
+from django.utils import timezone
+from simple_history.models import HistoricalRecords
+
+from rakan.company.models import Site
+from rakan.core.localization import Locale
+from rakan.core.models import Record
+
+
+class Role(models.TextChoices):
+    EMPLOYEE = "employee"
+    MANAGER = "manager"
+    ADMIN = "admin", "HR admin"
+
+
+class Theme(models.TextChoices):
+    SYSTEM = "system"
+    LIGHT = "light"
+    DARK = "dark"
+
+
+def get_default_weekend_days() -> list[int]:
+    return [SATURDAY, SUNDAY]
+
+
+class EmployeeManager(BaseUserManager["Employee"]):
+    def get_by_natural_key(self, username: str | None) -> "Employee":
+        return self.get(email=(username or "").strip().lower())
+
+    def create_superuser(self, *, email: str, password: str, **fields: str) -> "Employee":
+        """Create the first admin, for `manage.py createsuperuser`."""
+        employee = self.model(email=email.lower(), role=Role.ADMIN, dept="HR", **fields)
+        employee.set_password(password)
+        employee.save()
+        return employee
+
+
+class Employee(Record, AbstractBaseUser):
+    employee_number = models.CharField(max_length=30, unique=True)
+    email = models.EmailField("work e-mail", unique=True)
+    name = models.CharField(max_length=120)
+    preferred_name = models.CharField(max_length=40, blank=True)
+    dept = models.CharField("department", max_length=80)
+    role = models.CharField(max_length=10, choices=Role, default=Role.EMPLOYEE)
+    manager = models.ForeignKey(
+        "self", models.PROTECT, null=True, blank=True, related_name="direct_reports"
+    )
+    site = models.ForeignKey(
+        Site,
+        models.PROTECT,
+        null=True,
+        blank=True,
+        related_name="employees",
+        verbose_name="home site",
+    )
+    weekend_days = ArrayField(
+        models.PositiveSmallIntegerField(), default=get_default_weekend_days, blank=True
+    )  # Values of date.weekday(): Monday is 0.
+    join_date = models.DateField(null=True, blank=True)
+    birthday = models.DateField(null=True, blank=True)
+    phone = models.CharField(max_length=16, blank=True)
+    emergency_contact_name = models.CharField(max_length=120, blank=True)
+    emergency_contact_phone = models.CharField(max_length=16, blank=True)
+    photo = models.ForeignKey(
+        "media.MediaFile", models.SET_NULL, null=True, blank=True, related_name="profiles"
+    )
+    locale = models.CharField("language", max_length=2, choices=Locale, default=Locale.EN)
+    theme = models.CharField(max_length=6, choices=Theme, default=Theme.SYSTEM)
+    biometric_enabled = models.BooleanField(default=False)
+    must_change_password = models.BooleanField(default=False)
+    is_active = models.BooleanField("active", default=True)
+    history = HistoricalRecords(
+        excluded_fields=["password", "last_login", "photo", "theme", "biometric_enabled"]
+    )
+
+    objects: ClassVar[EmployeeManager] = EmployeeManager()
+
+    USERNAME_FIELD = "email"
+    REQUIRED_FIELDS: ClassVar[list[str]] = ["name", "employee_number"]
+
+    class Meta:
+        indexes = (
+            models.Index(fields=("name",), name="employee_name"),
+            models.Index(fields=("role",), name="employee_role"),
+        )
+        constraints = (
+            models.CheckConstraint(
+                condition=models.Q(email=Lower("email")), name="lower_case_email"
+            ),
+            models.CheckConstraint(
+                condition=~models.Q(manager=models.F("id")),
+                name="not_own_manager",
+                violation_error_message="An employee cannot be their own manager.",
+            ),
+        )
+
+    def __str__(self) -> str:
+        return self.name
+
+    @property
+    def is_admin(self) -> bool:
+        return self.role == Role.ADMIN
+
+    @property
+    def photo_url(self) -> str | None:
+        return f"/media/{self.photo_id}" if self.photo_id else None
+
+    # Django admin calls the members below. The role is the only permission.
+
+    @property
+    def is_staff(self) -> bool:
+        return self.is_active and self.is_admin
+
+    def has_perm(self, perm: str, obj: object = None) -> bool:
+        return self.is_staff
+
+    def has_module_perms(self, app_label: str) -> bool:
+        return self.is_staff
+
+
+class DeviceSessionQuerySet(models.QuerySet["DeviceSession"]):
+    def filter_live(self) -> "DeviceSessionQuerySet":
+        return self.filter(expires_at__gt=timezone.now(), employee__is_active=True)
+
+
+class DeviceSession(Record):
+    """One sign-in on one phone. Deleting the row revokes its tokens, socket room and push token."""
+
+    employee = models.ForeignKey(Employee, models.CASCADE, related_name="device_sessions")
+    expires_at = models.DateTimeField()
+
+    objects = DeviceSessionQuerySet.as_manager()
+
+    def __str__(self) -> str:
+        return f"Device session {self.id}"
+
+
+class AccountEmailKind(models.TextChoices):
+    PASSWORD_RESET = "password_reset"
+    INVITATION = "invitation"
+    ACCESS_CHANGED = "access_changed"
+
+
+class AccountEmail(Record):
+    """An outbox row: the e-mail is sent even if Redis or SMTP is down when it is requested."""
+
+    employee = models.ForeignKey(Employee, models.CASCADE, related_name="account_emails")
+    kind = models.CharField(max_length=20, choices=AccountEmailKind)
+    address = models.EmailField()
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    # Null once the e-mail is sent or abandoned.
+    next_attempt_at = models.DateTimeField(null=True, default=timezone.now, db_index=True)
+    sent_at = models.DateTimeField(null=True)
+
+    def __str__(self) -> str:
+        return f"{self.get_kind_display()} to {self.address}"

@@ -1,0 +1,46 @@
+"""drf-spectacular postprocessing hooks."""
+
+from collections.abc import Iterator
+from typing import Any
+
+from djangorestframework_camel_case.util import camelize
+
+Schema = dict[str, Any]
+
+API_ERROR_SCHEMA = {
+    "type": "object",
+    "required": ["code", "detail"],
+    "properties": {
+        "code": {"type": "string"},
+        "detail": {"type": "string"},
+        "fields": {
+            "type": "object",
+            "additionalProperties": {"type": "array", "items": {"type": "string"}},
+        },
+    },
+}
+
+
+def iterate_operations(schema: Schema) -> Iterator[Schema]:
+    for path_item in schema["paths"].values():
+        yield from path_item.values()
+
+
+def camelize_query_parameters(result: Schema, **kwargs: object) -> Schema:
+    for operation in iterate_operations(result):
+        for parameter in operation.get("parameters", []):
+            if parameter["in"] == "query":
+                [parameter["name"]] = camelize({parameter["name"]: None})
+    return result
+
+
+def add_error_responses(result: Schema, **kwargs: object) -> Schema:
+    result["components"]["schemas"]["ApiErrorBody"] = API_ERROR_SCHEMA
+    for operation in iterate_operations(result):
+        operation["responses"]["4XX"] = {
+            "description": "The request was refused.",
+            "content": {
+                "application/json": {"schema": {"$ref": "#/components/schemas/ApiErrorBody"}}
+            },
+        }
+    return result

@@ -1,0 +1,6 @@
+{% extends "page.html" %}
+{% block title %}Something went wrong{% endblock %}
+{% block content %}
+  <h1>Something went wrong</h1>
+  <p>Go back and try again in a moment.</p>
+{% endblock %}

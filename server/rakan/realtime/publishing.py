@@ -1,0 +1,60 @@
+"""Sends socket events from any process. A socket is in the room of its device session."""
+
+import json
+from collections.abc import Iterable, Mapping
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+import socketio
+from django.conf import settings
+from django.db import transaction
+from djangorestframework_camel_case.render import CamelCaseJSONRenderer
+
+from rakan.accounts.models import DeviceSession
+from rakan.realtime.targets import TargetType
+
+
+@cache
+def get_publisher() -> socketio.RedisManager:
+    timeouts = {
+        "socket_connect_timeout": settings.REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": settings.REDIS_TIMEOUT_SECONDS,
+    }
+    return socketio.RedisManager(settings.REDIS_URL, write_only=True, redis_options=timeouts)
+
+
+def encode_payload(payload: Mapping[str, Any]) -> Any:
+    """Convert `payload` to the JSON values that an HTTP response would carry."""
+    return json.loads(CamelCaseJSONRenderer().render(payload))
+
+
+def emit_event(
+    event: str, payload: Mapping[str, Any], *, employee_ids: Iterable[UUID] | None
+) -> None:
+    """Emit now to the live sessions of `employee_ids`, or of every employee when it is None."""
+    sessions = DeviceSession.objects.filter_live()
+    if employee_ids is not None:
+        sessions = sessions.filter(employee_id__in=employee_ids)
+    rooms = [str(session_id) for session_id in sessions.values_list("id", flat=True)]
+    # python-socketio broadcasts to every client when the room list is empty.
+    if rooms:
+        get_publisher().emit(event, encode_payload(payload), room=rooms)
+
+
+def publish_event(
+    event: str, payload: Mapping[str, Any], *, employee_ids: Iterable[UUID] | None
+) -> None:
+    """Call emit_event after the commit. Delivery is best effort: the app refetches on reconnect."""
+
+    def emit_committed_event() -> None:
+        emit_event(event, payload, employee_ids=employee_ids)
+
+    transaction.on_commit(emit_committed_event, robust=True)
+
+
+def publish_record_change(
+    *, target_type: TargetType, target_id: UUID | None, employee_ids: Iterable[UUID] | None
+) -> None:
+    payload = {"target_type": target_type, "target_id": target_id}
+    publish_event("record:changed", payload, employee_ids=employee_ids)
