@@ -1,0 +1,75 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from rakan.core.localization import LocalizedText
+from rakan.leave.days import LeavePeriod, Portion, iterate_dates
+from rakan.leave.models import CHARGED_STATUSES, LeaveRequest, LeaveStatus
+
+
+def list_charged_requests(*, start: date, end: date) -> QuerySet[LeaveRequest]:
+    """Return the pending and approved requests that include a date from `start` to `end`."""
+    return LeaveRequest.objects.filter(status__in=CHARGED_STATUSES, start__lte=end, end__gte=start)
+
+
+def list_approved_requests(*, start: date, end: date) -> QuerySet[LeaveRequest]:
+    return LeaveRequest.objects.filter(status=LeaveStatus.APPROVED, start__lte=end, end__gte=start)
+
+
+@dataclass(frozen=True, kw_only=True)
+class ApprovedLeave:
+    """One employee's approved leave on one date."""
+
+    request_id: UUID
+    type_names: LocalizedText
+    last_date: date
+    portion: Portion
+    counts_calendar_days: bool
+
+
+@dataclass(frozen=True)
+class ApprovedLeaveCalendar:
+    leave_by_employee_and_date: dict[tuple[UUID, date], ApprovedLeave]
+
+    def find_leave(self, day: date, *, employee_id: UUID) -> ApprovedLeave | None:
+        return self.leave_by_employee_and_date.get((employee_id, day))
+
+
+def load_approved_leave(
+    *, employee_ids: Iterable[UUID], start: date, end: date
+) -> ApprovedLeaveCalendar:
+    """Load the approved leave of `employee_ids` from `start` to `end` inclusive, in one query.
+
+    Every date of a request is covered, including the weekends and holidays inside it: the employee
+    is away on those dates, although they are charged only when `counts_calendar_days` is true.
+    """
+    leave_requests = (
+        list_approved_requests(start=start, end=end)
+        .filter(employee_id__in=employee_ids)
+        .select_related("leave_type")
+    )
+    calendar = ApprovedLeaveCalendar({})
+    for leave_request in leave_requests:
+        period = LeavePeriod.from_request(leave_request)
+        type_names = leave_request.leave_type.names
+        for day in iterate_dates(max(period.start, start), min(period.end, end)):
+            calendar.leave_by_employee_and_date[leave_request.employee_id, day] = ApprovedLeave(
+                request_id=leave_request.id,
+                type_names=type_names,
+                last_date=period.end,
+                portion=period.get_portion(day),
+                counts_calendar_days=leave_request.leave_type.counts_calendar_days,
+            )
+    return calendar
+
+
+def list_employee_ids_on_leave(day: date) -> set[UUID]:
+    """Return the employees whose approved leave covers the whole of `day`."""
+    return {
+        leave_request.employee_id
+        for leave_request in list_approved_requests(start=day, end=day)
+        if LeavePeriod.from_request(leave_request).get_portion(day) == "full"
+    }
