@@ -244,6 +244,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /media:
+    post:
+      operationId: uploadFile
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MediaFile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /media/{fileId}:
+    get:
+      operationId: downloadFile
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /media/{fileId}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
     ClaimCategory:
@@ -373,6 +455,43 @@ components:
       - en
       - ms
       - zh
+    MediaFile:
+      type: object
+      properties:
+        url:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        kind:
+          enum:
+          - photo
+          - gif
+          - pdf
+          - other
+          type: string
+          x-spec-enum-id: b7e6211ccfec45e5
+        name:
+          type: string
+        contentType:
+          type: string
+        sizeBytes:
+          type: integer
+        width:
+          type: integer
+          nullable: true
+        height:
+          type: integer
+          nullable: true
+      required:
+      - contentType
+      - height
+      - kind
+      - name
+      - sizeBytes
+      - thumbnailUrl
+      - url
+      - width
     Money:
       type: object
       properties:
@@ -625,6 +744,14 @@ components:
           minLength: 1
       required:
       - refreshToken
+    UploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     ApiErrorBody:
       type: object
       required:

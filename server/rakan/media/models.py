@@ -50,3 +50,11 @@ class MediaFile(Record):
     @property
     def thumbnail_url(self) -> str | None:
         return f"{self.url}/thumbnail" if self.thumbnail else None
+
+    @property
+    def backoffice_url(self) -> str:
+        return f"/admin{self.url}"
+
+    @property
+    def backoffice_thumbnail_url(self) -> str | None:
+        return f"/admin{self.thumbnail_url}" if self.thumbnail else None

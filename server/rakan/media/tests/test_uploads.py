@@ -1,0 +1,210 @@
+import io
+import struct
+import zlib
+
+import pytest
+from django.core.files.base import ContentFile
+from hypothesis import HealthCheck, given, settings, strategies
+from PIL import ExifTags, Image
+
+from rakan.media.models import MediaFile
+from rakan.media.services import store_file
+from rakan.media.tests.samples import PDF_CONTENT, create_photo_content, encode_image, upload_file
+
+MEGABYTE = 1024 * 1024
+
+
+@pytest.fixture
+def api(create_client, employee):
+    return create_client(employee)
+
+
+def download_content(api, url):
+    return api.get(url).getvalue()
+
+
+def upload_and_open_image(api, content, name="photo.jpg"):
+    url = upload_file(api, content, name).json()["url"]
+    return Image.open(io.BytesIO(download_content(api, url)))
+
+
+def create_gif_content():
+    frames = [Image.effect_noise((60, 40), sigma) for sigma in (20, 40, 80)]
+    return encode_image(frames[0], "GIF", save_all=True, append_images=frames[1:], duration=100)
+
+
+def create_png_with_dimensions(width, height):
+    """A small PNG whose header declares `width` and `height`."""
+    content = encode_image(Image.new("1", (1, 1)), "PNG")
+    header = b"IHDR" + struct.pack(">II", width, height) + content[24:29]
+    return content[:12] + header + struct.pack(">I", zlib.crc32(header)) + content[33:]
+
+
+def test_upload_describes_the_stored_photo(api):
+    response = upload_file(api, create_photo_content((120, 80)), "Lunch.JPEG")
+
+    file = MediaFile.objects.get()
+    assert response.status_code == 201
+    assert response.json() == {
+        "url": f"/media/{file.id}",
+        "thumbnailUrl": f"/media/{file.id}/thumbnail",
+        "kind": "photo",
+        "name": "Lunch.jpg",
+        "contentType": "image/jpeg",
+        "sizeBytes": file.content.size,
+        "width": 120,
+        "height": 80,
+    }
+
+
+def test_upload_requires_a_token(anonymous_client):
+    assert upload_file(anonymous_client, create_photo_content()).status_code == 401
+
+
+def test_upload_requires_the_file_field(api):
+    response = api.post("/media", {"name": "photo.jpg"}, format="multipart")
+
+    assert response.json()["fields"] == {"file": ["required"]}
+
+
+def test_large_photo_is_resized_to_1600_pixels(api):
+    assert upload_and_open_image(api, create_photo_content((4000, 3000))).size == (1600, 1200)
+
+
+def test_thumbnail_is_480_pixels(api):
+    url = upload_file(api, create_photo_content((1000, 2000))).json()["thumbnailUrl"]
+
+    assert Image.open(io.BytesIO(download_content(api, url))).size == (240, 480)
+
+
+def test_photo_is_rotated_upright(api):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    content = encode_image(Image.new("RGB", (120, 80)), exif=exif)
+
+    assert upload_and_open_image(api, content).size == (80, 120)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "MPO"])
+@pytest.mark.parametrize("url_field", ["url", "thumbnailUrl"])
+def test_stored_photo_has_no_gps_data_or_other_metadata(api, image_format, url_field):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Make] = "private-camera"
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (3.0, 9.0, 27.0)
+    content = encode_image(
+        Image.new("RGB", (120, 80)), image_format, exif=exif, xmp=b"private", comment=b"private"
+    )
+    assert Image.open(io.BytesIO(content)).getexif().get_ifd(ExifTags.IFD.GPSInfo)
+
+    stored_content = download_content(api, upload_file(api, content).json()[url_field])
+
+    assert dict(Image.open(io.BytesIO(stored_content)).getexif()) == {}
+    assert b"private" not in stored_content
+
+
+def test_transparency_is_flattened_on_white(api):
+    content = encode_image(Image.new("RGBA", (20, 20), (0, 0, 0, 0)), "PNG")
+
+    assert upload_and_open_image(api, content, "logo.png").getpixel((10, 10)) == (255, 255, 255)
+
+
+def test_16_bit_scan_keeps_its_grey_level(api):
+    content = encode_image(Image.new("I;16", (20, 20), 32768), "PNG")
+
+    assert upload_and_open_image(api, content, "scan.png").getpixel((10, 10)) == (128, 128, 128)
+
+
+def test_gif_keeps_its_animation(api):
+    assert upload_and_open_image(api, create_gif_content(), "wave.gif").n_frames == 3
+
+
+@pytest.mark.parametrize(
+    ("content", "name", "expected_kind", "expected_name"),
+    [
+        (PDF_CONTENT, "invoice.pdf", "pdf", "invoice.pdf"),
+        (PDF_CONTENT + b"\0" * 4096, "padded.pdf", "pdf", "padded.pdf"),
+        (PDF_CONTENT, "invoice", "pdf", "invoice.pdf"),
+        (create_photo_content(), "scan.pdf", "photo", "scan.jpg"),
+        (b"PK\x03\x04" + PDF_CONTENT, "invoices.zip", "other", "invoices.zip"),
+        (b"name,amount\n", "收据.csv", "other", "收据.csv"),
+    ],
+    ids=["pdf", "padded", "no_extension", "photo_named_pdf", "archive", "csv"],
+)
+def test_type_is_detected_from_content(api, content, name, expected_kind, expected_name):
+    body = upload_file(api, content, name).json()
+
+    assert (body["kind"], body["name"]) == (expected_kind, expected_name)
+
+
+@pytest.mark.parametrize(
+    ("content", "name", "expected_code"),
+    [
+        (b"", "receipt.jpg", "file_empty"),
+        (encode_image(Image.effect_noise((200, 200), 50))[:5000], "receipt.jpg", "file_damaged"),
+        (create_gif_content()[:-300] + b"x", "wave.gif", "file_damaged"),
+        (PDF_CONTENT[:40], "invoice.pdf", "file_damaged"),
+        (b"<html><script></script></html>", "receipt.jpg", "file_type_mismatch"),
+        (b"plain text", "invoice.pdf", "file_type_mismatch"),
+        (b"\0\0\0\x18ftypheic\0\0\0\0", "IMG_1.HEIC", "file_type_mismatch"),
+        (create_png_with_dimensions(20_000, 10_000), "panorama.png", "image_too_large"),
+        (create_png_with_dimensions(8_001, 8_000), "panorama.png", "image_too_large"),
+    ],
+    ids=[
+        "empty",
+        "truncated_photo",
+        "truncated_gif",
+        "truncated_pdf",
+        "mislabelled_photo",
+        "mislabelled_pdf",
+        "heic",
+        "200_megapixels",
+        "above_64_megapixels",
+    ],
+)
+def test_unusable_file_is_refused_and_not_stored(api, settings, content, name, expected_code):
+    response = upload_file(api, content, name)
+
+    assert (response.status_code, response.json()["code"]) == (400, expected_code)
+    assert not MediaFile.objects.exists()
+    assert not settings.MEDIA_ROOT.exists()
+
+
+@pytest.mark.parametrize(
+    ("size_bytes", "expected_status"), [(25 * MEGABYTE, 201), (25 * MEGABYTE + 1, 413)]
+)
+def test_size_limit_is_25_megabytes(api, size_bytes, expected_status):
+    assert upload_file(api, b"x" * size_bytes, "export.csv").status_code == expected_status
+
+
+def test_oversized_request_is_refused_from_its_header(api):
+    response = api.post(
+        "/media", b"", content_type="multipart/form-data", CONTENT_LENGTH=str(900 * MEGABYTE)
+    )
+
+    assert (response.status_code, response.json()["code"]) == (413, "file_too_large")
+
+
+def test_name_loses_directories_and_control_characters(employee):
+    file = ContentFile(b"text", name="..\\..\\no\0tes\u202e.txt")
+
+    assert store_file(uploader=employee, file=file).name == "notes.txt"
+
+
+def test_same_content_has_the_same_digest(api):
+    upload_file(api, create_photo_content(), "first.jpg")
+    upload_file(api, create_photo_content(), "second.jpg")
+
+    assert MediaFile.objects.values("sha256").distinct().count() == 1
+
+
+@settings(max_examples=60, suppress_health_check=[HealthCheck.function_scoped_fixture])
+@given(
+    image_format=strategies.sampled_from(["JPEG", "PNG", "GIF", "WEBP", "AVIF"]),
+    index=strategies.integers(0, 120),
+    replacement=strategies.binary(min_size=1, max_size=4),
+)
+def test_corrupted_image_is_stored_or_refused(api, image_format, index, replacement):
+    content = bytearray(encode_image(Image.linear_gradient("L").resize((32, 32)), image_format))
+    content[index : index + len(replacement)] = replacement
+
+    assert upload_file(api, bytes(content)).status_code in (201, 400)
