@@ -1,0 +1,71 @@
+// Progress for long work. Either attribute takes an optional label.
+//   <form data-busy>: shows progress until the next page loads, and ignores a second submit.
+//   <a data-download>, <form method="get" data-download>: shows progress until the file is saved.
+
+/** Marks `element` busy and returns the function that ends that state. */
+function showProgress(element, label) {
+  const panel = document.createElement('div');
+  const elapsedTime = document.createElement('span');
+  const startTime = Date.now();
+  panel.className = 'rk-progress';
+  panel.role = 'status';
+  elapsedTime.className = 'rk-muted';
+  elapsedTime.ariaHidden = 'true';
+  panel.append(label, elapsedTime, document.createElement('progress'));
+  document.body.append(panel);
+  element.ariaBusy = 'true';
+  const timer = setInterval(() => {
+    elapsedTime.textContent = ` ${Math.round((Date.now() - startTime) / 1000)} s`;
+  }, 1000);
+
+  function hideProgress() {
+    clearInterval(timer);
+    panel.remove();
+    element.ariaBusy = null;
+  }
+  // The Back button restores the page as it was left.
+  window.addEventListener('pagehide', hideProgress, { once: true });
+  return hideProgress;
+}
+
+async function downloadFile(element, url) {
+  const hideProgress = showProgress(element, element.dataset.download || 'Preparing the file…');
+  try {
+    const response = await fetch(url);
+    const fileName = response.headers.get('Content-Disposition')?.match(/filename="(.+)"/)?.[1];
+    if (!fileName) {
+      // The response is a page, such as a form with errors or the sign-in page.
+      window.location.assign(url);
+      return;
+    }
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(await response.blob());
+    link.download = fileName;
+    link.click();
+  } catch {
+    window.alert('The file could not be downloaded. Check the connection and try again.');
+  } finally {
+    hideProgress();
+  }
+}
+
+document.addEventListener('submit', (event) => {
+  const form = event.target;
+  if (form.ariaBusy === 'true') {
+    event.preventDefault();
+  } else if ('download' in form.dataset) {
+    event.preventDefault();
+    const url = new URL(form.getAttribute('action') ?? '', window.location.href);
+    url.search = new URLSearchParams(new FormData(form, event.submitter)).toString();
+    void downloadFile(form, url);
+  } else if ('busy' in form.dataset) {
+    showProgress(form, form.dataset.busy || 'Working…');
+  }
+});
+
+document.addEventListener('click', (event) => {
+  const link = event.target.closest('a[data-download]');
+  if (!link) return;
+  event.preventDefault();
+  if (link.ariaBusy !== 'true') void downloadFile(link, link.href);
+});
