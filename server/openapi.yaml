@@ -129,6 +129,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /device-tokens:
+    post:
+      operationId: registerDeviceToken
+      tags:
+      - device-tokens
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /employees:
     get:
       operationId: listColleagues
@@ -326,6 +348,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /notifications/{notificationId}/read:
+    post:
+      operationId: markNotificationRead
+      parameters:
+      - in: path
+        name: notificationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /notifications/read-all:
+    post:
+      operationId: markAllNotificationsRead
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
     ClaimCategory:
@@ -416,6 +503,23 @@ components:
       required:
       - email
       - password
+    DeviceTokenRequest:
+      type: object
+      properties:
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: f16174730ad20249
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9_:-]+$
+      required:
+      - platform
+      - token
     ForgotPasswordRequest:
       type: object
       properties:
@@ -440,8 +544,11 @@ components:
       properties:
         employee:
           $ref: '#/components/schemas/SessionEmployee'
+        notifications:
+          $ref: '#/components/schemas/NotificationSummary'
       required:
       - employee
+      - notifications
     LocalizedText:
       type: object
       properties:
@@ -507,6 +614,83 @@ components:
       required:
       - currency
       - minorUnits
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - approval
+          - announcement
+          - message
+          - reminder
+          type: string
+          x-spec-enum-id: 5e1a9da1a5db8541
+        title:
+          type: string
+        body:
+          type: string
+        targetType:
+          enum:
+          - announcement
+          - attendance_correction
+          - calendar
+          - channel
+          - claim
+          - clock_event
+          - clock_reminder
+          - document
+          - employee
+          - leave_request
+          - payslip
+          - post
+          - shift
+          type: string
+          x-spec-enum-id: a078e840aafc9f2d
+        targetId:
+          type: string
+          format: uuid
+          nullable: true
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - body
+      - createdAt
+      - employeeId
+      - id
+      - kind
+      - read
+      - targetId
+      - targetType
+      - title
+    NotificationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    NotificationSummary:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     PasswordChangeRequest:
       type: object
       properties:

@@ -1,7 +1,10 @@
 import hashlib
+from collections.abc import Iterable
+from uuid import UUID
 
 from django.core.files import File
 from django.core.files.base import ContentFile
+from django.db import transaction
 
 from rakan.accounts.models import Employee
 from rakan.core.errors import TooLargeError
@@ -39,3 +42,17 @@ def store_file(*, uploader: Employee, file: "File[bytes]") -> MediaFile:
         media_file.thumbnail = ContentFile(processed_file.thumbnail, name=media_file.id.hex)
     media_file.save()
     return media_file
+
+
+def delete_files(*, file_ids: Iterable[UUID]) -> None:
+    """Delete the rows now and their content after the commit. No record may still refer to them."""
+    rows = MediaFile.objects.filter(id__in=file_ids)
+    files = list(rows)
+    rows.delete()
+
+    def delete_contents() -> None:
+        for file in files:
+            file.content.delete(save=False)
+            file.thumbnail.delete(save=False)
+
+    transaction.on_commit(delete_contents, robust=True)

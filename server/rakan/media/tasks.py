@@ -7,6 +7,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from rakan.media.models import MediaFile
+from rakan.media.services import delete_files
 
 UNATTACHED_FILE_LIFETIME = timedelta(days=7)
 
@@ -28,15 +29,12 @@ def list_expired_files() -> QuerySet[MediaFile]:
     return files
 
 
+@transaction.atomic
 def delete_expired_file(file_id: UUID) -> None:
-    with transaction.atomic():
-        file = MediaFile.objects.select_for_update().filter(id=file_id).first()
-        # A second statement, so that it sees a parent that was committed while the lock was awaited.
-        if file is None or not list_expired_files().filter(id=file_id).exists():
-            return
-        file.delete()
-    file.content.delete(save=False)
-    file.thumbnail.delete(save=False)
+    is_locked = MediaFile.objects.select_for_update().filter(id=file_id).exists()
+    # A second statement, so that it sees a parent that was committed while the lock was awaited.
+    if is_locked and list_expired_files().filter(id=file_id).exists():
+        delete_files(file_ids=[file_id])
 
 
 @shared_task

@@ -13,11 +13,14 @@ def create_file(*, age, **attributes):
     return MediaFileFactory(created_at=timezone.now() - age, **attributes)
 
 
-def test_unattached_file_is_deleted_from_storage_after_7_days(db):
+def test_unattached_file_is_deleted_from_storage_after_7_days(
+    db, django_capture_on_commit_callbacks
+):
     file = create_file(age=timedelta(days=7, minutes=1))
     paths = [Path(file.content.path), Path(file.thumbnail.path)]
 
-    delete_unattached_files()
+    with django_capture_on_commit_callbacks(execute=True):
+        delete_unattached_files()
 
     assert not MediaFile.objects.exists()
     assert [path.exists() for path in paths] == [False, False]
