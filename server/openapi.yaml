@@ -3,6 +3,402 @@ info:
   title: Rakan API
   version: 1.0.0
 paths:
+  /approvals/attendance-corrections:
+    get:
+      operationId: listCorrectionApprovals
+      description: Waiting corrections, oldest first, or decided ones, latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - routed
+          - all
+          type: string
+          x-spec-enum-id: b88c4f7d0f648eb1
+          default: routed
+          minLength: 1
+        description: '`all` adds the requests that an admin may decide in a manager''s
+          absence.'
+      - in: query
+        name: state
+        schema:
+          enum:
+          - waiting
+          - decided
+          type: string
+          x-spec-enum-id: 966e377dff58364c
+          default: waiting
+          minLength: 1
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance-corrections:
+    get:
+      operationId: listCorrections
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - attendance-corrections
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createCorrection
+      tags:
+      - attendance-corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance-corrections/{id}:
+    get:
+      operationId: getCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance-corrections
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance-corrections/{id}/approve:
+    post:
+      operationId: approveCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance-corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance-corrections/{id}/cancel:
+    post:
+      operationId: cancelCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance-corrections
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance-corrections/{id}/reject:
+    post:
+      operationId: rejectCorrection
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendance-corrections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance-corrections/preview:
+    get:
+      operationId: previewCorrection
+      description: The day before and after the correction. Refuses what filing it
+        would refuse.
+      parameters:
+      - in: query
+        name: endAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: startAt
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - attendance-corrections
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CorrectionPreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance/daily-log:
+    get:
+      operationId: getDailyLog
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - attendance
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyLog'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance/days:
+    get:
+      operationId: listAttendanceDays
+      parameters:
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - attendance
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AttendanceDay'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance/flagged-events:
+    get:
+      operationId: listFlaggedClockEvents
+      description: The flagged events that nobody has reviewed, the latest to arrive
+        first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - routed
+          - all
+          type: string
+          x-spec-enum-id: b88c4f7d0f648eb1
+          default: routed
+          minLength: 1
+      tags:
+      - attendance
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FlaggedClockEventPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance/team:
+    get:
+      operationId: getTeamAttendance
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      tags:
+      - attendance
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamAttendance'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /auth/change-password:
     post:
       operationId: changePassword
@@ -102,6 +498,127 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /clock-events:
+    get:
+      operationId: listClockEvents
+      description: The events of the work sessions that count on `date`, in order
+        of acceptance.
+      parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - clock-events
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ClockEvent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createClockEvent
+      tags:
+      - clock-events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClockEventCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClockEvent'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClockEvent'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /clock-events/{id}:
+    get:
+      operationId: getClockEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clock-events
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClockEventDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /clock-events/{id}/review:
+    post:
+      operationId: reviewClockEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clock-events
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClockEventDetail'
           description: ''
         4XX:
           description: The request was refused.
@@ -413,8 +930,157 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /shifts:
+    get:
+      operationId: listShifts
+      parameters:
+      - in: query
+        name: employeeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - shifts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/EmployeeShift'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
+    AttendanceDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - missing_clock_out
+          - late
+          - present
+          - leave
+          - excused
+          - absent
+          - scheduled
+          - holiday
+          - day_off
+          type: string
+          x-spec-enum-id: b29fd5dc906202ce
+        workedMinutes:
+          type: integer
+          description: Excludes an open work session.
+        lateMinutes:
+          type: integer
+        firstInAt:
+          type: string
+          format: date-time
+          nullable: true
+        lastOutAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null while the last work session is open or stale.
+        scheduledMinutes:
+          type: integer
+        expectedStartAt:
+          type: string
+          format: date-time
+          nullable: true
+        leave:
+          allOf:
+          - $ref: '#/components/schemas/DayLeave'
+          nullable: true
+        holidayNames:
+          allOf:
+          - $ref: '#/components/schemas/LocalizedText'
+          nullable: true
+      required:
+      - date
+      - expectedStartAt
+      - firstInAt
+      - holidayNames
+      - lastOutAt
+      - lateMinutes
+      - leave
+      - scheduledMinutes
+      - status
+      - workedMinutes
+    AttendanceSummary:
+      type: object
+      properties:
+        scheduleStart:
+          type: string
+          format: date
+        scheduleEnd:
+          type: string
+          format: date
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+        leaveDates:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveDate'
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/HolidayDate'
+        openWorkSession:
+          allOf:
+          - $ref: '#/components/schemas/OpenWorkSession'
+          nullable: true
+        currentDay:
+          $ref: '#/components/schemas/DayTotals'
+        lastClockEventId:
+          type: string
+          format: uuid
+          nullable: true
+        missingClockOut:
+          allOf:
+          - $ref: '#/components/schemas/MissingClockOut'
+          nullable: true
+        pendingCorrectionCount:
+          type: integer
+        unreviewedEventCount:
+          type: integer
+      required:
+      - currentDay
+      - holidays
+      - lastClockEventId
+      - leaveDates
+      - missingClockOut
+      - openWorkSession
+      - pendingCorrectionCount
+      - scheduleEnd
+      - scheduleStart
+      - shifts
+      - unreviewedEventCount
     ClaimCategory:
       type: object
       properties:
@@ -439,6 +1105,263 @@ components:
       - icon
       - id
       - names
+    ClockEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 95d7d44d0d3553d4
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+        distanceM:
+          type: integer
+          nullable: true
+        withinGeofence:
+          type: boolean
+        flags:
+          type: array
+          items:
+            enum:
+            - outside_geofence
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - unscheduled
+            - auto_closed
+            type: string
+            x-spec-enum-id: 98f3a8f6b2d8a091
+        needsReview:
+          type: boolean
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+          description: The business date of the event's work session.
+        lateMinutes:
+          type: integer
+        isReplaced:
+          type: boolean
+          description: An approved correction counts instead.
+        source:
+          enum:
+          - online
+          - queued
+          type: string
+          x-spec-enum-id: 5eebe5146714e002
+      required:
+      - accuracyM
+      - at
+      - date
+      - distanceM
+      - employeeId
+      - flags
+      - id
+      - isReplaced
+      - lat
+      - lateMinutes
+      - lng
+      - needsReview
+      - receivedAt
+      - reviewedAt
+      - siteId
+      - siteName
+      - source
+      - type
+      - withinGeofence
+    ClockEventCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 95d7d44d0d3553d4
+        at:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          maximum: 40000000
+          minimum: 0
+        sentAt:
+          type: string
+          format: date-time
+        isMocked:
+          type: boolean
+        closeStaleWorkSession:
+          type: boolean
+        source:
+          enum:
+          - online
+          - queued
+          type: string
+          x-spec-enum-id: 5eebe5146714e002
+      required:
+      - accuracyM
+      - at
+      - lat
+      - lng
+      - source
+      - type
+    ClockEventDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 95d7d44d0d3553d4
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+        distanceM:
+          type: integer
+          nullable: true
+        withinGeofence:
+          type: boolean
+        flags:
+          type: array
+          items:
+            enum:
+            - outside_geofence
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - unscheduled
+            - auto_closed
+            type: string
+            x-spec-enum-id: 98f3a8f6b2d8a091
+        needsReview:
+          type: boolean
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        date:
+          type: string
+          format: date
+          description: The business date of the event's work session.
+        lateMinutes:
+          type: integer
+        isReplaced:
+          type: boolean
+          description: An approved correction counts instead.
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        reviewedBy:
+          allOf:
+          - $ref: '#/components/schemas/Colleague'
+          nullable: true
+        canReview:
+          type: boolean
+        source:
+          enum:
+          - online
+          - queued
+          type: string
+          x-spec-enum-id: 5eebe5146714e002
+      required:
+      - accuracyM
+      - at
+      - canReview
+      - date
+      - distanceM
+      - employee
+      - employeeId
+      - flags
+      - id
+      - isReplaced
+      - lat
+      - lateMinutes
+      - lng
+      - needsReview
+      - receivedAt
+      - reviewedAt
+      - reviewedBy
+      - siteId
+      - siteName
+      - source
+      - type
+      - withinGeofence
     Colleague:
       type: object
       description: The only fields of an employee that another employee receives.
@@ -489,6 +1412,192 @@ components:
       - mileageRate
       - name
       - utcOffsetMinutes
+    Correction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        date:
+          type: string
+          format: date
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        createdAt:
+          type: string
+          format: date-time
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        decisionNote:
+          type: string
+      required:
+      - createdAt
+      - date
+      - decidedAt
+      - decisionNote
+      - employee
+      - endAt
+      - id
+      - reason
+      - startAt
+      - status
+    CorrectionCreateRequest:
+      type: object
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - endAt
+      - reason
+      - startAt
+    CorrectionDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        date:
+          type: string
+          format: date
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        reason:
+          type: string
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        createdAt:
+          type: string
+          format: date-time
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        decisionNote:
+          type: string
+        before:
+          $ref: '#/components/schemas/DayTotals'
+        after:
+          $ref: '#/components/schemas/DayTotals'
+        recordedWorkSessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkSession'
+        approvers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+          description: Empty when no approver is set.
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Shift'
+        filedBy:
+          allOf:
+          - $ref: '#/components/schemas/Colleague'
+          nullable: true
+        decidedBy:
+          allOf:
+          - $ref: '#/components/schemas/Colleague'
+          nullable: true
+        canDecide:
+          type: boolean
+        canCancel:
+          type: boolean
+      required:
+      - after
+      - approvers
+      - before
+      - canCancel
+      - canDecide
+      - createdAt
+      - date
+      - decidedAt
+      - decidedBy
+      - decisionNote
+      - employee
+      - endAt
+      - filedBy
+      - id
+      - reason
+      - recordedWorkSessions
+      - shifts
+      - startAt
+      - status
+    CorrectionPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Correction'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    CorrectionPreview:
+      type: object
+      properties:
+        before:
+          $ref: '#/components/schemas/DayTotals'
+        after:
+          $ref: '#/components/schemas/DayTotals'
+        recordedWorkSessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkSession'
+        approvers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+          description: Empty when no approver is set.
+      required:
+      - after
+      - approvers
+      - before
+      - recordedWorkSessions
     CredentialsRequest:
       type: object
       properties:
@@ -503,6 +1612,102 @@ components:
       required:
       - email
       - password
+    DailyLog:
+      type: object
+      properties:
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmployeeShift'
+        workSessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkSession'
+        clockEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClockEvent'
+        corrections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Correction'
+      required:
+      - clockEvents
+      - corrections
+      - day
+      - employee
+      - shifts
+      - workSessions
+    DayLeave:
+      type: object
+      properties:
+        typeNames:
+          $ref: '#/components/schemas/LocalizedText'
+        portion:
+          enum:
+          - full
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 56ac1645507a8f62
+        lastDate:
+          type: string
+          format: date
+      required:
+      - lastDate
+      - portion
+      - typeNames
+    DayTotals:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        status:
+          enum:
+          - missing_clock_out
+          - late
+          - present
+          - leave
+          - excused
+          - absent
+          - scheduled
+          - holiday
+          - day_off
+          type: string
+          x-spec-enum-id: b29fd5dc906202ce
+        workedMinutes:
+          type: integer
+          description: Excludes an open work session.
+        lateMinutes:
+          type: integer
+        firstInAt:
+          type: string
+          format: date-time
+          nullable: true
+        lastOutAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null while the last work session is open or stale.
+      required:
+      - date
+      - firstInAt
+      - lastOutAt
+      - lateMinutes
+      - status
+      - workedMinutes
+    DecisionRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          default: ''
+          maxLength: 500
     DeviceTokenRequest:
       type: object
       properties:
@@ -520,6 +1725,165 @@ components:
       required:
       - platform
       - token
+    EmployeeShift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        start:
+          type: string
+          format: time
+        end:
+          type: string
+          format: time
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        expectedStartAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when leave or HR excuses the whole shift.
+        matchFrom:
+          type: string
+          format: date-time
+        staleAt:
+          type: string
+          format: date-time
+        site:
+          $ref: '#/components/schemas/ShiftSite'
+        employeeId:
+          type: string
+          format: uuid
+        siteId:
+          type: string
+          format: uuid
+        excuseReason:
+          type: string
+          description: Empty unless HR excused the shift.
+      required:
+      - date
+      - employeeId
+      - end
+      - endAt
+      - excuseReason
+      - expectedStartAt
+      - id
+      - matchFrom
+      - site
+      - siteId
+      - staleAt
+      - start
+      - startAt
+    FlaggedClockEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - in
+          - out
+          type: string
+          x-spec-enum-id: 95d7d44d0d3553d4
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        siteId:
+          type: string
+          format: uuid
+          nullable: true
+        distanceM:
+          type: integer
+          nullable: true
+        withinGeofence:
+          type: boolean
+        flags:
+          type: array
+          items:
+            enum:
+            - outside_geofence
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - unscheduled
+            - auto_closed
+            type: string
+            x-spec-enum-id: 98f3a8f6b2d8a091
+        needsReview:
+          type: boolean
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        source:
+          enum:
+          - online
+          - queued
+          type: string
+          x-spec-enum-id: 5eebe5146714e002
+      required:
+      - accuracyM
+      - at
+      - distanceM
+      - employee
+      - employeeId
+      - flags
+      - id
+      - lat
+      - lng
+      - needsReview
+      - receivedAt
+      - reviewedAt
+      - siteId
+      - siteName
+      - source
+      - type
+      - withinGeofence
+    FlaggedClockEventPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlaggedClockEvent'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     ForgotPasswordRequest:
       type: object
       properties:
@@ -539,16 +1903,53 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    HolidayDate:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        names:
+          $ref: '#/components/schemas/LocalizedText'
+      required:
+      - date
+      - names
     Home:
       type: object
       properties:
         employee:
           $ref: '#/components/schemas/SessionEmployee'
+        attendance:
+          $ref: '#/components/schemas/AttendanceSummary'
         notifications:
           $ref: '#/components/schemas/NotificationSummary'
       required:
+      - attendance
       - employee
       - notifications
+    LeaveDate:
+      type: object
+      properties:
+        typeNames:
+          $ref: '#/components/schemas/LocalizedText'
+        portion:
+          enum:
+          - full
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 56ac1645507a8f62
+        lastDate:
+          type: string
+          format: date
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - lastDate
+      - portion
+      - typeNames
     LocalizedText:
       type: object
       properties:
@@ -599,6 +2000,24 @@ components:
       - thumbnailUrl
       - url
       - width
+    MissingClockOut:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: A suggestion; null without a shift.
+      required:
+      - date
+      - endAt
+      - startAt
     Money:
       type: object
       properties:
@@ -691,6 +2110,34 @@ components:
           type: integer
       required:
       - unreadCount
+    OpenWorkSession:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        shiftId:
+          type: string
+          format: uuid
+          nullable: true
+        startAt:
+          type: string
+          format: date-time
+        staleAt:
+          type: string
+          format: date-time
+        lateMinutes:
+          type: integer
+        siteName:
+          type: string
+          nullable: true
+      required:
+      - date
+      - lateMinutes
+      - shiftId
+      - siteName
+      - staleAt
+      - startAt
     PasswordChangeRequest:
       type: object
       properties:
@@ -897,6 +2344,62 @@ components:
       - role
       - theme
       - utcOffsetMinutes
+    Shift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        start:
+          type: string
+          format: time
+        end:
+          type: string
+          format: time
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        expectedStartAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when leave or HR excuses the whole shift.
+        matchFrom:
+          type: string
+          format: date-time
+        staleAt:
+          type: string
+          format: date-time
+        site:
+          $ref: '#/components/schemas/ShiftSite'
+      required:
+      - date
+      - end
+      - endAt
+      - expectedStartAt
+      - id
+      - matchFrom
+      - site
+      - staleAt
+      - start
+      - startAt
+    ShiftSite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
     SignInResult:
       type: object
       properties:
@@ -910,6 +2413,72 @@ components:
       - accessToken
       - employee
       - refreshToken
+    TeamAttendance:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        counts:
+          $ref: '#/components/schemas/TeamCounts'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMember'
+      required:
+      - counts
+      - date
+      - members
+    TeamCounts:
+      type: object
+      properties:
+        onTime:
+          type: integer
+        late:
+          type: integer
+        notIn:
+          type: integer
+        absent:
+          type: integer
+        upcoming:
+          type: integer
+        onLeave:
+          type: integer
+        'off':
+          type: integer
+      required:
+      - absent
+      - late
+      - notIn
+      - 'off'
+      - onLeave
+      - onTime
+      - upcoming
+    TeamMember:
+      type: object
+      properties:
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        state:
+          enum:
+          - absent
+          - not_in
+          - late
+          - on_time
+          - upcoming
+          - on_leave
+          - 'off'
+          type: string
+          x-spec-enum-id: e94fcc2f121bf452
+        isClockedIn:
+          type: boolean
+        day:
+          $ref: '#/components/schemas/AttendanceDay'
+      required:
+      - day
+      - employee
+      - isClockedIn
+      - state
     TokenPair:
       type: object
       properties:
@@ -936,6 +2505,30 @@ components:
           format: binary
       required:
       - file
+    WorkSession:
+      type: object
+      properties:
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+          nullable: true
+        suggestedEndAt:
+          type: string
+          format: date-time
+          nullable: true
+        isStale:
+          type: boolean
+        isCorrection:
+          type: boolean
+      required:
+      - endAt
+      - isCorrection
+      - isStale
+      - startAt
+      - suggestedEndAt
     ApiErrorBody:
       type: object
       required:

@@ -1,3 +1,27 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rakan.attendance import correction_views, views
+
+urlpatterns = [
+    path("clock-events", views.ClockEventListView.as_view()),
+    path("clock-events/<uuid:id>", views.ClockEventDetailView.as_view()),
+    path("clock-events/<uuid:id>/review", views.ClockEventReviewView.as_view()),
+    path("shifts", views.ShiftListView.as_view()),
+    path("attendance/days", views.AttendanceDayListView.as_view()),
+    path("attendance/daily-log", views.DailyLogView.as_view()),
+    path("attendance/team", views.TeamAttendanceView.as_view()),
+    path("attendance/flagged-events", views.FlaggedEventListView.as_view()),
+    path("attendance-corrections", correction_views.CorrectionListView.as_view()),
+    path("attendance-corrections/preview", correction_views.CorrectionPreviewView.as_view()),
+    path("attendance-corrections/<uuid:id>", correction_views.CorrectionDetailView.as_view()),
+    path(
+        "attendance-corrections/<uuid:id>/approve", correction_views.CorrectionApproveView.as_view()
+    ),
+    path(
+        "attendance-corrections/<uuid:id>/reject", correction_views.CorrectionRejectView.as_view()
+    ),
+    path(
+        "attendance-corrections/<uuid:id>/cancel", correction_views.CorrectionCancelView.as_view()
+    ),
+    path("approvals/attendance-corrections", correction_views.CorrectionApprovalListView.as_view()),
+]

@@ -1,0 +1,268 @@
+"""Records clock events and their review."""
+
+from dataclasses import dataclass, field
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from django.db import transaction
+from django.db.models import Exists, Q
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from rakan.accounts.models import Employee
+from rakan.approvals.routing import build_visible_filter, require_decision_permission
+from rakan.attendance import messages
+from rakan.attendance.company_time import ONE_DAY, format_local_time, get_local_date
+from rakan.attendance.geofence import compute_distance_m
+from rakan.attendance.models import ClockEvent, ClockFlag, ClockSource, ClockType
+from rakan.attendance.records import load_schedule, load_shifts
+from rakan.attendance.schedule import Schedule, ShiftSite
+from rakan.attendance.selectors import (
+    DatedClockEvent,
+    build_recent_events_filter,
+    describe_clock_event,
+    list_observer_ids,
+    load_dated_clock_event,
+)
+from rakan.attendance.work_sessions import build_work_sessions, pair_clock_events
+from rakan.company.models import Site
+from rakan.core.errors import ConflictError, UnprocessableError
+from rakan.core.idempotency import find_replayed_record
+from rakan.core.localization import localize_date
+from rakan.leave.selectors import list_approved_requests
+from rakan.notifications.models import NotificationKind
+from rakan.notifications.services import mark_target_read, notify_employees
+from rakan.realtime.publishing import publish_record_change
+from rakan.realtime.targets import TargetType
+
+MAX_QUEUED_AGE = timedelta(hours=24)
+MAX_ONLINE_SKEW = timedelta(seconds=60)
+MAX_QUEUED_SKEW = timedelta(minutes=2)
+MAX_PRECISE_ACCURACY_M = 150
+# Long enough to hold every earlier work session that can cover the shift of a new event.
+HISTORY_WINDOW = timedelta(days=2)
+
+
+@dataclass(frozen=True, kw_only=True)
+class ClockRequest:
+    id: UUID = field(default_factory=uuid4)
+    type: str
+    at: datetime
+    lat: float
+    lng: float
+    accuracy_m: float
+    source: str
+    sent_at: datetime | None = None
+    is_mocked: bool = False
+    close_stale_work_session: bool = False
+
+
+def has_clock_skew(request: ClockRequest, now: datetime) -> bool:
+    if request.source == ClockSource.ONLINE:
+        return abs(request.at - now) > MAX_ONLINE_SKEW
+    return (
+        abs((request.sent_at or now) - now) > MAX_QUEUED_SKEW or request.at - now > MAX_QUEUED_SKEW
+    )
+
+
+def resolve_event_time(
+    request: ClockRequest, *, previous_event: ClockEvent | None, now: datetime
+) -> datetime:
+    if request.source == ClockSource.ONLINE:
+        at = now if has_clock_skew(request, now) else request.at
+    elif now - request.at > MAX_QUEUED_AGE:
+        raise UnprocessableError("clock_event_too_old", "The queued event is older than 24 h")
+    elif previous_event is not None and request.at < previous_event.at:
+        raise ConflictError(
+            "clock_event_out_of_order", "The queued event is earlier than the last accepted event"
+        )
+    else:
+        at = min(request.at, now)
+    return at if previous_event is None else max(at, previous_event.at)
+
+
+def create_auto_closed_event(clock_in: ClockEvent, *, at: datetime, source: str) -> ClockEvent:
+    return ClockEvent(
+        employee_id=clock_in.employee_id,
+        sequence=clock_in.sequence + 1,
+        type=ClockType.OUT,
+        at=at,
+        work_session_start_at=clock_in.at,
+        site_id=clock_in.site_id,
+        within_geofence=False,
+        source=source,
+        flags=[ClockFlag.AUTO_CLOSED],
+    )
+
+
+def create_clock_event(
+    request: ClockRequest,
+    *,
+    employee: Employee,
+    previous_event: ClockEvent | None,
+    at: datetime,
+    site: Site | ShiftSite | None,
+    now: datetime,
+) -> ClockEvent:
+    distance_m, within_geofence = None, False
+    if site is not None:
+        distance_m = compute_distance_m((request.lat, request.lng), (site.lat, site.lng))
+        within_geofence = distance_m <= site.radius_m + request.accuracy_m
+    flag_conditions = {
+        ClockFlag.OUTSIDE_GEOFENCE: site is not None and not within_geofence,
+        ClockFlag.LOW_ACCURACY: request.accuracy_m > MAX_PRECISE_ACCURACY_M,
+        ClockFlag.MOCK_LOCATION: request.is_mocked,
+        ClockFlag.CLOCK_SKEW: has_clock_skew(request, now),
+        ClockFlag.UNSCHEDULED: site is None,
+    }
+    flags = [flag.value for flag, applies in flag_conditions.items() if applies]
+    is_clock_out = request.type == ClockType.OUT
+    return ClockEvent(
+        id=request.id,
+        created_at=now,
+        employee=employee,
+        sequence=previous_event.sequence + 1 if previous_event else 1,
+        type=request.type,
+        at=at,
+        work_session_start_at=previous_event.at if previous_event and is_clock_out else at,
+        lat=request.lat,
+        lng=request.lng,
+        accuracy_m=request.accuracy_m,
+        site_id=site.id if site else None,
+        distance_m=None if distance_m is None else round(distance_m),
+        within_geofence=within_geofence,
+        source=request.source,
+        flags=flags,
+        needs_review=bool(flags),
+    )
+
+
+def notify_manager_of_flags(event: ClockEvent) -> None:
+    if event.employee.manager is None:
+        return
+    is_clock_in = event.type == ClockType.IN
+    body = messages.FLAGGED_CLOCK_IN_BODY if is_clock_in else messages.FLAGGED_CLOCK_OUT_BODY
+    notify_employees(
+        recipients=[event.employee.manager],
+        kind=NotificationKind.APPROVAL,
+        title=messages.FLAGGED_EVENT_TITLE,
+        body=body.format(
+            name=event.employee.name,
+            time=format_local_time(event.at),
+            date=localize_date(get_local_date(event.at)),
+        ),
+        target_type=TargetType.CLOCK_EVENT,
+        target_id=event.id,
+    )
+
+
+def publish_clock_event(event: ClockEvent) -> None:
+    publish_record_change(
+        target_type=TargetType.CLOCK_EVENT,
+        target_id=event.id,
+        employee_ids=list_observer_ids(event.employee),
+    )
+
+
+def load_clocking_schedule(
+    employee_id: UUID, *, since: datetime, until: datetime, has_leave: bool
+) -> Schedule:
+    start, end = get_local_date(since), get_local_date(until)
+    if has_leave:
+        return load_schedule(employee_id, start=start - ONE_DAY, end=end + ONE_DAY)
+    return Schedule(load_shifts([employee_id], start=start, end=end)[employee_id], {})
+
+
+def store_clock_event(
+    request: ClockRequest,
+    *,
+    employee: Employee,
+    events: list[ClockEvent],
+    has_leave: bool,
+    now: datetime,
+) -> DatedClockEvent:
+    """Validate `request` against the employee's recent `events`, in sequence order, and store it."""
+    previous_event = events[-1] if events else None
+    at = resolve_event_time(request, previous_event=previous_event, now=now)
+    clock_in = previous_event if previous_event and previous_event.type == ClockType.IN else None
+    schedule = load_clocking_schedule(
+        employee.id, since=clock_in.at if clock_in else at, until=at, has_leave=has_leave
+    )
+    new_events = []
+    site: Site | ShiftSite | None
+    if request.type == ClockType.OUT:
+        if clock_in is None:
+            raise ConflictError("not_clocked_in", "Not clocked in")
+        site = clock_in.site
+    else:
+        if clock_in is not None:
+            if not request.close_stale_work_session or at <= schedule.compute_stale_at(clock_in.at):
+                raise ConflictError("already_clocked_in", "Already clocked in")
+            previous_event = create_auto_closed_event(clock_in, at=at, source=request.source)
+            new_events.append(previous_event)
+        shift = schedule.match_shift(at)
+        site = shift.site if shift else None
+
+    event = create_clock_event(
+        request, employee=employee, previous_event=previous_event, at=at, site=site, now=now
+    )
+    events = [*events, *ClockEvent.objects.bulk_create([*new_events, event])]
+    if event.needs_review:
+        notify_manager_of_flags(event)
+    publish_clock_event(event)
+
+    periods = pair_clock_events(events)
+    session = build_work_sessions(schedule=schedule, clocked_periods=periods, now=now)[-1]
+    return describe_clock_event(event, session=session, site_name=site.name if site else None)
+
+
+def lock_clocking_employee(employee_id: UUID) -> tuple[Employee, bool]:
+    """Take the lock of accounts.lock_employee, and tell whether leave can affect a new event.
+
+    The same query reads the manager, which keeps a late, flagged clock-in within 8 queries.
+    """
+    today = timezone.localdate()
+    leave = list_approved_requests(start=today - HISTORY_WINDOW, end=today + ONE_DAY)
+    employee = (
+        Employee.objects.select_for_update(no_key=True, of=("self",))
+        .select_related("manager")
+        .annotate(has_leave=Exists(leave.filter(employee_id=employee_id)))
+        .get(id=employee_id)
+    )
+    return employee, employee.has_leave
+
+
+@transaction.atomic
+def record_clock_event(
+    *, employee: Employee, request: ClockRequest
+) -> tuple[DatedClockEvent, bool]:
+    """Return the stored event, and False when `request` replays one that was already stored."""
+    employee, has_leave = lock_clocking_employee(employee.id)
+    now = timezone.now()
+    recent_events = build_recent_events_filter(employee.id, since=now - HISTORY_WINDOW)
+    events = ClockEvent.objects.filter(recent_events | Q(id=request.id)).order_by("sequence")
+    if any(event.id == request.id for event in events) and (
+        replayed_event := find_replayed_record(events, record_id=request.id, owner_id=employee.id)
+    ):
+        return load_dated_clock_event(replayed_event), False
+    stored_event = store_clock_event(
+        request, employee=employee, events=list(events), has_leave=has_leave, now=now
+    )
+    return stored_event, True
+
+
+@transaction.atomic
+def review_clock_event(*, actor: Employee, event_id: UUID) -> ClockEvent:
+    """Mark a flagged event as reviewed. A repeated review keeps the first reviewer."""
+    events = ClockEvent.objects.filter(build_visible_filter(viewer=actor))
+    event = get_object_or_404(events.select_for_update(of=("self",)), id=event_id)
+    require_decision_permission(actor=actor, owner=event.employee)
+    if event.reviewed_at is not None:
+        return event
+    if not event.needs_review:
+        raise ConflictError("clock_event_not_flagged", "The event has no flag to review")
+    event.needs_review, event.reviewed_by, event.reviewed_at = False, actor, timezone.now()
+    event.save(update_fields=("needs_review", "reviewed_by", "reviewed_at"))
+    mark_target_read(employee=actor, target_type=TargetType.CLOCK_EVENT, target_id=event.id)
+    publish_clock_event(event)
+    return event

@@ -1,0 +1,193 @@
+"""Loads the input of days.py, in a number of queries that does not depend on the row count."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Iterator, Sequence
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from rakan.accounts.models import Employee
+from rakan.attendance.company_time import ONE_DAY, convert_to_instant
+from rakan.attendance.days import AttendanceDay, AttendanceRecords, compute_days
+from rakan.attendance.models import AttendanceCorrection, ClockEvent, CorrectionStatus, Shift
+from rakan.attendance.schedule import Schedule, ScheduledShift, ShiftSite
+from rakan.attendance.work_sessions import ClockEventRow, WorkPeriod, pair_clock_events
+from rakan.company.selectors import HolidayCalendar, load_holiday_calendar
+from rakan.leave.days import iterate_dates
+from rakan.leave.selectors import ApprovedLeave, ApprovedLeaveCalendar, load_approved_leave
+
+# A work session can start on the day before or after its business date. The schedule reaches one
+# day further, because such a work session is matched against its own neighbouring shifts.
+SESSION_MARGIN = ONE_DAY
+SCHEDULE_MARGIN = timedelta(days=2)
+EMPLOYEE_BATCH_SIZE = 500
+
+
+def load_shifts(
+    employee_ids: Collection[UUID], *, start: date, end: date
+) -> defaultdict[UUID, list[ScheduledShift]]:
+    """Load the shifts from `start` to `end` and those within SCHEDULE_MARGIN, by employee id."""
+    rows = Shift.objects.filter(
+        employee_id__in=employee_ids, date__range=(start - SCHEDULE_MARGIN, end + SCHEDULE_MARGIN)
+    ).values_list(
+        *("id", "employee_id", "date", "start", "end", "excuse_reason"),
+        *("site_id", "site__name", "site__lat", "site__lng", "site__radius_m"),
+    )
+    shifts = defaultdict(list)
+    for shift_id, employee_id, day, start_time, end_time, excuse_reason, *site_columns in rows:
+        shifts[employee_id].append(
+            ScheduledShift(
+                id=shift_id,
+                employee_id=employee_id,
+                date=day,
+                start=start_time,
+                end=end_time,
+                site=ShiftSite._make(site_columns),
+                excuse_reason=excuse_reason,
+            )
+        )
+    return shifts
+
+
+def create_schedule(shifts: Sequence[ScheduledShift], leave: ApprovedLeaveCalendar) -> Schedule:
+    leave_portions = {
+        shift.date: shift_leave.portion
+        for shift in shifts
+        if (shift_leave := leave.find_leave(shift.date, employee_id=shift.employee_id))
+    }
+    return Schedule(shifts, leave_portions)
+
+
+def load_schedule(employee_id: UUID, *, start: date, end: date) -> Schedule:
+    return create_schedule(
+        load_shifts([employee_id], start=start, end=end)[employee_id],
+        load_approved_leave(employee_ids=[employee_id], start=start, end=end),
+    )
+
+
+def compute_session_range(start: date, end: date) -> tuple[datetime, datetime]:
+    """Return the instants between which a work session dated `start` to `end` can start."""
+    return (
+        convert_to_instant(start - SESSION_MARGIN),
+        convert_to_instant(end + ONE_DAY + SESSION_MARGIN),
+    )
+
+
+def fetch_clock_event_rows(events: QuerySet[ClockEvent]) -> list[ClockEventRow]:
+    return [ClockEventRow._make(row) for row in events.values_list(*ClockEventRow._fields)]
+
+
+def load_clocked_periods(
+    employee_ids: Collection[UUID], *, start: date, end: date
+) -> dict[UUID, list[WorkPeriod]]:
+    events = ClockEvent.objects.filter(
+        employee_id__in=employee_ids, work_session_start_at__range=compute_session_range(start, end)
+    )
+    rows = defaultdict(list)
+    for row in fetch_clock_event_rows(events):
+        rows[row.employee_id].append(row)
+    return {employee_id: pair_clock_events(rows[employee_id]) for employee_id in employee_ids}
+
+
+def convert_correction(correction: AttendanceCorrection) -> WorkPeriod:
+    return WorkPeriod(correction.id, correction.start_at, correction.end_at, is_correction=True)
+
+
+def list_corrections_in_range(
+    employee_ids: Collection[UUID], *, start: date, end: date
+) -> QuerySet[AttendanceCorrection]:
+    return AttendanceCorrection.objects.filter(
+        employee_id__in=employee_ids, start_at__range=compute_session_range(start, end)
+    ).order_by("decided_at", "created_at")
+
+
+def is_leave_shown(
+    leave: ApprovedLeave, *, has_shift: bool, is_weekend: bool, is_holiday: bool
+) -> bool:
+    """An unrostered weekend or holiday inside a leave request stays a day off or a holiday."""
+    return has_shift or leave.counts_calendar_days or not (is_weekend or is_holiday)
+
+
+def assemble_records(
+    *,
+    employee: Employee,
+    shifts: Sequence[ScheduledShift],
+    clocked_periods: Sequence[WorkPeriod],
+    corrections: Iterable[AttendanceCorrection],
+    leave: ApprovedLeaveCalendar,
+    leave_dates: Iterable[date],
+    holidays: HolidayCalendar,
+) -> AttendanceRecords:
+    schedule = create_schedule(shifts, leave)
+    holiday_names_by_date = {
+        day: holiday.names
+        for day in holidays.holidays_by_date
+        if (holiday := holidays.find_holiday(day, site_id=employee.site_id))
+    }
+    leave_by_date = {
+        day: day_leave
+        for day in leave_dates
+        if (day_leave := leave.find_leave(day, employee_id=employee.id))
+        and is_leave_shown(
+            day_leave,
+            has_shift=day in schedule.shifts_by_date,
+            is_weekend=day.weekday() in employee.weekend_days,
+            is_holiday=day in holiday_names_by_date,
+        )
+    }
+    return AttendanceRecords(
+        schedule=schedule,
+        clocked_periods=clocked_periods,
+        corrections=[
+            convert_correction(correction)
+            for correction in corrections
+            if correction.status == CorrectionStatus.APPROVED
+        ],
+        leave_by_date=leave_by_date,
+        holiday_names_by_date=holiday_names_by_date,
+    )
+
+
+def load_records(
+    employees: Sequence[Employee], *, start: date, end: date
+) -> dict[UUID, AttendanceRecords]:
+    """Load what the dates from `start` to `end` are computed from, by employee id."""
+    employee_ids = [employee.id for employee in employees]
+    shifts = load_shifts(employee_ids, start=start, end=end)
+    clocked_periods = load_clocked_periods(employee_ids, start=start, end=end)
+    corrections = defaultdict(list)
+    for correction in list_corrections_in_range(employee_ids, start=start, end=end):
+        corrections[correction.employee_id].append(correction)
+    leave = load_approved_leave(employee_ids=employee_ids, start=start, end=end)
+    holidays = load_holiday_calendar(start=start, end=end)
+    dates = list(iterate_dates(start, end))
+    return {
+        employee.id: assemble_records(
+            employee=employee,
+            shifts=shifts[employee.id],
+            clocked_periods=clocked_periods[employee.id],
+            corrections=corrections[employee.id],
+            leave=leave,
+            leave_dates=dates,
+            holidays=holidays,
+        )
+        for employee in employees
+    }
+
+
+def load_employee_records(employee: Employee, *, start: date, end: date) -> AttendanceRecords:
+    return load_records([employee], start=start, end=end)[employee.id]
+
+
+def iterate_employee_days(
+    employees: Sequence[Employee], *, start: date, end: date
+) -> Iterator[tuple[Employee, list[AttendanceDay]]]:
+    """Yield each employee's days, holding the records of one batch in memory at a time."""
+    now = timezone.now()
+    for batch_start in range(0, len(employees), EMPLOYEE_BATCH_SIZE):
+        batch = employees[batch_start : batch_start + EMPLOYEE_BATCH_SIZE]
+        records = load_records(batch, start=start, end=end)
+        for employee in batch:
+            yield employee, compute_days(records[employee.id], start=start, end=end, now=now)

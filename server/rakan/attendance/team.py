@@ -1,0 +1,82 @@
+"""Who is in on a date, for managers and admins."""
+
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from django.db import models
+from django.utils import timezone
+
+from rakan.accounts.models import Employee
+from rakan.accounts.selectors import list_active_employees
+from rakan.attendance.company_time import ONE_DAY
+from rakan.attendance.days import AttendanceDay, DayStatus, compute_days
+from rakan.attendance.records import load_records
+
+
+class TeamState(models.TextChoices):
+    """In the order in which Team lists people."""
+
+    ABSENT = "absent"
+    NOT_IN = "not_in"
+    LATE = "late"
+    ON_TIME = "on_time"
+    UPCOMING = "upcoming"
+    ON_LEAVE = "on_leave"
+    OFF = "off"
+
+
+@dataclass(frozen=True, kw_only=True)
+class TeamMember:
+    employee: Employee
+    state: TeamState
+    day: AttendanceDay
+    # Also true after midnight for a night shift of the previous date.
+    is_clocked_in: bool
+
+
+def classify_day(day: AttendanceDay) -> TeamState:
+    match day.status:
+        case DayStatus.MISSING_CLOCK_OUT | DayStatus.LATE | DayStatus.PRESENT:
+            return TeamState.LATE if day.late_minutes else TeamState.ON_TIME
+        case DayStatus.SCHEDULED:
+            is_due = day.expected_start_at is not None and day.expected_start_at <= day.now
+            return TeamState.NOT_IN if is_due else TeamState.UPCOMING
+        case DayStatus.ABSENT:
+            return TeamState.ABSENT
+        case DayStatus.LEAVE:
+            return TeamState.ON_LEAVE
+        case _:
+            return TeamState.OFF
+
+
+def count_states(states: Iterable[TeamState]) -> dict[str, int]:
+    counts = Counter(states)
+    return {state.value: counts[state] for state in TeamState}
+
+
+def list_team_employees(viewer: Employee) -> list[Employee]:
+    """Return a manager's direct reports, or everyone else for an admin."""
+    employees = list_active_employees().exclude(id=viewer.id).order_by("name")
+    return list(employees if viewer.is_admin else employees.filter(manager=viewer))
+
+
+def list_team_members(employees: Sequence[Employee], *, day: date) -> list[TeamMember]:
+    now = timezone.now()
+    records = load_records(employees, start=day, end=day)
+
+    def create_member(employee: Employee) -> TeamMember:
+        previous_day, attendance_day = compute_days(
+            records[employee.id], start=day - ONE_DAY, end=day, now=now
+        )
+        sessions = [*previous_day.work_sessions, *attendance_day.work_sessions]
+        return TeamMember(
+            employee=employee,
+            state=classify_day(attendance_day),
+            day=attendance_day,
+            is_clocked_in=any(session.is_running for session in sessions),
+        )
+
+    state_order = list(TeamState)
+    return sorted(map(create_member, employees), key=lambda member: state_order.index(member.state))
