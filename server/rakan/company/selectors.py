@@ -13,6 +13,11 @@ def get_company_settings() -> CompanySettings:
     return CompanySettings.objects.get()
 
 
+def lock_company() -> None:
+    """Serialize imports and changes to roles and reporting lines until the transaction ends."""
+    CompanySettings.objects.select_for_update().get()
+
+
 def get_utc_offset_minutes() -> int:
     return (timezone.localtime().utcoffset() or timedelta()) // timedelta(minutes=1)
 

@@ -24,8 +24,11 @@
 .rk-row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 .rk-spread { justify-content: space-between; }
 .rk-grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(200px, 100%), 1fr)); gap: 16px; }
+.rk-grid-wide { grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr)); }
 .rk-narrow { max-width: 720px; }
 .rk-card { padding: 20px; border: 1px solid var(--rk-border); border-radius: 16px; background: var(--rk-card); }
+a.rk-card:hover { border-color: var(--rk-accent); }
+.rk-item { display: flex; align-items: center; gap: 14px; }
 .rk-filters { display: flex; flex-wrap: wrap; align-items: flex-end; gap: 12px; }
 .rk-filters > div { min-width: 180px; margin-bottom: 0; }
 
@@ -39,16 +42,19 @@
 .rk-facts { display: grid; grid-template-columns: minmax(120px, max-content) 1fr; gap: 10px 28px; }
 .rk-facts dt { color: var(--rk-muted); }
 .rk-facts dd { color: var(--rk-text); font-weight: 500; overflow-wrap: anywhere; }
+.rk-changes { display: flex; flex-wrap: wrap; gap: 2px 18px; overflow-wrap: anywhere; }
+.rk-value { color: var(--rk-text); }
 
-/* Tones colour a chip or a notice. */
+/* Tones colour a chip, a notice or an icon. */
 .rk-accent { --rk-tone-tint: var(--rk-accent-tint); --rk-tone-text: var(--rk-accent-text); }
 .rk-success { --rk-tone-tint: var(--rk-success-tint); --rk-tone-text: var(--rk-success-text); }
 .rk-warning { --rk-tone-tint: var(--rk-warning-tint); --rk-tone-text: var(--rk-warning-text); }
 .rk-danger { --rk-tone-tint: var(--rk-danger-tint); --rk-tone-text: var(--rk-danger-text); }
 .rk-info { --rk-tone-tint: var(--rk-info-tint); --rk-tone-text: var(--rk-info-text); }
-.rk-chip, .rk-notice { background: var(--rk-tone-tint, var(--rk-fill)); color: var(--rk-tone-text, var(--rk-muted)); }
+.rk-chip, .rk-notice, .rk-icon { background: var(--rk-tone-tint, var(--rk-fill)); color: var(--rk-tone-text, var(--rk-muted)); }
 .rk-chip { display: inline-block; padding: 2px 10px; border-radius: 999px; font-size: 12px; font-weight: 600; line-height: 20px; white-space: nowrap; }
 .rk-notice { padding: 12px 16px; border-radius: 10px; }
+.rk-icon { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 12px; font-size: 20px; }
 
 /* Buttons */
 .rk-button { display: inline-flex; align-items: center; justify-content: center; gap: 6px; min-height: 38px; padding: 0 14px; border: 1px solid var(--rk-border); border-radius: 10px; color: var(--rk-text); font-weight: 600; white-space: nowrap; cursor: pointer; }
@@ -67,6 +73,9 @@
 .rk-table thead th { background: var(--rk-fill); white-space: nowrap; }
 .rk-table tbody tr, .rk-table tfoot tr { border-top: 1px solid var(--rk-border); }
 .rk-table .rk-number { font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
+.rk-table .rk-wide { width: 100%; }
+.rk-table .rk-label-cell { min-width: 200px; }
+.rk-scroll { max-height: 420px; overflow-y: auto; }
 
 .rk-empty { display: flex; flex-direction: column; align-items: center; gap: 12px; padding: 56px 20px; text-align: center; }
 .rk-empty h2 { color: var(--rk-text); font-size: 18px; font-weight: 600; }

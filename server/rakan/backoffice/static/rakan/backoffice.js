@@ -69,3 +69,12 @@ document.addEventListener('click', (event) => {
   event.preventDefault();
   if (link.ariaBusy !== 'true') void downloadFile(link, link.href);
 });
+
+// <input type="file" data-max-size="bytes"> refuses a larger file before it is uploaded.
+document.addEventListener('change', ({ target: input }) => {
+  const maxSize = Number(input.dataset.maxSize);
+  if (input.files?.[0]?.size > maxSize) {
+    window.alert(`${input.files[0].name} is larger than ${maxSize / 1024 / 1024} MB.`);
+    input.value = '';
+  }
+});
