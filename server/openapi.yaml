@@ -2503,6 +2503,10 @@ components:
         file:
           type: string
           format: binary
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
       required:
       - file
     WorkSession:

@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from typing import cast
 from uuid import UUID
 
+from django.core.files import File
 from django.http import Http404, HttpRequest
 from django.http.response import HttpResponseBase
 from django.views.decorators.clickjacking import xframe_options_sameorigin
@@ -31,6 +32,8 @@ BINARY_RESPONSES = {(status.HTTP_200_OK, BINARY_CONTENT_TYPE): OpenApiTypes.BINA
 
 class UploadSerializer(Serializer):
     file = serializers.FileField(allow_empty_file=True)
+    # React Native percent-encodes the file name of a multipart part, so the app sends it here.
+    name = serializers.CharField(required=False, max_length=255)
 
 
 class UploadView(APIView):
@@ -43,7 +46,9 @@ class UploadView(APIView):
         # Django does not limit the size of files, so this precedes reading the body.
         if int(request.META.get("CONTENT_LENGTH") or 0) > MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES:
             raise create_file_too_large_error()
-        file = store_file(uploader=get_employee(request), **parse_body(UploadSerializer, request))
+        body = parse_body(UploadSerializer, request)
+        upload = File(body["file"], name=body.get("name"))
+        file = store_file(uploader=get_employee(request), file=upload)
         return Response(MediaFileSerializer(file).data, status=status.HTTP_201_CREATED)
 
 

@@ -67,6 +67,12 @@ def test_upload_requires_the_file_field(api):
     assert response.json()["fields"] == {"file": ["required"]}
 
 
+def test_name_field_replaces_the_encoded_part_name(api):
+    body = {"file": ContentFile(PDF_CONTENT, name="Town%20hall.pdf"), "name": "Town hall.pdf"}
+
+    assert api.post("/media", body, format="multipart").json()["name"] == "Town hall.pdf"
+
+
 def test_large_photo_is_resized_to_1600_pixels(api):
     assert upload_and_open_image(api, create_photo_content((4000, 3000))).size == (1600, 1200)
 
