@@ -52,6 +52,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /approvals/leave-requests:
+    get:
+      operationId: listLeaveApprovals
+      description: Waiting requests come oldest first, decided ones latest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - routed
+          - all
+          type: string
+          x-spec-enum-id: b88c4f7d0f648eb1
+          default: routed
+          minLength: 1
+        description: '`all` adds the requests that an admin may decide in a manager''s
+          absence.'
+      - in: query
+        name: state
+        schema:
+          enum:
+          - waiting
+          - decided
+          type: string
+          x-spec-enum-id: 966e377dff58364c
+          default: waiting
+          minLength: 1
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveApprovalPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /attendance-corrections:
     get:
       operationId: listCorrections
@@ -505,6 +554,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /calendar:
+    get:
+      operationId: getCalendar
+      description: One month of events, the home site's holidays, team birthdays and
+        the caller's leave.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+        description: YYYY-MM
+        required: true
+      tags:
+      - calendar
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarMonth'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /clock-events:
     get:
       operationId: listClockEvents
@@ -732,6 +810,291 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-balances:
+    get:
+      operationId: listLeaveBalances
+      description: The caller's balance of each offered type, in HR's order. `year`
+        defaults to this year.
+      parameters:
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2199
+          minimum: 1900
+      tags:
+      - leave-balances
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LeaveBalance'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-requests:
+    get:
+      operationId: listLeaveRequests
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - leave-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnLeaveRequestPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createLeaveRequest
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveApplicationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-requests/{id}:
+    get:
+      operationId: getLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-requests/{id}/approve:
+    post:
+      operationId: approveLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-requests/{id}/cancel:
+    post:
+      operationId: cancelLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-requests/{id}/reject:
+    post:
+      operationId: rejectLeaveRequest
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - leave-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-requests/preview:
+    get:
+      operationId: previewLeaveRequest
+      description: Answers 400 `end_before_start` or `range_too_long` for a range
+        that cannot be counted.
+      parameters:
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: halfDay
+        schema:
+          enum:
+          - none
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 208f8ae4d4020b81
+          default: none
+          minLength: 1
+      - in: query
+        name: leaveTypeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - leave-requests
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeavePreview'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /leave-types:
+    get:
+      operationId: listLeaveTypes
+      tags:
+      - leave-types
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/LeaveType'
           description: ''
         4XX:
           description: The request was refused.
@@ -1081,6 +1444,78 @@ components:
       - scheduleStart
       - shifts
       - unreviewedEventCount
+    Birthday:
+      type: object
+      properties:
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        month:
+          type: integer
+        day:
+          type: integer
+      required:
+      - day
+      - employee
+      - month
+    CalendarLeave:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        portion:
+          enum:
+          - full
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 56ac1645507a8f62
+        requestId:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - approved
+          type: string
+          x-spec-enum-id: aadd9cfb7ad0f781
+        days:
+          type: number
+          format: double
+          description: Of the whole request.
+        typeNames:
+          $ref: '#/components/schemas/LocalizedText'
+      required:
+      - date
+      - days
+      - portion
+      - requestId
+      - status
+      - typeNames
+    CalendarMonth:
+      type: object
+      properties:
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/CompanyEvent'
+        holidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicHoliday'
+        birthdays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Birthday'
+        leave:
+          type: array
+          items:
+            $ref: '#/components/schemas/CalendarLeave'
+      required:
+      - birthdays
+      - events
+      - holidays
+      - leave
     ClaimCategory:
       type: object
       properties:
@@ -1412,6 +1847,40 @@ components:
       - mileageRate
       - name
       - utcOffsetMinutes
+    CompanyEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        date:
+          type: string
+          format: date
+        allDay:
+          type: boolean
+        startTime:
+          type: string
+          format: time
+          nullable: true
+        endTime:
+          type: string
+          format: time
+          nullable: true
+        location:
+          type: string
+        description:
+          type: string
+      required:
+      - allDay
+      - date
+      - description
+      - endTime
+      - id
+      - location
+      - startTime
+      - title
     Correction:
       type: object
       properties:
@@ -1903,6 +2372,21 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    Holiday:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        names:
+          $ref: '#/components/schemas/LocalizedText'
+      required:
+      - date
+      - id
+      - names
     HolidayDate:
       type: object
       properties:
@@ -1921,12 +2405,186 @@ components:
           $ref: '#/components/schemas/SessionEmployee'
         attendance:
           $ref: '#/components/schemas/AttendanceSummary'
+        leave:
+          $ref: '#/components/schemas/LeaveSummary'
         notifications:
           $ref: '#/components/schemas/NotificationSummary'
       required:
       - attendance
       - employee
+      - leave
       - notifications
+    LeaveApplicationRequest:
+      type: object
+      properties:
+        leaveTypeId:
+          type: string
+          format: uuid
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          enum:
+          - none
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 208f8ae4d4020b81
+          default: none
+        id:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          default: ''
+          maxLength: 500
+        attachmentUrl:
+          type: string
+          nullable: true
+      required:
+      - end
+      - leaveTypeId
+      - start
+    LeaveApproval:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          enum:
+          - none
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 208f8ae4d4020b81
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        leaveTypeId:
+          type: string
+          format: uuid
+        leaveType:
+          $ref: '#/components/schemas/LeaveType'
+        days:
+          type: number
+          format: double
+        reason:
+          type: string
+        attachmentUrl:
+          type: string
+          nullable: true
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        decisionNote:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        employee:
+          $ref: '#/components/schemas/Colleague'
+      required:
+      - approverId
+      - attachmentUrl
+      - createdAt
+      - days
+      - decisionNote
+      - employee
+      - employeeId
+      - end
+      - halfDay
+      - id
+      - leaveType
+      - leaveTypeId
+      - reason
+      - start
+      - status
+    LeaveApprovalPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveApproval'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    LeaveBalance:
+      type: object
+      properties:
+        employeeId:
+          type: string
+          format: uuid
+        leaveTypeId:
+          type: string
+          format: uuid
+        leaveType:
+          $ref: '#/components/schemas/LeaveType'
+        year:
+          type: integer
+        entitled:
+          type: number
+          format: double
+          description: Includes `carriedIn` and excludes `carriedOut`.
+        carriedIn:
+          type: number
+          format: double
+        carriedOut:
+          type: number
+          format: double
+        taken:
+          type: number
+          format: double
+        pending:
+          type: number
+          format: double
+        remaining:
+          type: number
+          format: double
+      required:
+      - carriedIn
+      - carriedOut
+      - employeeId
+      - entitled
+      - leaveType
+      - leaveTypeId
+      - pending
+      - remaining
+      - taken
+      - year
+    LeaveCharge:
+      type: object
+      properties:
+        days:
+          type: number
+          format: double
+        balance:
+          $ref: '#/components/schemas/LeaveBalance'
+      required:
+      - balance
+      - days
     LeaveDate:
       type: object
       properties:
@@ -1950,6 +2608,283 @@ components:
       - lastDate
       - portion
       - typeNames
+    LeavePreview:
+      type: object
+      properties:
+        days:
+          type: number
+          format: double
+        charges:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveCharge'
+        skippedHolidays:
+          type: array
+          items:
+            $ref: '#/components/schemas/Holiday'
+        overlappingRequest:
+          allOf:
+          - $ref: '#/components/schemas/LeaveRequest'
+          nullable: true
+        approvers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+        refusal:
+          enum:
+          - half_day_not_allowed
+          - half_day_not_working_day
+          - no_working_days
+          - overlaps_request
+          - exceeds_balance
+          - null
+          type: string
+          x-spec-enum-id: 4ffaf91649455d8d
+          nullable: true
+          description: The error code with which a submission would be refused.
+      required:
+      - approvers
+      - charges
+      - days
+      - overlappingRequest
+      - refusal
+      - skippedHolidays
+    LeaveRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          enum:
+          - none
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 208f8ae4d4020b81
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        leaveTypeId:
+          type: string
+          format: uuid
+        leaveType:
+          $ref: '#/components/schemas/LeaveType'
+        days:
+          type: number
+          format: double
+        reason:
+          type: string
+        attachmentUrl:
+          type: string
+          nullable: true
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        decisionNote:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - approverId
+      - attachmentUrl
+      - createdAt
+      - days
+      - decisionNote
+      - employeeId
+      - end
+      - halfDay
+      - id
+      - leaveType
+      - leaveTypeId
+      - reason
+      - start
+      - status
+    LeaveRequestDetail:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          enum:
+          - none
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 208f8ae4d4020b81
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        leaveTypeId:
+          type: string
+          format: uuid
+        leaveType:
+          $ref: '#/components/schemas/LeaveType'
+        days:
+          type: number
+          format: double
+        reason:
+          type: string
+        attachmentUrl:
+          type: string
+          nullable: true
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        decisionNote:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
+          nullable: true
+        filedBy:
+          allOf:
+          - $ref: '#/components/schemas/Colleague'
+          nullable: true
+        decidedBy:
+          allOf:
+          - $ref: '#/components/schemas/Colleague'
+          nullable: true
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledBy:
+          allOf:
+          - $ref: '#/components/schemas/Colleague'
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancellationNote:
+          type: string
+        charges:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveCharge'
+          readOnly: true
+        approvers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+          readOnly: true
+          description: Empty unless the request is pending.
+        canDecide:
+          type: boolean
+          readOnly: true
+        teamAbsences:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamAbsence'
+          readOnly: true
+          description: Empty unless `canDecide`.
+      required:
+      - approverId
+      - approvers
+      - attachment
+      - attachmentUrl
+      - canDecide
+      - cancellationNote
+      - cancelledAt
+      - cancelledBy
+      - charges
+      - createdAt
+      - days
+      - decidedAt
+      - decidedBy
+      - decisionNote
+      - employee
+      - employeeId
+      - end
+      - filedBy
+      - halfDay
+      - id
+      - leaveType
+      - leaveTypeId
+      - reason
+      - start
+      - status
+      - teamAbsences
+    LeaveSummary:
+      type: object
+      properties:
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaveBalance'
+        pendingApprovalCount:
+          type: integer
+      required:
+      - balances
+      - pendingApprovalCount
+    LeaveType:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        names:
+          $ref: '#/components/schemas/LocalizedText'
+        position:
+          type: integer
+        annualDays:
+          type: number
+          format: double
+        allowHalfDay:
+          type: boolean
+        needsAttachment:
+          type: boolean
+        countsCalendarDays:
+          type: boolean
+      required:
+      - allowHalfDay
+      - annualDays
+      - countsCalendarDays
+      - id
+      - name
+      - names
+      - needsAttachment
+      - position
     LocalizedText:
       type: object
       properties:
@@ -2138,6 +3073,92 @@ components:
       - siteName
       - staleAt
       - startAt
+    OwnLeaveRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          enum:
+          - none
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 208f8ae4d4020b81
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        leaveTypeId:
+          type: string
+          format: uuid
+        leaveType:
+          $ref: '#/components/schemas/LeaveType'
+        days:
+          type: number
+          format: double
+        reason:
+          type: string
+        attachmentUrl:
+          type: string
+          nullable: true
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        decisionNote:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        managerName:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The active manager with whom a pending request waits.
+      required:
+      - approverId
+      - attachmentUrl
+      - createdAt
+      - days
+      - decisionNote
+      - employeeId
+      - end
+      - halfDay
+      - id
+      - leaveType
+      - leaveTypeId
+      - managerName
+      - reason
+      - start
+      - status
+    OwnLeaveRequestPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnLeaveRequest'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     PasswordChangeRequest:
       type: object
       properties:
@@ -2287,6 +3308,31 @@ components:
       - siteName
       - theme
       - utcOffsetMinutes
+    PublicHoliday:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        names:
+          $ref: '#/components/schemas/LocalizedText'
+        name:
+          type: string
+        localName:
+          type: string
+        countryCode:
+          type: string
+          readOnly: true
+      required:
+      - countryCode
+      - date
+      - id
+      - localName
+      - name
+      - names
     SessionEmployee:
       type: object
       description: What the app keeps about the signed-in employee. Reads no related
@@ -2413,6 +3459,42 @@ components:
       - accessToken
       - employee
       - refreshToken
+    TeamAbsence:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date
+        end:
+          type: string
+          format: date
+        halfDay:
+          enum:
+          - none
+          - am
+          - pm
+          type: string
+          x-spec-enum-id: 208f8ae4d4020b81
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b391b6736d09c105
+        id:
+          type: string
+          format: uuid
+        employee:
+          $ref: '#/components/schemas/Colleague'
+      required:
+      - employee
+      - end
+      - halfDay
+      - id
+      - start
+      - status
     TeamAttendance:
       type: object
       properties:

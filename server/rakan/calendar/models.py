@@ -1,6 +1,7 @@
 from django.db import models
 from django.db.models import F, Q
 
+from rakan.company.models import PublicHoliday, State
 from rakan.core.models import Record
 
 
@@ -30,3 +31,25 @@ class CompanyEvent(Record):
     @property
     def all_day(self) -> bool:
         return self.start_time is None
+
+
+class LoadedHoliday(models.Model):
+    """An entry of the `holidays` package that HR has loaded.
+
+    The row outlives HR's renaming, moving or removal of `holiday`, so a later load skips the entry.
+    """
+
+    state = models.CharField(max_length=2, choices=State)
+    package_date = models.DateField()
+    package_name = models.CharField(max_length=100)
+    holiday = models.ForeignKey(PublicHoliday, models.SET_NULL, null=True, related_name="+")
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(
+                fields=("package_date", "package_name", "state"), name="unique_loaded_holiday"
+            ),
+        )
+
+    def __str__(self) -> str:
+        return f"{self.package_name} on {self.package_date}"

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rakan.calendar.views import CalendarView
+
+urlpatterns = [path("calendar", CalendarView.as_view())]

@@ -42,15 +42,21 @@ class LeavePeriod:
         return "pm" if self.half_day == HalfDay.PM else "am"
 
 
+def is_charged_date(
+    day: date, *, employee: Employee, leave_type: LeaveType, holidays: HolidayCalendar
+) -> bool:
+    return leave_type.counts_calendar_days or is_working_day(
+        day, employee=employee, holidays=holidays
+    )
+
+
 def count_days_by_year(
     period: LeavePeriod, *, employee: Employee, leave_type: LeaveType, holidays: HolidayCalendar
 ) -> dict[int, Decimal]:
     """Return the days charged to each year that `period` touches, including years that get 0."""
     days_by_year = dict.fromkeys(range(period.start.year, period.end.year + 1), Decimal(0))
     for day in iterate_dates(period.start, period.end):
-        if leave_type.counts_calendar_days or is_working_day(
-            day, employee=employee, holidays=holidays
-        ):
+        if is_charged_date(day, employee=employee, leave_type=leave_type, holidays=holidays):
             days_by_year[day.year] += HALF_DAY if day == period.halved_date else 1
     return days_by_year
 

@@ -3,11 +3,74 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
+from rakan.accounts.models import Employee
+from rakan.approvals.routing import (
+    build_decidable_filter,
+    build_routed_filter,
+    build_visible_filter,
+)
+from rakan.core.errors import InvalidFieldsError, NotFoundError
 from rakan.core.localization import LocalizedText
 from rakan.leave.days import LeavePeriod, Portion, iterate_dates
-from rakan.leave.models import CHARGED_STATUSES, LeaveRequest, LeaveStatus
+from rakan.leave.models import CHARGED_STATUSES, LeaveRequest, LeaveStatus, LeaveType
+from rakan.media.models import MediaFile
+
+
+def get_active_leave_type(leave_type_id: UUID) -> LeaveType:
+    leave_type = LeaveType.objects.filter(id=leave_type_id, is_active=True).first()
+    if leave_type is None:
+        raise InvalidFieldsError(leave_type_id="does_not_exist")
+    return leave_type
+
+
+def get_visible_request(*, viewer: Employee, request_id: UUID) -> LeaveRequest:
+    leave_request = (
+        LeaveRequest.objects.filter(build_visible_filter(viewer=viewer), id=request_id)
+        .select_related("employee", "leave_type")
+        .first()
+    )
+    if leave_request is None:
+        raise NotFoundError
+    return leave_request
+
+
+def can_read_attachment(employee: Employee, file: MediaFile) -> bool:
+    return file.leave_requests.filter(build_visible_filter(viewer=employee)).exists()
+
+
+def list_approval_requests(*, approver: Employee, state: str, scope: str) -> QuerySet[LeaveRequest]:
+    """`state` and `scope` are the values of ApprovalQuerySerializer."""
+    decidable = build_decidable_filter(actor=approver)
+    routed = build_routed_filter(approver=approver)
+    if state == "waiting":
+        return LeaveRequest.objects.filter(
+            decidable if scope == "all" else routed, status=LeaveStatus.PENDING
+        )
+    decided_requests = LeaveRequest.objects.filter(decidable, decided_at__isnull=False)
+    if scope == "all":
+        return decided_requests
+    return decided_requests.filter(routed | Q(decided_by=approver))
+
+
+def list_team_absences(leave_request: LeaveRequest) -> QuerySet[LeaveRequest]:
+    """Return the overlapping requests of the owner's team.
+
+    The team shares the owner's manager, or the department when there is none. Whoever can decide
+    `leave_request` can therefore open every returned request.
+    """
+    owner = leave_request.employee
+    team = (
+        Q(employee__manager=owner.manager_id) if owner.manager_id else Q(employee__dept=owner.dept)
+    )
+    return (
+        list_charged_requests(start=leave_request.start, end=leave_request.end)
+        .filter(team, employee__is_active=True)
+        .exclude(employee=owner)
+        .select_related("employee")
+        .order_by("start", "employee__name")
+    )
 
 
 def list_charged_requests(*, start: date, end: date) -> QuerySet[LeaveRequest]:
