@@ -1,0 +1,79 @@
+"""Possible duplicates. They warn the owner and the approver and never block a claim."""
+
+from dataclasses import dataclass
+
+from django.db import models
+from django.db.models import Exists, OuterRef, QuerySet
+
+from rakan.accounts.models import Employee
+from rakan.claims.models import Claim, ClaimReceipt, ClaimStatus
+from rakan.claims.selectors import list_visible_claims
+
+PAYABLE_STATUSES = (ClaimStatus.SUBMITTED, ClaimStatus.APPROVED, ClaimStatus.REIMBURSED)
+MAX_WARNING_COUNT = 5
+
+
+class DuplicateReason(models.TextChoices):
+    SAME_RECEIPT = "same_receipt", "Same receipt"
+    SAME_DATE_AND_AMOUNT = "same_date_and_amount", "Same date and amount"
+
+
+@dataclass(frozen=True, kw_only=True)
+class DuplicateWarning:
+    reason: DuplicateReason
+    claim: Claim | None  # None when the reader cannot open the matching claim.
+
+
+def list_other_payable_claims(claim_id: object) -> QuerySet[Claim]:
+    return Claim.objects.filter(status__in=PAYABLE_STATUSES).exclude(id=claim_id)
+
+
+def list_duplicate_warnings(*, claim: Claim, viewer: Employee) -> list[DuplicateWarning]:
+    if claim.status == ClaimStatus.REJECTED:
+        return []
+    other_claims = list_other_payable_claims(claim.id)
+    same_receipt_ids = set(
+        other_claims.filter(
+            receipts__file__sha256__in=claim.receipts.values("file__sha256")
+        ).values_list("id", flat=True)
+    )
+    same_amount_ids = set(
+        other_claims.filter(
+            employee=claim.employee_id, date=claim.date, amount_minor_units=claim.amount_minor_units
+        ).values_list("id", flat=True)
+    )
+    matches = list_visible_claims(viewer=viewer).filter(id__in=same_receipt_ids | same_amount_ids)
+    visible_matches = list(matches.order_by("-submitted_at"))
+    warnings = [
+        DuplicateWarning(
+            reason=DuplicateReason.SAME_RECEIPT
+            if match.id in same_receipt_ids
+            else DuplicateReason.SAME_DATE_AND_AMOUNT,
+            claim=match,
+        )
+        for match in visible_matches[:MAX_WARNING_COUNT]
+    ]
+    if same_receipt_ids - {match.id for match in visible_matches}:
+        warnings.append(DuplicateWarning(reason=DuplicateReason.SAME_RECEIPT, claim=None))
+    return warnings
+
+
+def annotate_possible_duplicates(claims: QuerySet[Claim]) -> QuerySet[Claim]:
+    """Add `is_possible_duplicate`: whether list_duplicate_warnings() would find a match."""
+    same_receipt = ClaimReceipt.objects.filter(
+        Exists(
+            list_other_payable_claims(OuterRef("claim")).filter(
+                receipts__file__sha256=OuterRef("file__sha256")
+            )
+        ),
+        claim=OuterRef("id"),
+    )
+    same_amount = list_other_payable_claims(OuterRef("id")).filter(
+        employee=OuterRef("employee"),
+        date=OuterRef("date"),
+        amount_minor_units=OuterRef("amount_minor_units"),
+    )
+    return claims.annotate(
+        is_possible_duplicate=~models.Q(status=ClaimStatus.REJECTED)
+        & (Exists(same_receipt) | Exists(same_amount))
+    )
