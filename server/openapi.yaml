@@ -52,6 +52,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /approvals/claims:
+    get:
+      operationId: listClaimApprovals
+      description: Waiting claims, longest wait first, or decided claims, latest decision
+        first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - routed
+          - all
+          type: string
+          x-spec-enum-id: b88c4f7d0f648eb1
+          default: routed
+          minLength: 1
+        description: '`all` adds the requests that an admin may decide in a manager''s
+          absence.'
+      - in: query
+        name: state
+        schema:
+          enum:
+          - waiting
+          - decided
+          type: string
+          x-spec-enum-id: 966e377dff58364c
+          default: waiting
+          minLength: 1
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClaimReviewItemPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /approvals/leave-requests:
     get:
       operationId: listLeaveApprovals
@@ -94,6 +144,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LeaveApprovalPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /approvals/reimbursements:
+    get:
+      operationId: listClaimsToReimburse
+      description: Approved claims outside any batch, earliest approval first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClaimReviewItemPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /approvals/reimbursements/totals:
+    get:
+      operationId: getReimbursementTotals
+      tags:
+      - approvals
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReimbursementTotals'
           description: ''
         4XX:
           description: The request was refused.
@@ -576,6 +673,366 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CalendarMonth'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims:
+    get:
+      operationId: listClaims
+      description: The caller's own claims, latest date first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - draft
+          - submitted
+          - approved
+          - rejected
+          - reimbursed
+          type: string
+          x-spec-enum-id: 1cf1b327299e246b
+          minLength: 1
+      tags:
+      - claims
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClaimListItemPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createClaim
+      description: Create a draft.
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewClaimRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/{id}:
+    get:
+      operationId: getClaim
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    patch:
+      operationId: updateClaim
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedClaimChangesRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: deleteClaim
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/{id}/approve:
+    post:
+      operationId: approveClaim
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/{id}/copy:
+    post:
+      operationId: copyClaim
+      description: Copy a rejected claim and its receipts to a new draft.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimIdRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/{id}/reimburse:
+    post:
+      operationId: reimburseClaim
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/{id}/reject:
+    post:
+      operationId: rejectClaim
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/{id}/submit:
+    post:
+      operationId: submitClaim
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - claims
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DecisionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Claim'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/recent-trips:
+    get:
+      operationId: listRecentTrips
+      tags:
+      - claims
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Trip'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /claims/totals:
+    get:
+      operationId: getClaimTotals
+      tags:
+      - claims
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnClaimTotals'
           description: ''
         4XX:
           description: The request was refused.
@@ -1516,6 +1973,141 @@ components:
       - events
       - holidays
       - leave
+    Claim:
+      type: object
+      description: A claim with its receipts and history, and what the caller can
+        do with it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - expense
+          - mileage
+          type: string
+          x-spec-enum-id: 86bccf07dbfe3693
+        status:
+          enum:
+          - draft
+          - submitted
+          - approved
+          - rejected
+          - reimbursed
+          type: string
+          x-spec-enum-id: 1cf1b327299e246b
+        title:
+          type: string
+          description: The description, or a mileage claim's route.
+        category:
+          type: string
+          format: uuid
+          nullable: true
+        categoryNames:
+          allOf:
+          - $ref: '#/components/schemas/LocalizedText'
+          nullable: true
+        categoryIcon:
+          enum:
+          - meals
+          - travel
+          - tolls
+          - accommodation
+          - supplies
+          - medical
+          - entertainment
+          - other
+          - null
+          type: string
+          x-spec-enum-id: 1740d7ac30110daf
+          nullable: true
+        date:
+          type: string
+          format: date
+        amount:
+          $ref: '#/components/schemas/Money'
+        description:
+          type: string
+        fromPlace:
+          type: string
+        toPlace:
+          type: string
+        distanceKm:
+          type: number
+          format: double
+          nullable: true
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        ratePerKm:
+          allOf:
+          - $ref: '#/components/schemas/Money'
+          nullable: true
+        submittedAt:
+          type: string
+          format: date-time
+          nullable: true
+        batchId:
+          type: integer
+          nullable: true
+        receiptUrls:
+          type: array
+          items:
+            type: string
+        receipts:
+          type: array
+          items:
+            $ref: '#/components/schemas/MediaFile'
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClaimStatusChange'
+        approvers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Colleague'
+          description: Empty once the claim is decided.
+        duplicateWarnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/DuplicateWarning'
+        availableAction:
+          enum:
+          - edit
+          - decide
+          - reimburse
+          - copy
+          - null
+          type: string
+          x-spec-enum-id: c545cb81de9d3bba
+          nullable: true
+      required:
+      - amount
+      - approvers
+      - availableAction
+      - batchId
+      - category
+      - categoryIcon
+      - categoryNames
+      - date
+      - description
+      - distanceKm
+      - duplicateWarnings
+      - employee
+      - employeeId
+      - fromPlace
+      - history
+      - id
+      - kind
+      - ratePerKm
+      - receiptUrls
+      - receipts
+      - status
+      - submittedAt
+      - title
+      - toPlace
     ClaimCategory:
       type: object
       properties:
@@ -1540,6 +2132,252 @@ components:
       - icon
       - id
       - names
+    ClaimIdRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+    ClaimListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - expense
+          - mileage
+          type: string
+          x-spec-enum-id: 86bccf07dbfe3693
+        status:
+          enum:
+          - draft
+          - submitted
+          - approved
+          - rejected
+          - reimbursed
+          type: string
+          x-spec-enum-id: 1cf1b327299e246b
+        title:
+          type: string
+          description: The description, or a mileage claim's route.
+        category:
+          type: string
+          format: uuid
+          nullable: true
+        categoryNames:
+          allOf:
+          - $ref: '#/components/schemas/LocalizedText'
+          nullable: true
+        categoryIcon:
+          enum:
+          - meals
+          - travel
+          - tolls
+          - accommodation
+          - supplies
+          - medical
+          - entertainment
+          - other
+          - null
+          type: string
+          x-spec-enum-id: 1740d7ac30110daf
+          nullable: true
+        date:
+          type: string
+          format: date
+        amount:
+          $ref: '#/components/schemas/Money'
+        description:
+          type: string
+        fromPlace:
+          type: string
+        toPlace:
+          type: string
+        distanceKm:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - amount
+      - category
+      - categoryIcon
+      - categoryNames
+      - date
+      - description
+      - distanceKm
+      - employeeId
+      - fromPlace
+      - id
+      - kind
+      - status
+      - title
+      - toPlace
+    ClaimListItemPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClaimListItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ClaimReviewItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - expense
+          - mileage
+          type: string
+          x-spec-enum-id: 86bccf07dbfe3693
+        status:
+          enum:
+          - draft
+          - submitted
+          - approved
+          - rejected
+          - reimbursed
+          type: string
+          x-spec-enum-id: 1cf1b327299e246b
+        title:
+          type: string
+          description: The description, or a mileage claim's route.
+        category:
+          type: string
+          format: uuid
+          nullable: true
+        categoryNames:
+          allOf:
+          - $ref: '#/components/schemas/LocalizedText'
+          nullable: true
+        categoryIcon:
+          enum:
+          - meals
+          - travel
+          - tolls
+          - accommodation
+          - supplies
+          - medical
+          - entertainment
+          - other
+          - null
+          type: string
+          x-spec-enum-id: 1740d7ac30110daf
+          nullable: true
+        date:
+          type: string
+          format: date
+        amount:
+          $ref: '#/components/schemas/Money'
+        description:
+          type: string
+        fromPlace:
+          type: string
+        toPlace:
+          type: string
+        distanceKm:
+          type: number
+          format: double
+          nullable: true
+        employee:
+          $ref: '#/components/schemas/Colleague'
+        isPossibleDuplicate:
+          type: boolean
+      required:
+      - amount
+      - category
+      - categoryIcon
+      - categoryNames
+      - date
+      - description
+      - distanceKm
+      - employee
+      - employeeId
+      - fromPlace
+      - id
+      - isPossibleDuplicate
+      - kind
+      - status
+      - title
+      - toPlace
+    ClaimReviewItemPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClaimReviewItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ClaimStatusChange:
+      type: object
+      properties:
+        status:
+          enum:
+          - draft
+          - submitted
+          - approved
+          - rejected
+          - reimbursed
+          type: string
+          x-spec-enum-id: 1cf1b327299e246b
+        at:
+          type: string
+          format: date-time
+        byId:
+          type: string
+          format: uuid
+        byName:
+          type: string
+        note:
+          type: string
+      required:
+      - at
+      - byId
+      - byName
+      - note
+      - status
+    ClaimSummary:
+      type: object
+      properties:
+        waitingCount:
+          type: integer
+          description: Submitted claims routed to the caller.
+        toReimburseCount:
+          type: integer
+          description: 0 unless the caller is an admin.
+      required:
+      - toReimburseCount
+      - waitingCount
+    ClaimTotal:
+      type: object
+      properties:
+        claimCount:
+          type: integer
+        amount:
+          $ref: '#/components/schemas/Money'
+      required:
+      - amount
+      - claimCount
     ClockEvent:
       type: object
       properties:
@@ -2194,6 +3032,37 @@ components:
       required:
       - platform
       - token
+    DuplicateClaim:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - id
+      - title
+    DuplicateWarning:
+      type: object
+      properties:
+        reason:
+          enum:
+          - same_receipt
+          - same_date_and_amount
+          type: string
+          x-spec-enum-id: 3ea09aa8a3d05a0a
+        claim:
+          allOf:
+          - $ref: '#/components/schemas/DuplicateClaim'
+          nullable: true
+      required:
+      - claim
+      - reason
     EmployeeShift:
       type: object
       properties:
@@ -2407,10 +3276,13 @@ components:
           $ref: '#/components/schemas/AttendanceSummary'
         leave:
           $ref: '#/components/schemas/LeaveSummary'
+        claims:
+          $ref: '#/components/schemas/ClaimSummary'
         notifications:
           $ref: '#/components/schemas/NotificationSummary'
       required:
       - attendance
+      - claims
       - employee
       - leave
       - notifications
@@ -2968,6 +3840,66 @@ components:
       required:
       - currency
       - minorUnits
+    MoneyRequest:
+      type: object
+      properties:
+        minorUnits:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+        currency:
+          enum:
+          - MYR
+          type: string
+          x-spec-enum-id: de910dae01330e3b
+      required:
+      - currency
+      - minorUnits
+    NewClaimRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - expense
+          - mileage
+          type: string
+          x-spec-enum-id: 86bccf07dbfe3693
+        category:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        amount:
+          allOf:
+          - $ref: '#/components/schemas/MoneyRequest'
+          description: Ignored for a mileage claim.
+        description:
+          type: string
+          maxLength: 500
+        fromPlace:
+          type: string
+          maxLength: 120
+        toPlace:
+          type: string
+          maxLength: 120
+        distanceKm:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          exclusiveMaximum: true
+          nullable: true
+        receiptUrls:
+          type: array
+          items:
+            type: string
+      required:
+      - kind
     Notification:
       type: object
       properties:
@@ -3073,6 +4005,16 @@ components:
       - siteName
       - staleAt
       - startAt
+    OwnClaimTotals:
+      type: object
+      properties:
+        submitted:
+          $ref: '#/components/schemas/ClaimTotal'
+        approved:
+          $ref: '#/components/schemas/ClaimTotal'
+      required:
+      - approved
+      - submitted
     OwnLeaveRequest:
       type: object
       properties:
@@ -3173,6 +4115,46 @@ components:
       required:
       - currentPassword
       - newPassword
+    PatchedClaimChangesRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - expense
+          - mileage
+          type: string
+          x-spec-enum-id: 86bccf07dbfe3693
+        category:
+          type: string
+          format: uuid
+          nullable: true
+        date:
+          type: string
+          format: date
+        amount:
+          allOf:
+          - $ref: '#/components/schemas/MoneyRequest'
+          description: Ignored for a mileage claim.
+        description:
+          type: string
+          maxLength: 500
+        fromPlace:
+          type: string
+          maxLength: 120
+        toPlace:
+          type: string
+          maxLength: 120
+        distanceKm:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0
+          exclusiveMaximum: true
+          nullable: true
+        receiptUrls:
+          type: array
+          items:
+            type: string
     PatchedProfileChangesRequest:
       type: object
       description: The fields that an employee may change. Any other field in the
@@ -3333,6 +4315,16 @@ components:
       - localName
       - name
       - names
+    ReimbursementTotals:
+      type: object
+      properties:
+        toReimburse:
+          $ref: '#/components/schemas/ClaimTotal'
+        inOpenBatches:
+          $ref: '#/components/schemas/ClaimTotal'
+      required:
+      - inOpenBatches
+      - toReimburse
     SessionEmployee:
       type: object
       description: What the app keeps about the signed-in employee. Reads no related
@@ -3579,6 +4571,23 @@ components:
           minLength: 1
       required:
       - refreshToken
+    Trip:
+      type: object
+      properties:
+        fromPlace:
+          type: string
+        toPlace:
+          type: string
+        distanceKm:
+          type: number
+          format: double
+        description:
+          type: string
+      required:
+      - description
+      - distanceKm
+      - fromPlace
+      - toPlace
     UploadRequest:
       type: object
       properties:

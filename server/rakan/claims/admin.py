@@ -3,11 +3,9 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import Http404, HttpRequest, HttpResponseBase
-from django.shortcuts import redirect
 from django.utils.text import Truncator
 from unfold.contrib.filters.admin import RangeDateFilter
-from unfold.decorators import action, display
-from unfold.enums import ActionVariant
+from unfold.decorators import display
 
 from rakan.claims import batch_pages, claim_pages, exports
 from rakan.claims.models import Claim, ClaimStatus, ReimbursementBatch
@@ -39,17 +37,13 @@ class StageFilter(admin.SimpleListFilter):
 class ClaimRecordAdmin(ReadOnlyModelAdmin):
     """Claims and batches have no form: their pages offer the state machine's transitions only."""
 
-    actions_list = ("open_new_batch_page",)
+    change_list_template = "claims/change_list.html"
 
     def get_record(self, request: HttpRequest, object_id: str) -> Any:
         record = self.get_object(request, object_id)
         if record is None:
             raise Http404
         return record
-
-    @action(description="New batch", icon="payments", variant=ActionVariant.PRIMARY)
-    def open_new_batch_page(self, request: HttpRequest) -> HttpResponseBase:
-        return redirect("batch-create")
 
 
 @admin.register(Claim)

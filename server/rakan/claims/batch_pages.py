@@ -11,7 +11,7 @@ from django.urls import reverse
 
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.claims import batches, exports
-from rakan.claims.duplicates import annotate_possible_duplicates
+from rakan.claims.duplicates import build_duplicate_filter
 from rakan.claims.models import MAX_REFERENCE_LENGTH, BatchStatus, Claim, ReimbursementBatch
 from rakan.claims.selectors import compute_claim_total, list_claims_to_reimburse
 from rakan.core.admin import confirm_action, render_page
@@ -50,10 +50,10 @@ def list_batch_facts(batch: ReimbursementBatch) -> list[tuple[str, object]]:
 
 def describe_claims(claims: QuerySet[Claim]) -> dict[str, Any]:
     """Return the context of `claims/employee_totals.html`."""
-    flagged_claims = annotate_possible_duplicates(claims.select_related("employee"))
+    possible_duplicates = claims.filter(build_duplicate_filter()).select_related("employee")
     return {
         "employee_totals": exports.list_employee_totals(claims),
-        "possible_duplicates": flagged_claims.filter(is_possible_duplicate=True).order_by("date"),
+        "possible_duplicates": possible_duplicates.order_by("date"),
     }
 
 

@@ -1,9 +1,10 @@
 """Possible duplicates. They warn the owner and the approver and never block a claim."""
 
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.db import models
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from rakan.accounts.models import Employee
 from rakan.claims.models import Claim, ClaimReceipt, ClaimStatus
@@ -24,7 +25,7 @@ class DuplicateWarning:
     claim: Claim | None  # None when the reader cannot open the matching claim.
 
 
-def list_other_payable_claims(claim_id: object) -> QuerySet[Claim]:
+def list_other_payable_claims(claim_id: UUID | OuterRef) -> QuerySet[Claim]:
     return Claim.objects.filter(status__in=PAYABLE_STATUSES).exclude(id=claim_id)
 
 
@@ -58,8 +59,8 @@ def list_duplicate_warnings(*, claim: Claim, viewer: Employee) -> list[Duplicate
     return warnings
 
 
-def annotate_possible_duplicates(claims: QuerySet[Claim]) -> QuerySet[Claim]:
-    """Add `is_possible_duplicate`: whether list_duplicate_warnings() would find a match."""
+def build_duplicate_filter() -> Q:
+    """Match the claims for which list_duplicate_warnings() finds something."""
     same_receipt = ClaimReceipt.objects.filter(
         Exists(
             list_other_payable_claims(OuterRef("claim")).filter(
@@ -73,7 +74,4 @@ def annotate_possible_duplicates(claims: QuerySet[Claim]) -> QuerySet[Claim]:
         date=OuterRef("date"),
         amount_minor_units=OuterRef("amount_minor_units"),
     )
-    return claims.annotate(
-        is_possible_duplicate=~models.Q(status=ClaimStatus.REJECTED)
-        & (Exists(same_receipt) | Exists(same_amount))
-    )
+    return ~Q(status=ClaimStatus.REJECTED) & (Exists(same_receipt) | Exists(same_amount))

@@ -10,7 +10,7 @@ from rakan.accounts.authentication import get_employee
 from rakan.accounts.permissions import require_admin
 from rakan.approvals.serializers import ApprovalQuerySerializer
 from rakan.claims import selectors
-from rakan.claims.duplicates import annotate_possible_duplicates
+from rakan.claims.duplicates import build_duplicate_filter
 from rakan.claims.models import Claim
 from rakan.claims.serializers import ClaimReviewItemSerializer, ReimbursementTotalsSerializer
 from rakan.core.pagination import PageQuerySerializer, create_page_response, create_page_schema
@@ -20,7 +20,9 @@ from rakan.core.serializers import parse_query
 def create_review_page_response(
     request: Request, claims: QuerySet[Claim], *, ordering: str
 ) -> Response:
-    claims = annotate_possible_duplicates(claims.select_related("employee", "category"))
+    claims = claims.select_related("employee", "category").annotate(
+        is_possible_duplicate=build_duplicate_filter()
+    )
     return create_page_response(
         request, claims, ClaimReviewItemSerializer, ordering=(ordering, "id")
     )
