@@ -680,6 +680,292 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /channels:
+    get:
+      operationId: listChannels
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChannelPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createChannel
+      description: The HTTP form of the socket event `channel:create`.
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewChannelRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /channels/{id}:
+    get:
+      operationId: getChannel
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /channels/{id}/leave:
+    post:
+      operationId: leaveGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /channels/{id}/members:
+    get:
+      operationId: listChannelMembers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ColleaguePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: addGroupMembers
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMembersRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /channels/{id}/messages:
+    get:
+      operationId: listMessages
+      description: |-
+        Up to 50 messages in ascending order: those after `after`, else the latest before `before`.
+
+        `nextCursor` is the next value of `after` if that was given, and otherwise of `before`.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /channels/{id}/read:
+    post:
+      operationId: markChannelRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadPositionRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadUpdate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /channels/{id}/rename:
+    post:
+      operationId: renameGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - channels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupNameRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Channel'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /claims:
     get:
       operationId: listClaims
@@ -1155,6 +1441,29 @@ paths:
               schema:
                 $ref: '#/components/schemas/ClockEventDetail'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /comments/{id}:
+    delete:
+      operationId: deleteComment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1685,6 +1994,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /messages:
+    post:
+      operationId: sendMessage
+      description: The HTTP form of the socket event `message:send`.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /notifications:
     get:
       operationId: listNotifications
@@ -1744,6 +2086,267 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /posts:
+    get:
+      operationId: listPosts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createPost
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPostRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /posts/{id}:
+    get:
+      operationId: getPost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: deletePost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /posts/{id}/comments:
+    get:
+      operationId: listComments
+      description: Newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: createComment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCommentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /posts/{id}/like:
+    put:
+      operationId: likePost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: unlikePost
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /posts/{id}/likes:
+    get:
+      operationId: listPostLikers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ColleaguePage'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1973,6 +2576,58 @@ components:
       - events
       - holidays
       - leave
+    Channel:
+      type: object
+      description: A channel as one member sees it. A group has a `name`; a direct
+        conversation has a `peer`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        peer:
+          allOf:
+          - $ref: '#/components/schemas/Peer'
+          nullable: true
+        memberCount:
+          type: integer
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        lastReadSequence:
+          type: integer
+        unreadCount:
+          type: integer
+      required:
+      - id
+      - lastMessage
+      - lastReadSequence
+      - memberCount
+      - name
+      - peer
+      - unreadCount
+    ChannelPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Channel'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    ChatSummary:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     Claim:
       type: object
       description: A claim with its receipts and history, and what the caller can
@@ -2667,6 +3322,45 @@ components:
       required:
       - nextCursor
       - results
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        postId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/Colleague'
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - authorId
+      - createdAt
+      - id
+      - postId
+      - text
+    CommentPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Company:
       type: object
       properties:
@@ -3231,6 +3925,15 @@ components:
           minLength: 1
       required:
       - email
+    GroupNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
     Health:
       type: object
       properties:
@@ -3278,10 +3981,13 @@ components:
           $ref: '#/components/schemas/LeaveSummary'
         claims:
           $ref: '#/components/schemas/ClaimSummary'
+        chat:
+          $ref: '#/components/schemas/ChatSummary'
         notifications:
           $ref: '#/components/schemas/NotificationSummary'
       required:
       - attendance
+      - chat
       - claims
       - employee
       - leave
@@ -3807,6 +4513,63 @@ components:
       - thumbnailUrl
       - url
       - width
+    Message:
+      type: object
+      description: Also the payload of the socket event `message:new`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        sender:
+          $ref: '#/components/schemas/Colleague'
+        kind:
+          enum:
+          - text
+          - photo
+          - gif
+          - file
+          - group_created
+          - group_renamed
+          - members_added
+          - member_left
+          type: string
+          x-spec-enum-id: 29eb01cdd2e643da
+        text:
+          type: string
+        attachment:
+          allOf:
+          - $ref: '#/components/schemas/MediaFile'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - attachment
+      - channelId
+      - createdAt
+      - id
+      - kind
+      - sender
+      - sequence
+      - text
+    MessagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     MissingClockOut:
       type: object
       properties:
@@ -3855,6 +4618,25 @@ components:
       required:
       - currency
       - minorUnits
+    NewChannelRequest:
+      type: object
+      description: Also the payload of the socket event `channel:create`. A `name`
+        makes it a group.
+      properties:
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 60
+      required:
+      - memberIds
     NewClaimRequest:
       type: object
       properties:
@@ -3900,6 +4682,65 @@ components:
             type: string
       required:
       - kind
+    NewCommentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - text
+    NewMembersRequest:
+      type: object
+      properties:
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+      required:
+      - memberIds
+    NewMessageRequest:
+      type: object
+      description: Also the payload of the socket event `message:send`. Takes exactly
+        one kind of content.
+      properties:
+        id:
+          type: string
+          format: uuid
+        channelId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        attachmentUrl:
+          type: string
+        gifUrl:
+          type: string
+      required:
+      - channelId
+    NewPostRequest:
+      type: object
+      description: A post needs text, a photo or both.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 2000
+        photoUrls:
+          type: array
+          items:
+            type: string
+          maxItems: 9
     Notification:
       type: object
       properties:
@@ -4191,6 +5032,82 @@ components:
           x-spec-enum-id: 37a5dcfe86772478
         biometricEnabled:
           type: boolean
+    Peer:
+      type: object
+      description: The only fields of an employee that another employee receives.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        dept:
+          type: string
+        photoUrl:
+          type: string
+          nullable: true
+        isActive:
+          type: boolean
+      required:
+      - dept
+      - id
+      - isActive
+      - name
+      - photoUrl
+    Post:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/Colleague'
+        text:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/MediaFile'
+        likeCount:
+          type: integer
+        isLiked:
+          type: boolean
+        commentCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - authorId
+      - commentCount
+      - createdAt
+      - id
+      - isLiked
+      - likeCount
+      - photoUrls
+      - photos
+      - text
+    PostPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Profile:
       type: object
       description: What the app keeps about the signed-in employee. Reads no related
@@ -4315,6 +5232,13 @@ components:
       - localName
       - name
       - names
+    ReadPositionRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
     ReimbursementTotals:
       type: object
       properties:
@@ -4588,6 +5512,24 @@ components:
       - distanceKm
       - fromPlace
       - toPlace
+    UnreadUpdate:
+      type: object
+      description: Also the payload of the socket event `unread:update`.
+      properties:
+        channelId:
+          type: string
+          format: uuid
+        lastReadSequence:
+          type: integer
+        unreadCount:
+          type: integer
+        totalUnreadCount:
+          type: integer
+      required:
+      - channelId
+      - lastReadSequence
+      - totalUnreadCount
+      - unreadCount
     UploadRequest:
       type: object
       properties:

@@ -2,13 +2,16 @@
 
 from typing import Any
 
+from rest_framework import serializers
+
 from rakan.accounts.models import Employee
+from rakan.chat.selectors import count_unread_messages
 from rakan.core.serializers import Serializer
 
 
 class ChatSummarySerializer(Serializer):
-    pass
+    unread_count = serializers.IntegerField()
 
 
 def get_chat_summary(*, employee: Employee) -> dict[str, Any]:
-    return {}
+    return {"unread_count": count_unread_messages(employee=employee)}

@@ -11,11 +11,16 @@ import socketio
 from django.conf import settings
 from django.db import close_old_connections
 from djangorestframework_camel_case.util import underscoreize
-from rest_framework_simplejwt.tokens import AccessToken
+from rest_framework_simplejwt.tokens import AccessToken, Token
 
 from rakan.accounts.models import Employee
 from rakan.accounts.permissions import require_own_password
-from rakan.accounts.sessions import SESSION_CLAIM, decode_token, get_live_session
+from rakan.accounts.sessions import (
+    SESSION_CLAIM,
+    create_session_expired_error,
+    decode_token,
+    get_live_session,
+)
 from rakan.core.error_handlers import describe_error
 from rakan.core.errors import DomainError
 from rakan.realtime.publishing import encode_payload
@@ -55,13 +60,26 @@ def get_session_employee(session_id: str) -> Employee:
     return employee
 
 
+def authenticate_handshake(auth: object) -> Token:
+    encoded_token = auth.get("token") if isinstance(auth, dict) else None
+    # PyJWT raises UnicodeEncodeError, not a token error, for a lone surrogate.
+    if not isinstance(encoded_token, str) or not encoded_token.isascii():
+        raise create_session_expired_error()
+    token = decode_token(AccessToken, encoded_token)
+    get_session_employee(token[SESSION_CLAIM])
+    return token
+
+
 async def handle_connect(sid: str, environ: object, auth: object = None) -> None:
     try:
-        token = decode_token(AccessToken, str(auth.get("token")) if isinstance(auth, dict) else "")
-        session_id = token[SESSION_CLAIM]
-        await run_with_database(lambda: get_session_employee(session_id))
+        token = await run_with_database(lambda: authenticate_handshake(auth))
     except DomainError as error:
         raise socketio.exceptions.ConnectionRefusedError(error.code) from None
+    except Exception:
+        # python-socketio would leave the handshake unanswered, and the client would never retry.
+        logger.exception("Socket authentication failed")
+        raise socketio.exceptions.ConnectionRefusedError("server_error") from None
+    session_id = token[SESSION_CLAIM]
     await socket_server.save_session(sid, {"session_id": session_id})
     await socket_server.enter_room(sid, session_id)
     expiry_timers[sid] = asyncio.get_running_loop().call_later(

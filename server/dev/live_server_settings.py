@@ -1,0 +1,6 @@
+"""Settings of the Uvicorn processes that the socket tests and the chat benchmark start."""
+
+from dev.settings import *
+
+DEBUG = False
+SOCKET_ALLOWED_ORIGINS = [PUBLIC_URL]
