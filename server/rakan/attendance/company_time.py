@@ -1,5 +1,6 @@
 """Converts between instants and the dates and times of the company time zone."""
 
+from calendar import monthrange
 from datetime import UTC, date, datetime, time, timedelta
 
 from django.utils import timezone
@@ -32,3 +33,7 @@ def get_week_start(day: date) -> date:
 def compute_shift_period(day: date, start: time, end: time) -> tuple[datetime, datetime]:
     end_date = day + ONE_DAY if end < start else day
     return convert_to_instant(day, start), convert_to_instant(end_date, end)
+
+
+def get_month_end(day: date) -> date:
+    return day.replace(day=monthrange(day.year, day.month)[1])

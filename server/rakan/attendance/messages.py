@@ -86,12 +86,12 @@ CLOCK_OUT_REMINDER_BODY = LocalizedText(
 ROSTER_CHANGED_TITLE = LocalizedText(
     en="Your schedule changed", ms="Jadual syif anda berubah", zh="您的排班表已更改"
 )
-ROSTER_CHANGED_DATE_BODY = LocalizedText(
-    en="Check your schedule for {date}.",
-    ms="Semak jadual anda untuk {date}.",
-    zh="请查看 {date} 的排班。",
+ROSTER_DATE_BODY = LocalizedText(
+    en="Check your schedule for {start}.",
+    ms="Semak jadual anda untuk {start}.",
+    zh="请查看 {start} 的排班。",
 )
-ROSTER_CHANGED_RANGE_BODY = LocalizedText(
+ROSTER_RANGE_BODY = LocalizedText(
     en="Check your schedule from {start} to {end}.",
     ms="Semak jadual anda dari {start} hingga {end}.",
     zh="请查看 {start} 至 {end} 的排班。",

@@ -1,0 +1,143 @@
+"""Turns a weekly pattern or an existing week into new shifts and conflicts. Writes nothing."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import date, time, timedelta
+from uuid import UUID
+
+from rakan.accounts.models import Employee
+from rakan.attendance.models import Shift
+from rakan.attendance.roster import (
+    ShiftConflict,
+    find_shift_conflicts,
+    get_editable_values,
+    list_neighbouring_shifts,
+)
+from rakan.company.selectors import load_holiday_calendar
+from rakan.core.errors import InvalidInputError
+from rakan.leave.days import iterate_dates
+
+MAX_PLANNED_SHIFT_COUNT = 50_000
+
+# The (start, end) of each shift, by date.weekday().
+WeeklyPattern = Mapping[int, Sequence[tuple[time, time]]]
+
+
+@dataclass(frozen=True, kw_only=True)
+class RosterPlan:
+    new_shifts: list[Shift]
+    conflicts: list[ShiftConflict]
+    existing_count: int  # Identical to a stored shift.
+    holiday_count: int
+    employees_without_site: Sequence[Employee]
+
+
+def require_plan_size(shift_count: int) -> None:
+    if shift_count > MAX_PLANNED_SHIFT_COUNT:
+        raise InvalidInputError(
+            "roster_too_large",
+            f"This makes {shift_count:,} shifts and the limit is {MAX_PLANNED_SHIFT_COUNT:,}. "
+            "Choose fewer people or a shorter period",
+        )
+
+
+def exclude_holidays(shifts: list[Shift]) -> list[Shift]:
+    if not shifts:
+        return []
+    dates = [shift.date for shift in shifts]
+    holidays = load_holiday_calendar(start=min(dates), end=max(dates))
+    return [
+        shift
+        for shift in shifts
+        if holidays.find_holiday(shift.date, site_id=shift.employee.site_id) is None
+    ]
+
+
+def create_plan(
+    candidates: Iterable[Shift],
+    *,
+    skips_holidays: bool,
+    employees_without_site: Sequence[Employee] = (),
+) -> RosterPlan:
+    employed = [
+        shift for shift in candidates if (shift.employee.join_date or date.min) <= shift.date
+    ]
+    due = exclude_holidays(employed) if skips_holidays else employed
+    stored = {
+        (shift.employee_id, get_editable_values(shift)) for shift in list_neighbouring_shifts(due)
+    }
+    missing = [
+        shift for shift in due if (shift.employee_id, get_editable_values(shift)) not in stored
+    ]
+    conflicts = find_shift_conflicts(missing)
+    conflict_indexes = {conflict.index for conflict in conflicts}
+    return RosterPlan(
+        new_shifts=[shift for index, shift in enumerate(missing) if index not in conflict_indexes],
+        conflicts=conflicts,
+        existing_count=len(due) - len(missing),
+        holiday_count=len(employed) - len(due),
+        employees_without_site=employees_without_site,
+    )
+
+
+def plan_pattern(
+    *,
+    employees: Sequence[Employee],
+    pattern: WeeklyPattern,
+    start: date,
+    end: date,
+    site_id: UUID | None = None,
+    skips_holidays: bool = True,
+) -> RosterPlan:
+    """Plan `pattern` from `start` to `end`, at `site_id` or else each employee's home site."""
+    slots = [
+        (day, start_time, end_time)
+        for day in iterate_dates(start, end)
+        for start_time, end_time in pattern.get(day.weekday(), ())
+    ]
+    require_plan_size(len(slots) * len(employees))
+    return create_plan(
+        (
+            Shift(
+                employee=employee, date=day, start=start_time, end=end_time, site_id=shift_site_id
+            )
+            for employee in employees
+            if (shift_site_id := site_id or employee.site_id)
+            for day, start_time, end_time in slots
+        ),
+        skips_holidays=skips_holidays,
+        employees_without_site=[
+            employee for employee in employees if not (site_id or employee.site_id)
+        ],
+    )
+
+
+def plan_week_copy(
+    *,
+    employees: Sequence[Employee],
+    source_start: date,
+    target_start: date,
+    week_count: int = 1,
+    skips_holidays: bool = True,
+) -> RosterPlan:
+    """Plan the week of `source_start` again in `week_count` weeks from `target_start`."""
+    employees_by_id = {employee.id: employee for employee in employees}
+    source_shifts = Shift.objects.filter(
+        employee_id__in=employees_by_id,
+        date__range=(source_start, source_start + timedelta(days=6)),
+    ).order_by("employee__name", "date", "start")
+    require_plan_size(len(source_shifts) * week_count)
+    return create_plan(
+        (
+            Shift(
+                employee=employees_by_id[shift.employee_id],
+                date=shift.date + (target_start - source_start) + timedelta(weeks=week_index),
+                start=shift.start,
+                end=shift.end,
+                site_id=shift.site_id,
+            )
+            for shift in source_shifts
+            for week_index in range(week_count)
+        ),
+        skips_holidays=skips_holidays,
+    )
