@@ -8,7 +8,7 @@ from django import forms
 from django.contrib import admin, messages
 from django.contrib.admin.helpers import ACTION_CHECKBOX_NAME
 from django.db import models, transaction
-from django.http import HttpRequest, HttpResponse, HttpResponseBase
+from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, reverse
@@ -155,6 +155,19 @@ class ModelAdmin(UnfoldModelAdmin):
             add_domain_error(form, request.META[SAVE_ERROR_KEY])
 
         return type(form_class.__name__, (form_class,), {"clean": clean_with_save_error})
+
+    def history_view(self, request: HttpRequest, object_id: str, extra_context: Any = None) -> Any:
+        if not hasattr(self.opts, "simple_history_manager_attribute"):
+            return super().history_view(request, object_id, extra_context)
+        record = self.get_record_or_404(request, object_id)
+        query = {"kind": self.opts.model_name, "record": record.pk}
+        return redirect(reverse("audit-trail", query=query))
+
+    def get_record_or_404(self, request: HttpRequest, object_id: str) -> Any:
+        record = self.get_object(request, object_id)
+        if record is None:
+            raise Http404
+        return record
 
     def get_changelist_url(self) -> str:
         return reverse(f"admin:{self.opts.app_label}_{self.opts.model_name}_changelist")

@@ -12,9 +12,9 @@ from rakan.accounts.models import AccountEmailKind, Employee
 from rakan.accounts.selectors import lock_employee
 from rakan.accounts.sessions import revoke_device_sessions
 from rakan.backoffice.audit.writes import save_with_history
-from rakan.backoffice.employees.selectors import filter_invitable_employees
+from rakan.backoffice.employees.selectors import filter_invitable_employees, filter_without_own_password
 from rakan.company.selectors import lock_company
-from rakan.core.errors import ConflictError
+from rakan.core.errors import ConflictError, TooLargeError
 from rakan.core.localization import LocalizedText
 from rakan.notifications.models import NotificationKind
 from rakan.notifications.services import notify_employees
@@ -22,6 +22,8 @@ from rakan.realtime.targets import TargetType
 
 # Without the characters that are easily confused on paper: 0, 1, i, l and o.
 PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
+# Hashing is slow by design, and the request has to finish before the proxy's timeout.
+MAX_PASSWORD_COUNT = 200
 
 ACCESS_CHANGED_TITLE = LocalizedText(
     en="HR changed your sign-in",
@@ -83,3 +85,17 @@ def issue_one_time_password(*, employee_id: UUID, actor: Employee) -> str:
     )
     revoke_changed_access(employees=[employee])
     return password
+
+
+@transaction.atomic
+def issue_first_passwords(
+    *, employees: QuerySet[Employee], actor: Employee
+) -> list[tuple[Employee, str]]:
+    """Issue a one-time password to those of `employees` who have never chosen their own."""
+    recipients = list(filter_without_own_password(employees).order_by("name"))
+    if len(recipients) > MAX_PASSWORD_COUNT:
+        raise TooLargeError("too_many_employees", f"Select at most {MAX_PASSWORD_COUNT} people")
+    return [
+        (employee, issue_one_time_password(employee_id=employee.id, actor=actor))
+        for employee in recipients
+    ]

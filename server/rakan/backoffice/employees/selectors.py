@@ -3,11 +3,12 @@ from datetime import timedelta
 from django.conf import settings
 from django.contrib.auth.hashers import UNUSABLE_PASSWORD_PREFIX
 from django.db import models
-from django.db.models import Case, OuterRef, Q, QuerySet, Subquery, Value, When
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Subquery, Value, When
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
-from rakan.accounts.models import AccountEmail, AccountEmailKind, Employee
+from rakan.accounts.models import AccountEmail, AccountEmailKind, Employee, Role
+from rakan.attendance.models import Shift
 
 HAS_NO_PASSWORD = Q(password="") | Q(password__startswith=UNUSABLE_PASSWORD_PREFIX)
 
@@ -70,3 +71,23 @@ def filter_invitable_employees(employees: QuerySet[Employee]) -> QuerySet[Employ
         AccountState.INVITED,
         AccountState.EXPIRED,
     )
+
+
+def filter_without_own_password(employees: QuerySet[Employee]) -> QuerySet[Employee]:
+    return employees.filter(HAS_NO_PASSWORD | Q(must_change_password=True), is_active=True)
+
+
+def filter_without_manager(employees: QuerySet[Employee]) -> QuerySet[Employee]:
+    """Keep the active employees whose requests go to the admins. An admin needs no manager."""
+    return employees.filter(Q(manager=None) | Q(manager__is_active=False), is_active=True).exclude(
+        role=Role.ADMIN
+    )
+
+
+def filter_without_shifts_next_week(employees: QuerySet[Employee]) -> QuerySet[Employee]:
+    today = timezone.localdate()
+    monday = today + timedelta(days=7 - today.weekday())
+    shifts = Shift.objects.filter(
+        employee=OuterRef("id"), date__range=(monday, monday + timedelta(days=6))
+    )
+    return employees.filter(~Exists(shifts), is_active=True)

@@ -39,6 +39,10 @@ class RowChange(NamedTuple):
     is_new: bool
     fields: list[FieldChange]
 
+    @property
+    def is_update(self) -> bool:
+        return not self.is_new
+
 
 @dataclass
 class ImportReport:

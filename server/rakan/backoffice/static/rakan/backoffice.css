@@ -43,6 +43,8 @@ a.rk-card:hover { border-color: var(--rk-accent); }
 .rk-facts dt { color: var(--rk-muted); }
 .rk-facts dd { color: var(--rk-text); font-weight: 500; overflow-wrap: anywhere; }
 .rk-changes { display: flex; flex-wrap: wrap; gap: 2px 18px; overflow-wrap: anywhere; }
+.rk-nowrap { white-space: nowrap; }
+.rk-code { color: var(--rk-text); font-size: 16px; letter-spacing: 0.04em; user-select: all; }
 .rk-value { color: var(--rk-text); }
 
 /* Tones colour a chip, a notice or an icon. */
@@ -86,3 +88,7 @@ a.rk-card:hover { border-color: var(--rk-accent); }
 .rk-progress progress { width: 100%; margin-top: 8px; accent-color: var(--rk-accent); }
 @keyframes rk-appear { from { opacity: 0; } }
 #main [aria-busy="true"] { cursor: progress; opacity: 0.7; }
+
+@media print {
+  #page > :not(#main), #header-inner .rk-row { display: none; }
+}

@@ -2,7 +2,7 @@
   {% for field in fields %}
     <li>
       <span class="rk-muted">{{ field.label }}:</span>
-      {% if not is_new %}{{ field.old_value|default:"(empty)" }} →{% endif %}
+      {% if has_old_values %}{{ field.old_value|default:"(empty)" }} →{% endif %}
       <span class="rk-value">{{ field.new_value|default:"(empty)" }}</span>
     </li>
   {% endfor %}

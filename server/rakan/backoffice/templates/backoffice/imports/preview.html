@@ -37,7 +37,7 @@
               <td class="rk-number">{{ change.row_number }}</td>
               <td><span class="rk-chip {{ change.is_new|yesno:'rk-success,rk-warning' }}">{{ change.is_new|yesno:"New,Changed" }}</span></td>
               <th scope="row" class="rk-label-cell">{{ change.label }}</th>
-              <td>{% include "backoffice/field_changes.html" with fields=change.fields is_new=change.is_new %}</td>
+              <td>{% include "backoffice/field_changes.html" with fields=change.fields has_old_values=change.is_update %}</td>
             </tr>
           {% endfor %}
         </tbody>
