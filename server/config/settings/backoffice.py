@@ -1,6 +1,7 @@
 from django.templatetags.static import static
 
 FORMAT_MODULE_PATH = "rakan.backoffice.formats"
+LOGOUT_REDIRECT_URL = "admin:login"
 
 UNFOLD = {
     "SITE_TITLE": "Rakan",

@@ -17,7 +17,8 @@ def list_referring_foreign_keys() -> list["models.ForeignKey[MediaFile, MediaFil
     return [
         relation.field
         for relation in MediaFile._meta.get_fields(include_hidden=True)
-        if isinstance(relation, models.ManyToOneRel) and getattr(relation.field, "db_constraint", True)
+        if isinstance(relation, models.ManyToOneRel)
+        and getattr(relation.field, "db_constraint", True)
     ]
 
 

@@ -4,7 +4,9 @@ from django.contrib import admin
 from django.contrib.auth import admin as auth_admin
 from django.contrib.auth.models import Group
 
-__all__ = ["auth_admin"]
+from rakan.backoffice.admin import company, employees
+
+__all__ = ["auth_admin", "company", "employees"]
 
 # The role is the only permission, so the groups that auth_admin registers have no use.
 admin.site.unregister(Group)

@@ -44,7 +44,9 @@ AUDITED_KINDS = {
     for kind in (
         AuditedKind(Employee, "Employee", ("name", "employee_number"), lambda row: row.name),
         AuditedKind(Site, "Site", ("name",), lambda row: row.name),
-        AuditedKind(Shift, "Shift", OWNER_PATHS, lambda row: f"{row.employee}, {row.date:%d/%m/%Y}"),
+        AuditedKind(
+            Shift, "Shift", OWNER_PATHS, lambda row: f"{row.employee}, {row.date:%d/%m/%Y}"
+        ),
         AuditedKind(
             LeaveBalance,
             "Leave balance",
@@ -110,17 +112,23 @@ def list_field_changes(kind: AuditedKind, version: Any, previous: Any) -> list[F
 
 
 def load_entries(kind: AuditedKind, history_ids: list[int]) -> Iterator[AuditEntry]:
-    earlier_ids = kind.model.history.filter(id=OuterRef("id"), history_id__lt=OuterRef("history_id"))
+    earlier_ids = kind.model.history.filter(
+        id=OuterRef("id"), history_id__lt=OuterRef("history_id")
+    )
     versions = list(
         kind.list_versions()
         .filter(history_id__in=history_ids)
-        .annotate(previous_id=Subquery(earlier_ids.order_by("-history_id").values("history_id")[:1]))
+        .annotate(
+            previous_id=Subquery(earlier_ids.order_by("-history_id").values("history_id")[:1])
+        )
     )
     previous_versions = kind.list_versions().in_bulk(
         [version.previous_id for version in versions if version.history_type == "~"]
     )
     for version in versions:
-        previous = previous_versions.get(version.previous_id) if version.history_type == "~" else None
+        previous = (
+            previous_versions.get(version.previous_id) if version.history_type == "~" else None
+        )
         yield AuditEntry(
             at=version.history_date,
             actor=version.history_user,

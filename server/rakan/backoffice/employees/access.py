@@ -12,7 +12,10 @@ from rakan.accounts.models import AccountEmailKind, Employee
 from rakan.accounts.selectors import lock_employee
 from rakan.accounts.sessions import revoke_device_sessions
 from rakan.backoffice.audit.writes import save_with_history
-from rakan.backoffice.employees.selectors import filter_invitable_employees, filter_without_own_password
+from rakan.backoffice.employees.selectors import (
+    filter_invitable_employees,
+    filter_without_own_password,
+)
 from rakan.company.selectors import lock_company
 from rakan.core.errors import ConflictError, TooLargeError
 from rakan.core.localization import LocalizedText

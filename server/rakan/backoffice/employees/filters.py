@@ -22,7 +22,9 @@ class AccountStateFilter(SimpleListFilter):
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Employee]) -> QuerySet[Employee]:
         state = self.value()
-        return filter_by_account_state(queryset, state) if state in AccountState.values else queryset
+        return (
+            filter_by_account_state(queryset, state) if state in AccountState.values else queryset
+        )
 
 
 class SetupGapFilter(SimpleListFilter):

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+import django_stubs_ext
 from django.db.models import QuerySet
 from django.http import FileResponse
 from import_export import fields, resources, widgets
@@ -11,6 +12,9 @@ from rakan.backoffice.audit.values import format_weekdays
 from rakan.backoffice.imports.kinds.employee_columns import NO_WEEKEND
 from rakan.company.models import Site
 from rakan.core.spreadsheets import create_spreadsheet_response
+
+# ModelResource is generic only in its type stubs.
+django_stubs_ext.monkeypatch(extra_classes=[resources.ModelResource])
 
 ISO_DATE = widgets.DateWidget("%Y-%m-%d")
 
