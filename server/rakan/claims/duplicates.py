@@ -61,9 +61,11 @@ def list_duplicate_warnings(*, claim: Claim, viewer: Employee) -> list[Duplicate
 
 def build_duplicate_filter() -> Q:
     """Match the claims for which list_duplicate_warnings() finds something."""
+    # Excluding by the outermost id keeps the subquery correlated. Otherwise PostgreSQL may hash it,
+    # which reads every receipt ever filed.
     same_receipt = ClaimReceipt.objects.filter(
         Exists(
-            list_other_payable_claims(OuterRef("claim")).filter(
+            list_other_payable_claims(OuterRef(OuterRef("id"))).filter(
                 receipts__file__sha256=OuterRef("file__sha256")
             )
         ),
