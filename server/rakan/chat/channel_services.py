@@ -7,7 +7,7 @@ from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_employees, lock_employee
 from rakan.chat.events import publish_unread_updates
 from rakan.chat.message_services import append_message
-from rakan.chat.models import MAX_GROUP_MEMBER_COUNT, Channel, Membership, MessageKind
+from rakan.chat.models import MAX_GROUP_MEMBER_COUNT, Channel, Membership, MessageKind, get_pair_key
 from rakan.chat.selectors import list_members, lock_channel
 from rakan.core.errors import ConflictError, InvalidFieldsError
 from rakan.core.idempotency import find_replayed_record
@@ -38,10 +38,9 @@ def insert_members(*, channel: Channel, employees: Collection[Employee]) -> None
 
 
 def open_direct_channel(*, creator: Employee, peer: Employee) -> tuple[Channel, bool]:
-    pair_key = ":".join(sorted([str(creator.id), str(peer.id)]))
     # The unique constraint makes the second of two concurrent inserts wait and read the first.
     channel, is_created = Channel.objects.get_or_create(
-        pair_key=pair_key, defaults={"creator": creator}
+        pair_key=get_pair_key(creator, peer), defaults={"creator": creator}
     )
     if is_created:
         channel.memberships.create(employee=creator, peer=peer)

@@ -10,6 +10,10 @@ MAX_GROUP_MEMBER_COUNT = 500
 MAX_MESSAGE_LENGTH = 4000
 
 
+def get_pair_key(first: Employee, second: Employee) -> str:
+    return ":".join(sorted([str(first.id), str(second.id)]))
+
+
 class Channel(Record):
     """A named group, or the direct conversation of two employees.
 
@@ -19,7 +23,7 @@ class Channel(Record):
 
     creator = models.ForeignKey(Employee, models.PROTECT, related_name="+")
     name = models.CharField(max_length=MAX_GROUP_NAME_LENGTH, blank=True)
-    # The two employee ids of a direct conversation in ascending order; blank for a group.
+    # get_pair_key() of a direct conversation's two employees; blank for a group.
     pair_key = models.CharField(max_length=73, blank=True)
     last_sequence = models.PositiveIntegerField(default=0)
     last_message = models.ForeignKey(

@@ -2,6 +2,7 @@ from django.db import connection
 
 from rakan.chat.channel_services import create_channel
 from rakan.chat.message_services import send_message
+from rakan.chat.models import Channel
 
 
 def create_group(creator, *members, name="Sales team"):
@@ -21,7 +22,7 @@ def send_text(sender, channel, text="Hello"):
     return message
 
 
-def fill_channel(channel, *, last_sequence):
+def fill_channel(channel: Channel, *, last_sequence: int) -> None:
     """Insert text messages from the channel's creator up to `last_sequence`, in one statement."""
     with connection.cursor() as cursor:
         cursor.execute(
