@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rakan.handbook import views
+
+urlpatterns = [
+    path("documents", views.DocumentListView.as_view()),
+    path("documents/<uuid:id>", views.DocumentView.as_view()),
+]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rakan.payslips import views
+
+urlpatterns = [
+    path("payslips", views.PayslipListView.as_view()),
+    path("payslips/years", views.PayYearListView.as_view()),
+    path("payslips/<uuid:id>", views.PayslipView.as_view()),
+]
