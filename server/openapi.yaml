@@ -3,6 +3,135 @@ info:
   title: Rakan API
   version: 1.0.0
 paths:
+  /announcements:
+    get:
+      operationId: listAnnouncements
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - announcements
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AnnouncementListItemPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    post:
+      operationId: postAnnouncement
+      tags:
+      - announcements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAnnouncementRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /announcements/{id}:
+    get:
+      operationId: getAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - announcements
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Announcement'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+    delete:
+      operationId: deleteAnnouncement
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - announcements
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /announcements/{id}/read:
+    post:
+      operationId: markAnnouncementRead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - announcements
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /approvals/attendance-corrections:
     get:
       operationId: listCorrectionApprovals
@@ -1512,6 +1641,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /documents:
+    get:
+      operationId: listDocuments
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - documents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DocumentListItem'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /documents/{id}:
+    get:
+      operationId: getDocument
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - documents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /employees:
     get:
       operationId: listColleagues
@@ -2092,6 +2283,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiErrorBody'
+  /payslips:
+    get:
+      operationId: listPayslips
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - payslips
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayslipListItemPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /payslips/{id}:
+    get:
+      operationId: getPayslip
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payslips
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payslip'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /payslips/years:
+    get:
+      operationId: listPayYears
+      description: The totals of each calendar year that has a payslip, newest first.
+      tags:
+      - payslips
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PayYear'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
   /posts:
     get:
       operationId: listPosts
@@ -2395,6 +2662,114 @@ paths:
                 $ref: '#/components/schemas/ApiErrorBody'
 components:
   schemas:
+    Announcement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+        authorDept:
+          type: string
+        isRead:
+          type: boolean
+        authorId:
+          type: string
+          format: uuid
+        excerpt:
+          type: string
+        author:
+          $ref: '#/components/schemas/Colleague'
+        bodyMd:
+          type: string
+      required:
+      - author
+      - authorDept
+      - authorId
+      - bodyMd
+      - excerpt
+      - id
+      - isRead
+      - publishedAt
+      - title
+    AnnouncementHeadline:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+        authorDept:
+          type: string
+        isRead:
+          type: boolean
+      required:
+      - authorDept
+      - id
+      - isRead
+      - publishedAt
+      - title
+    AnnouncementListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        publishedAt:
+          type: string
+          format: date-time
+        authorDept:
+          type: string
+        isRead:
+          type: boolean
+        authorId:
+          type: string
+          format: uuid
+        excerpt:
+          type: string
+      required:
+      - authorDept
+      - authorId
+      - excerpt
+      - id
+      - isRead
+      - publishedAt
+      - title
+    AnnouncementListItemPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnnouncementListItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    AnnouncementSummary:
+      type: object
+      properties:
+        latest:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnnouncementHeadline'
+        unreadCount:
+          type: integer
+      required:
+      - latest
+      - unreadCount
     AttendanceDay:
       type: object
       properties:
@@ -3726,6 +4101,70 @@ components:
       required:
       - platform
       - token
+    Document:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        category:
+          type: string
+        fileUrl:
+          type: string
+          nullable: true
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        bodyMd:
+          type: string
+          description: Empty for a PDF.
+        imageUrls:
+          type: array
+          items:
+            type: string
+          readOnly: true
+      required:
+      - bodyMd
+      - category
+      - fileUrl
+      - id
+      - imageUrls
+      - title
+      - updatedAt
+      - version
+    DocumentListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        category:
+          type: string
+        fileUrl:
+          type: string
+          nullable: true
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        snippet:
+          type: string
+          description: The text around the first match of `search`.
+      required:
+      - category
+      - fileUrl
+      - id
+      - snippet
+      - title
+      - updatedAt
+      - version
     DuplicateClaim:
       type: object
       properties:
@@ -3981,11 +4420,14 @@ components:
           $ref: '#/components/schemas/LeaveSummary'
         claims:
           $ref: '#/components/schemas/ClaimSummary'
+        announcements:
+          $ref: '#/components/schemas/AnnouncementSummary'
         chat:
           $ref: '#/components/schemas/ChatSummary'
         notifications:
           $ref: '#/components/schemas/NotificationSummary'
       required:
+      - announcements
       - attendance
       - chat
       - claims
@@ -4618,6 +5060,23 @@ components:
       required:
       - currency
       - minorUnits
+    NewAnnouncementRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        bodyMd:
+          type: string
+          minLength: 1
+          maxLength: 10000
+      required:
+      - bodyMd
+      - title
     NewChannelRequest:
       type: object
       description: Also the payload of the socket event `channel:create`. A `name`
@@ -5032,6 +5491,135 @@ components:
           x-spec-enum-id: 37a5dcfe86772478
         biometricEnabled:
           type: boolean
+    PayLine:
+      type: object
+      properties:
+        label:
+          type: string
+        amount:
+          $ref: '#/components/schemas/Money'
+      required:
+      - amount
+      - label
+    PayYear:
+      type: object
+      properties:
+        year:
+          type: integer
+        gross:
+          $ref: '#/components/schemas/Money'
+        totalDeductions:
+          $ref: '#/components/schemas/Money'
+        net:
+          $ref: '#/components/schemas/Money'
+      required:
+      - gross
+      - net
+      - totalDeductions
+      - year
+    Payslip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        period:
+          type: string
+          readOnly: true
+          description: YYYY-MM
+        title:
+          type: string
+        gross:
+          $ref: '#/components/schemas/Money'
+        net:
+          $ref: '#/components/schemas/Money'
+        publishedAt:
+          type: string
+          format: date-time
+        earnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayLine'
+        deductions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayLine'
+        totalDeductions:
+          $ref: '#/components/schemas/Money'
+        pdfUrl:
+          type: string
+          nullable: true
+        employeeName:
+          type: string
+        employeeNumber:
+          type: string
+        dept:
+          type: string
+        companyName:
+          type: string
+          readOnly: true
+      required:
+      - companyName
+      - deductions
+      - dept
+      - earnings
+      - employeeId
+      - employeeName
+      - employeeNumber
+      - gross
+      - id
+      - net
+      - pdfUrl
+      - period
+      - publishedAt
+      - title
+      - totalDeductions
+    PayslipListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        employeeId:
+          type: string
+          format: uuid
+        period:
+          type: string
+          readOnly: true
+          description: YYYY-MM
+        title:
+          type: string
+        gross:
+          $ref: '#/components/schemas/Money'
+        net:
+          $ref: '#/components/schemas/Money'
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - employeeId
+      - gross
+      - id
+      - net
+      - period
+      - publishedAt
+      - title
+    PayslipListItemPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayslipListItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Peer:
       type: object
       description: The only fields of an employee that another employee receives.

@@ -39,7 +39,7 @@ class AnnouncementAdmin(ModelAdmin):
     search_fields = ("title", "body_md")
     actions_detail = ("show_unread",)
 
-    def get_fieldsets(self, request: HttpRequest, obj: Announcement | None = None) -> Any:
+    def get_fieldsets(self, request: HttpRequest, obj: Any = None) -> Any:
         description = (
             "Staff see a correction at once and are not notified again."
             if obj

@@ -1,4 +1,4 @@
-from django.urls import path, re_path
+from django.urls import include, path, re_path
 
 from rakan.backoffice import sign_in
 from rakan.backoffice.audit.views import show_audit_trail
@@ -11,6 +11,7 @@ urlpatterns = [
     path("admin/password_change/", backoffice_view(sign_in.show_password_change)),
     path("admin/forgotten-password/", sign_in.show_forgotten_password, name="forgotten-password"),
     path("admin/audit-trail/", backoffice_view(show_audit_trail), name="audit-trail"),
+    path("admin/pay-run/", include("rakan.backoffice.pay_run.urls")),
     path("admin/imports/", backoffice_view(import_views.list_imports), name="imports"),
     path("admin/imports/<slug:kind>/", backoffice_view(import_views.show_import), name="import"),
     re_path(

@@ -32,8 +32,8 @@ class PeriodFilter(admin.SimpleListFilter):
         return [create_period_choice(period) for period in periods]
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Payslip]) -> QuerySet[Payslip]:
-        is_selected = self.value() in dict(self.lookup_choices)
-        return queryset.filter(period=self.value()) if is_selected else queryset
+        period = self.value() or ""
+        return queryset.filter(period=period) if period in dict(self.lookup_choices) else queryset
 
 
 @admin.register(Payslip)

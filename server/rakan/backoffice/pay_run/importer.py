@@ -1,7 +1,7 @@
 """The `payslips` import kind. A pay run converts its export to the same columns."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 
 from rakan.accounts.models import Employee
 from rakan.backoffice.audit.values import FieldChange
@@ -69,14 +69,15 @@ def build_payslip(row: ParsedRow) -> Payslip:
 
 
 def describe_row(payslip: Payslip, *, stored: Payslip | None) -> list[FieldChange]:
-    """Describe the file's figures only: a stored payslip's may be published."""
-    values = {
-        "Gross pay": format_money(payslip.gross_minor_units),
-        "Net pay": format_money(payslip.net_minor_units),
-    }
-    if stored:
-        values["Replaces"] = f"the {'unpublished' if stored.is_draft else 'published'} payslip"
-    return [FieldChange(label, "", value) for label, value in values.items()]
+    def describe_stored_amount(field_name: str) -> str:
+        if stored is None:
+            return ""
+        return format_money(getattr(stored, field_name)) if stored.is_draft else "(published)"
+
+    return [
+        FieldChange(label, describe_stored_amount(name), format_money(getattr(payslip, name)))
+        for label, name in [("Gross pay", "gross_minor_units"), ("Net pay", "net_minor_units")]
+    ]
 
 
 class PayslipImporter(Importer):
@@ -95,16 +96,28 @@ class PayslipImporter(Importer):
         self.drafts: list[Payslip] = []
 
     def get_columns(self, header: Sequence[str]) -> list[Column]:
-        required_columns = [
-            (ColumnRole.EMPLOYEE_NUMBER, self.employees.get_employee, "00123", "Never the name."),
+        required_columns: list[tuple[ColumnRole, Callable[[str], object], str, str]] = [
+            (
+                ColumnRole.EMPLOYEE_NUMBER,
+                self.employees.get_employee,
+                "00123",
+                "Rows match on this only.",
+            ),
             (ColumnRole.PERIOD, parse_month, "2027-02", "The month that is paid."),
             (ColumnRole.GROSS, parse_money, "5,550.00", "The earnings must add up to it."),
             (ColumnRole.NET, parse_money, "4,681.35", "Gross pay less the deductions."),
         ]
         return [
             *(
-                Column(role.value, *details, is_required=True, aliases=HEADING_ALIASES[role])
-                for role, *details in required_columns
+                Column(
+                    role.value,
+                    parse,
+                    example,
+                    description,
+                    is_required=True,
+                    aliases=HEADING_ALIASES[role],
+                )
+                for role, parse, example, description in required_columns
             ),
             Column(
                 "title",

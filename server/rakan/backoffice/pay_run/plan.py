@@ -104,7 +104,9 @@ def plan_pay_run(pay_run: PayRun, mappings: Sequence[ColumnMapping]) -> PayRunPl
             message = f"The row is for {payslip.period:%B %Y}, not {pay_run.period:%B %Y}."
             importer.add_error(row_number, ColumnRole.PERIOD.value, message)
 
-    headings = {mapping.import_heading: mapping.heading for mapping in mappings if mapping.import_heading}
+    headings = {
+        mapping.import_heading: mapping.heading for mapping in mappings if mapping.import_heading
+    }
     plan = PayRunPlan(
         errors=[
             error._replace(column=headings.get(error.column, error.column))

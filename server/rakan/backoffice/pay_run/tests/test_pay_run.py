@@ -33,7 +33,9 @@ def upload_export(client, text=EXPORT, **changes):
 
 def confirm_columns(client, response, **changes):
     data = {
-        field.html_name: field.value() for form in response.context["column_forms"] for field in form
+        field.html_name: field.value()
+        for form in response.context["column_forms"]
+        for field in form
     }
     return client.post(response.request["PATH_INFO"], data | changes, follow=True)
 
