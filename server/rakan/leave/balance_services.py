@@ -15,8 +15,7 @@ from rakan.accounts.selectors import list_active_employees
 from rakan.leave.balances import Balance, load_balances
 from rakan.leave.locks import acquire_exclusive_leave_lock
 from rakan.leave.models import LeaveBalance, LeaveType
-from rakan.realtime.publishing import publish_record_change
-from rakan.realtime.targets import TargetType
+from rakan.leave.notifications import publish_balance_change
 
 BATCH_SIZE = 500
 
@@ -25,7 +24,9 @@ BalanceKey = tuple[UUID, UUID, int]
 Figures = dict[str, Decimal | None]
 
 
-def write_figures(figures_by_key: dict[BalanceKey, Figures], *, actor: Employee | None) -> None:
+def write_figures(
+    figures_by_key: dict[BalanceKey, Figures], *, actor: Employee | None, change_reason: str
+) -> None:
     """Create or update LeaveBalance rows with their history. The caller holds the leave lock."""
     stored_rows = LeaveBalance.objects.filter(
         employee_id__in={employee_id for employee_id, _, _ in figures_by_key},
@@ -47,19 +48,22 @@ def write_figures(figures_by_key: dict[BalanceKey, Figures], *, actor: Employee 
                 setattr(row, name, value)
             changed_rows.append(row)
 
-    bulk_create_with_history(new_rows, LeaveBalance, batch_size=BATCH_SIZE, default_user=actor)
+    bulk_create_with_history(
+        new_rows,
+        LeaveBalance,
+        batch_size=BATCH_SIZE,
+        default_user=actor,
+        default_change_reason=change_reason,
+    )
     bulk_update_with_history(
         changed_rows,
         LeaveBalance,
         ["entitled", "opening_taken", "carried_in"],
         batch_size=BATCH_SIZE,
         default_user=actor,
+        default_change_reason=change_reason,
     )
-    publish_record_change(
-        target_type=TargetType.LEAVE_REQUEST,
-        target_id=None,
-        employee_ids={row.employee_id for row in new_rows + changed_rows},
-    )
+    publish_balance_change(employee_ids={row.employee_id for row in new_rows + changed_rows})
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -74,7 +78,9 @@ class BalanceEntry:
 
 
 @transaction.atomic
-def set_leave_balances(*, entries: Iterable[BalanceEntry], actor: Employee | None) -> None:
+def set_leave_balances(
+    *, entries: Iterable[BalanceEntry], actor: Employee | None, change_reason: str = ""
+) -> None:
     """Store each entry's figures and leave carried days as they are."""
     acquire_exclusive_leave_lock()
     figures_by_key: dict[BalanceKey, Figures] = {}
@@ -83,7 +89,7 @@ def set_leave_balances(*, entries: Iterable[BalanceEntry], actor: Employee | Non
         if entry.opening_taken is not None:
             figures["opening_taken"] = entry.opening_taken
         figures_by_key[entry.employee_id, entry.leave_type_id, entry.year] = figures
-    write_figures(figures_by_key, actor=actor)
+    write_figures(figures_by_key, actor=actor, change_reason=change_reason)
 
 
 @dataclass(frozen=True)
@@ -141,5 +147,6 @@ def carry_forward_leave(*, year: int, actor: Employee | None) -> list[CarryForwa
             for item in plan
         },
         actor=actor,
+        change_reason=f"Carried forward from {year}",
     )
     return plan

@@ -106,7 +106,7 @@ def derive_entitlement(
         return count_service_months(join_date=join_date, year=entitlement_year)
 
     if earlier_year is None or earlier_entitled is None:
-        full_year_days = leave_type.annual_days
+        full_year_days: Decimal = leave_type.annual_days
     elif count_months(earlier_year) < MONTHS_PER_YEAR:
         # A joiner's first figure covers part of a year, so it is only a lower bound.
         full_year_days = max(earlier_entitled, leave_type.annual_days)

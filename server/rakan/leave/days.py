@@ -14,6 +14,11 @@ from rakan.leave.models import HALF_DAY, HalfDay, LeaveRequest, LeaveType
 Portion = Literal["full", "am", "pm"]
 
 
+def format_days(days: Decimal) -> str:
+    """Format as `1 day` or `2.5 days`, for the back office."""
+    return f"{float(days):g} {'day' if days == 1 else 'days'}"
+
+
 def iterate_dates(start: date, end: date) -> Iterator[date]:
     return (start + timedelta(days=offset) for offset in range((end - start).days + 1))
 

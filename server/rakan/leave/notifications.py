@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from uuid import UUID
 
 from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_admins
@@ -119,4 +120,11 @@ def publish_request_change(leave_request: LeaveRequest) -> None:
         viewer_ids.add(owner.manager_id)
     publish_record_change(
         target_type=TargetType.LEAVE_REQUEST, target_id=leave_request.id, employee_ids=viewer_ids
+    )
+
+
+def publish_balance_change(*, employee_ids: Iterable[UUID] | None) -> None:
+    """Make the app of `employee_ids`, or of everyone when it is None, reload its leave data."""
+    publish_record_change(
+        target_type=TargetType.LEAVE_REQUEST, target_id=None, employee_ids=employee_ids
     )

@@ -10,7 +10,7 @@ from rakan.company.models import PublicHoliday
 from rakan.company.selectors import HolidayCalendar, load_holiday_calendar
 from rakan.core.errors import ConflictError, DomainError, InvalidInputError
 from rakan.leave.balances import Charge, load_charges
-from rakan.leave.days import LeavePeriod, count_days_by_year, iterate_dates
+from rakan.leave.days import LeavePeriod, count_days_by_year, format_days, iterate_dates
 from rakan.leave.models import MAX_DAY_COUNT, LeaveRequest, LeaveType
 from rakan.leave.selectors import list_charged_requests
 
@@ -83,11 +83,11 @@ def find_charge_refusal(
             f"The dates overlap the request that starts on {overlapping_request.start:%d/%m/%Y}",
         )
     for charge in charges:
-        if charge.days > max(charge.balance.remaining, 0):
+        if charge.days and charge.days > charge.balance.remaining:
             return ConflictError(
                 "exceeds_balance",
-                f"Exceeds balance: {charge.days} days requested in {charge.balance.year}, "
-                f"{charge.balance.remaining} left",
+                f"Exceeds balance: {format_days(charge.days)} requested in {charge.balance.year}, "
+                f"{format_days(charge.balance.remaining)} left",
             )
     return None
 

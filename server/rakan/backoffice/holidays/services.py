@@ -1,10 +1,15 @@
 """Every change to public holidays. Each one recounts the leave that it affects."""
 
+from collections import Counter
 from collections.abc import Collection, Iterable
 from datetime import date
 
 from django.db import transaction
+from django.db.models import Q, QuerySet
 
+from rakan.accounts.models import Employee
+from rakan.attendance.models import Shift
+from rakan.attendance.roster import list_unworked_shifts, remove_shifts
 from rakan.calendar.services import publish_calendar_change
 from rakan.company.models import PublicHoliday, Site
 from rakan.leave.locks import acquire_exclusive_leave_lock
@@ -39,3 +44,22 @@ def delete_holiday(*, holiday: PublicHoliday) -> int:
     previous_dates = list_stored_dates([holiday])
     holiday.delete()
     return apply_holiday_change(dates=previous_dates)
+
+
+def list_holiday_shifts(holidays: Iterable[PublicHoliday]) -> QuerySet[Shift]:
+    """Return the shifts on `holidays` of the employees whose home site observes them."""
+    observed = Q(pk__in=[])
+    for holiday in holidays:
+        sites = list(holiday.sites.all())
+        observed |= Q(date=holiday.date) & (Q(employee__site__in=sites) if sites else Q())
+    return Shift.objects.filter(observed)
+
+
+def count_removable_shifts(holidays: Iterable[PublicHoliday]) -> Counter[date]:
+    return Counter(shift.date for shift in list_unworked_shifts(list_holiday_shifts(holidays)))
+
+
+def remove_holiday_shifts(*, holidays: Iterable[PublicHoliday], actor: Employee) -> int:
+    return remove_shifts(
+        shifts=list_holiday_shifts(holidays), actor=actor, change_reason="Public holiday"
+    )
