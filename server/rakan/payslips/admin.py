@@ -56,7 +56,7 @@ class PayslipAdmin(ReadOnlyModelAdmin):
 
     @display(description="Month", ordering="period")
     def get_month(self, payslip: Payslip) -> str:
-        return f"{payslip.period:%B %Y}"
+        return f"{payslip.period:%b %Y}"
 
     @display(
         description="Status",

@@ -76,7 +76,7 @@ class Payslip(Record):
 
 class ColumnRole(models.TextChoices):
     IGNORED = "ignored", "Leave out"
-    EMPLOYEE_NUMBER = "employee_number"
+    EMPLOYEE_NUMBER = "employee_number", "Employee number"
     EARNING = "earning"
     DEDUCTION = "deduction"
     GROSS = "gross", "Gross pay"

@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from rakan.backoffice.imports.cells import CURRENCY_MARK, convert_to_decimal
+from rakan.backoffice.imports.parsing import BLANK_PLACEHOLDERS
 from rakan.backoffice.imports.tables import Table, normalize_label
 from rakan.backoffice.pay_run.importer import HEADING_ALIASES, LINE_HEADING
 from rakan.core.errors import InvalidInputError
@@ -53,7 +54,8 @@ def create_unique_headings(header: Sequence[str]) -> list[str]:
 
 
 def find_sample(table: Table, column_index: int) -> str:
-    return next((row.cells[column_index] for row in table.rows if row.cells[column_index]), "")
+    cells = (row.cells[column_index] for row in table.rows)
+    return next((cell for cell in cells if cell and cell.lower() not in BLANK_PLACEHOLDERS), "")
 
 
 def suggest_mappings(table: Table) -> list[ColumnMapping]:

@@ -1,5 +1,13 @@
 {% extends "backoffice/page.html" %}
 
+{% block extrastyle %}
+  {{ block.super }}
+  <style>
+    /* Only earnings and deductions have a name. */
+    tbody tr:not(:has([value="earning"]:checked, [value="deduction"]:checked)) input { visibility: hidden; }
+  </style>
+{% endblock %}
+
 {% block actions %}{% include "payslips/pay_run/discard_form.html" %}{% endblock %}
 
 {% block page %}
@@ -11,7 +19,7 @@
     {% csrf_token %}
     <div class="rk-table-frame">
       <table class="rk-table">
-        <thead><tr><th>Column in {{ pay_run.file_name }}</th><th>Meaning</th><th>Name on the payslip (earnings and deductions)</th></tr></thead>
+        <thead><tr><th>Column in {{ pay_run.file_name }}</th><th>Meaning</th><th>Name on the payslip</th></tr></thead>
         <tbody>
           {% for form in column_forms %}
             <tr>
