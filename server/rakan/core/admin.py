@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Mapping, Sequence
 from functools import wraps
-from typing import Any
+from typing import Any, TypeVar, cast
 
 from django import forms
 from django.contrib import admin, messages
@@ -13,16 +13,23 @@ from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, reverse
 from django.utils.http import url_has_allowed_host_and_scheme
+from unfold import decorators
 from unfold.admin import ModelAdmin as UnfoldModelAdmin
 
 from rakan.core.admin_forms import PageForm, TimeWidget, add_domain_error, describe_domain_error
 from rakan.core.errors import DomainError
 
 View = Callable[..., HttpResponseBase]
+ViewMethod = TypeVar("ViewMethod", bound=Callable[..., Any])
 
 SAVE_ERROR_KEY = "rakan.save_error"
 CONFIRMATION_FIELD_NAME = "_confirmed"
 BULK_ACTION_FIELD_NAMES = ("action", "select_across", ACTION_CHECKBOX_NAME)
+
+
+def action(**options: Any) -> Callable[[ViewMethod], ViewMethod]:
+    """unfold's decorator, whose own annotation says that its result cannot be called."""
+    return cast("Callable[[ViewMethod], ViewMethod]", decorators.action(**options))
 
 
 def get_return_url(request: HttpRequest) -> str:
@@ -114,6 +121,12 @@ def confirm_action(
 
 class ModelAdmin(UnfoldModelAdmin):
     """Shows a service's DomainError on the form, or as a message after any other action."""
+
+    # unfold leaves these unannotated, so their inferred type is the empty tuple.
+    actions_list: Any = ()
+    actions_detail: Any = ()
+    actions_row: Any = ()
+    add_fieldsets: Any = ()
 
     list_per_page = 50
     warn_unsaved_form = True
