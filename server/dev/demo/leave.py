@@ -54,7 +54,7 @@ REQUESTS = [
     DemoRequest("joanne", "Annual", 8, 1, "Convocation", PENDING),
     DemoRequest("kumar", "Annual", 16, 2, "Temple festival"),
     DemoRequest("azlan", "Emergency", -6, 1, "Anak dimasukkan ke hospital"),
-    DemoRequest("amirul", "Paternity", 18, 5, "Baby is due", PENDING),
+    DemoRequest("amirul", "Paternity", 18, 2, "Baby is due", PENDING),
     DemoRequest("huimin", "Annual", -12, 2, "Personal matters"),
     DemoRequest("xinyi", "Annual", 20, 3, "回乡探亲"),
     DemoRequest("siti", "Unpaid", 35, 5, "Umrah", PENDING),

@@ -12,7 +12,7 @@ from rakan.core.admin import ModelAdmin
 @admin.register(CompanyEvent)
 class CompanyEventAdmin(ModelAdmin):
     list_display = ("title", "date", "format_time", "location")
-    fields = ("title", "date", ("start_time", "end_time"), "location", "description")
+    fields = ("title", "date", "start_time", "end_time", "location", "description")
     search_fields = ("title",)
     ordering = ("-date", "start_time")
 

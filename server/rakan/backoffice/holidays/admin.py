@@ -59,7 +59,7 @@ def suggest_sites(state: str) -> list[Site]:
 @admin.register(PublicHoliday)
 class PublicHolidayAdmin(ModelAdmin):
     form = HolidayForm
-    list_display = ("name_en", "format_date", "name_ms", "name_zh", "format_sites")
+    list_display = ("name_en", "format_date", "format_sites")
     date_hierarchy = "date"
     search_fields = ("name_en", "name_ms", "name_zh")
     actions_list = ("load",)

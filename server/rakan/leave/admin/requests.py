@@ -51,7 +51,7 @@ class LeaveRequestAdmin(ReadOnlyModelAdmin):
             "format_dates": True,
             "format_day_count": True,
             "format_balance": True,
-            "get_status": True,
+            "status": True,
             "reason": obj.reason,
             "link_attachment": obj.attachment_id,
             "filed_by": obj.filed_by_id,
