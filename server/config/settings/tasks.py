@@ -27,6 +27,7 @@ TASK_SCHEDULES = {
     "rakan.attendance.tasks.send_correction_approval_reminders": crontab(hour="9-17", minute=0),
     "rakan.claims.tasks.send_claim_approval_reminders": crontab(hour="9-17", minute=0),
     "rakan.leave.tasks.send_leave_approval_reminders": crontab(hour="9-17", minute=0),
+    "rakan.payslips.tasks.delete_abandoned_pay_runs": crontab(minute=20),
 }
 CELERY_BEAT_SCHEDULE = {
     task_name: {"task": task_name, "schedule": schedule}

@@ -42,7 +42,7 @@ class LocalizedText:
 
 def localize_date(value: date, *, patterns: LocalizedText | None = None) -> LocalizedText:
     """Format `value` with Django date `patterns`; by default as `3 Mar`, `3 Mac` and `3月3日`."""
-    patterns = patterns or LocalizedText(en="j M", ms="j M", zh="n月j日")
+    patterns = patterns or LocalizedText(en="j M", ms="j F", zh="n月j日")
 
     def format_locale(locale: str) -> str:
         with translation.override(DJANGO_LANGUAGES[locale]):
