@@ -4,7 +4,8 @@ from django.contrib.postgres.constraints import ExclusionConstraint
 from django.contrib.postgres.fields import ArrayField, DateTimeRangeField, RangeOperators
 from django.db import models
 from django.db.models import F, Func, Q
-from django.db.models.lookups import Exact
+from django.db.models.functions import Cast
+from django.db.models.lookups import Exact, LessThan
 from simple_history.models import HistoricalRecords
 
 from rakan.accounts.models import Employee
@@ -14,11 +15,21 @@ from rakan.core.models import Record
 MAX_CORRECTION_DURATION = timedelta(hours=24)
 
 
-class ShiftPeriod(Func):
-    """A shift's local times as a range. An `end` before `start` is on the next day."""
+def build_local_timestamp(*terms: str | models.Expression) -> Func:
+    return Func(
+        *terms, template="(%(expressions)s)", arg_joiner=" + ", output_field=models.DateTimeField()
+    )
 
-    template = 'TSRANGE("date" + "start", "date" + ("end" < "start")::integer + "end")'
-    output_field = DateTimeRangeField()
+
+# A shift's local times as a range. An `end` before `start` adds one day.
+SHIFT_PERIOD = Func(
+    build_local_timestamp("date", "start"),
+    build_local_timestamp(
+        "date", Cast(LessThan(F("end"), F("start")), models.IntegerField()), "end"
+    ),
+    function="TSRANGE",
+    output_field=DateTimeRangeField(),
+)
 
 
 class Shift(Record):
@@ -34,11 +45,16 @@ class Shift(Record):
     class Meta:
         indexes = (models.Index(fields=("employee", "date"), name="shift_employee_date"),)
         constraints = (
-            models.CheckConstraint(condition=~Q(start=F("end")), name="shift_times_differ"),
+            models.CheckConstraint(
+                condition=~Q(start=F("end")),
+                name="shift_times_differ",
+                violation_error_message="The start and end are the same time.",
+            ),
             ExclusionConstraint(
                 name="shifts_do_not_overlap",
+                violation_error_message="This overlaps another shift of the employee.",
                 expressions=[
-                    (ShiftPeriod(), RangeOperators.OVERLAPS),
+                    (SHIFT_PERIOD, RangeOperators.OVERLAPS),
                     ("employee", RangeOperators.EQUAL),
                 ],
             ),

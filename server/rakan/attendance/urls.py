@@ -1,6 +1,8 @@
 from django.urls import path
 
 from rakan.attendance import correction_views, views
+from rakan.attendance.admin import roster_pages, timesheet_pages
+from rakan.core.admin import backoffice_view
 
 urlpatterns = [
     path("clock-events", views.ClockEventListView.as_view()),
@@ -24,4 +26,16 @@ urlpatterns = [
         "attendance-corrections/<uuid:id>/cancel", correction_views.CorrectionCancelView.as_view()
     ),
     path("approvals/attendance-corrections", correction_views.CorrectionApprovalListView.as_view()),
+    path("admin/roster/", backoffice_view(roster_pages.show_roster), name="roster"),
+    path(
+        "admin/roster/pattern/", backoffice_view(roster_pages.assign_pattern), name="roster-pattern"
+    ),
+    path("admin/roster/copy/", backoffice_view(roster_pages.copy_week), name="roster-copy"),
+    path("admin/roster/clear/", backoffice_view(roster_pages.clear_period), name="roster-clear"),
+    path("admin/timesheet/", backoffice_view(timesheet_pages.show_timesheet), name="timesheet"),
+    path(
+        "admin/timesheet/download/",
+        backoffice_view(timesheet_pages.download_timesheet),
+        name="timesheet-download",
+    ),
 ]

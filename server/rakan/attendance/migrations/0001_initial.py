@@ -8,7 +8,6 @@ import django.db.models.deletion
 import django.db.models.expressions
 import django.db.models.lookups
 import django.utils.timezone
-import rakan.attendance.models
 import simple_history.models
 import uuid
 from django.conf import settings
@@ -115,7 +114,7 @@ class Migration(migrations.Migration):
             ],
             options={
                 'indexes': [models.Index(fields=['employee', 'date'], name='shift_employee_date')],
-                'constraints': [models.CheckConstraint(condition=models.Q(('start', models.F('end')), _negated=True), name='shift_times_differ'), django.contrib.postgres.constraints.ExclusionConstraint(expressions=[(rakan.attendance.models.ShiftPeriod(), '&&'), ('employee', '=')], name='shifts_do_not_overlap')],
+                'constraints': [models.CheckConstraint(condition=models.Q(('start', models.F('end')), _negated=True), name='shift_times_differ'), django.contrib.postgres.constraints.ExclusionConstraint(expressions=[(models.Func(template='TSRANGE("date" + "start", "date" + ("end" < "start")::integer + "end")', output_field=django.contrib.postgres.fields.ranges.DateTimeRangeField()), '&&'), ('employee', '=')], name='shifts_do_not_overlap')],
             },
         ),
     ]

@@ -1,0 +1,102 @@
+from datetime import date
+from typing import Any
+
+from django import forms
+from django.core.paginator import Paginator
+from django.http import HttpRequest, HttpResponseBase
+from django.urls import reverse
+from django.utils import timezone
+
+from rakan.accounts.models import Employee
+from rakan.attendance.admin.fields import SupportedDateField
+from rakan.attendance.admin.formatting import format_duration
+from rakan.attendance.company_time import (
+    ONE_DAY,
+    format_local_time,
+    get_local_date,
+    get_month_end,
+)
+from rakan.attendance.timesheet import (
+    EmployeeTotals,
+    create_timesheet_response,
+    format_optional_time,
+    load_timesheet_overview,
+)
+from rakan.attendance.work_sessions import WorkSession
+from rakan.core.admin import render_page
+from rakan.core.errors import InvalidInputError
+
+PAGE_SIZE = 50
+SHOWN_OPEN_ITEM_COUNT = 200
+
+
+class TimesheetQueryForm(forms.Form):
+    month = SupportedDateField(required=False, input_formats=["%Y-%m"])
+    layout = forms.ChoiceField(
+        required=False, choices=[("days", "Days"), ("employees", "Employees")]
+    )
+    format = forms.ChoiceField(required=False, choices=[("csv", "CSV"), ("xlsx", "Excel")])
+
+
+def parse_timesheet_query(request: HttpRequest) -> dict[str, Any]:
+    form = TimesheetQueryForm(request.GET)
+    if not form.is_valid():
+        raise InvalidInputError("invalid_filter", "This timesheet link is not valid")
+    month: date = form.cleaned_data["month"] or timezone.localdate().replace(day=1)
+    return {
+        "month": month,
+        "layout": form.cleaned_data["layout"] or "employees",
+        "file_format": form.cleaned_data["format"] or "xlsx",
+    }
+
+
+def build_correction_url(employee: Employee, session: WorkSession) -> str:
+    query = {
+        "employee": employee.id,
+        "date": get_local_date(session.period.start_at),
+        "start_at": format_local_time(session.period.start_at),
+        "end_at": format_optional_time(session.suggested_end_at) or "",
+    }
+    return reverse("admin:attendance_attendancecorrection_add", query=query)
+
+
+def format_totals(totals: EmployeeTotals) -> list[str]:
+    """Return the cells after the name. An empty cell stands for zero."""
+    leave_days = sum(totals.leave_days_by_type.values())
+    return [
+        *(format_duration(minutes) if minutes else "" for minutes in totals.minutes),
+        *(f"{float(days):g}" if days else "" for days in (totals.absent_days, leave_days)),
+    ]
+
+
+def show_timesheet(request: HttpRequest) -> HttpResponseBase:
+    month = parse_timesheet_query(request)["month"]
+    overview = load_timesheet_overview(month)
+    page = Paginator(overview.totals, PAGE_SIZE).get_page(request.GET.get("page"))
+    corrected_dates = {(item.employee_id, item.date) for item in overview.pending_corrections}
+    missing_clock_outs = [
+        (
+            employee,
+            session,
+            None
+            if (employee.id, session.date) in corrected_dates
+            else build_correction_url(employee, session),
+        )
+        for employee, session in overview.missing_clock_outs[:SHOWN_OPEN_ITEM_COUNT]
+    ]
+    return render_page(
+        request,
+        "attendance/timesheet.html",
+        title="Timesheet",
+        month=month,
+        previous_month=f"{month - ONE_DAY:%Y-%m}",
+        next_month=f"{get_month_end(month) + ONE_DAY:%Y-%m}",
+        overview=overview,
+        missing_clock_outs=missing_clock_outs,
+        employee_page=page,
+        rows=[(totals.employee, format_totals(totals)) for totals in page],
+    )
+
+
+def download_timesheet(request: HttpRequest) -> HttpResponseBase:
+    return create_timesheet_response(**parse_timesheet_query(request))
