@@ -1,0 +1,73 @@
+import type { ExpoConfig } from 'expo/config';
+
+import en from './assets/locales/en.json';
+
+const APPLICATION_ID = process.env.APPLICATION_ID ?? 'my.rakan.app';
+const BRAND_COLOR = '#4f46e5';
+
+const config: ExpoConfig = {
+  name: 'Rakan',
+  slug: 'rakan',
+  scheme: 'rakan',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    en: './assets/locales/en.json',
+    ms: './assets/locales/ms.json',
+    'zh-Hans': './assets/locales/zh.json',
+  },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-localization',
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    ['expo-local-authentication', { faceIDPermission: en.ios.NSFaceIDUsageDescription }],
+    ['expo-secure-store', { configureAndroidBackup: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: en.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 112,
+        backgroundColor: '#fafafa',
+        dark: { backgroundColor: '#0b0d12' },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,51 @@
+import type { BiometricResult } from '@/device/biometrics';
+
+export const POSITIONS = [
+  'inside',
+  'outside',
+  'approximate',
+  'denied',
+  'servicesOff',
+  'noFix',
+] as const;
+
+export type DevSettings = {
+  position: (typeof POSITIONS)[number];
+  hasAskedForLocation: boolean;
+  isOnline: boolean;
+  biometricResult: BiometricResult;
+};
+
+const DEFAULT_SETTINGS: DevSettings = {
+  position: 'inside',
+  hasAskedForLocation: true,
+  isOnline: true,
+  biometricResult: 'unavailable',
+};
+
+/** The state of the simulated phone, which the dev panel and tests change. */
+export class DevControls {
+  private settings: DevSettings;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(initialSettings: Partial<DevSettings> = {}) {
+    this.settings = { ...DEFAULT_SETTINGS, ...initialSettings };
+  }
+
+  getSettings = (): DevSettings => this.settings;
+
+  updateSettings = (changes: Partial<DevSettings>): void => {
+    this.settings = { ...this.settings, ...changes };
+    this.listeners.forEach((listener) => listener());
+  };
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+}
+
+declare global {
+  /** Set by the dev entry, for Playwright. */
+  var devControls: DevControls;
+}

@@ -1,0 +1,39 @@
+/** The browser preview: the production app with stand-ins for the phone, against the real server. */
+import { registerRootComponent } from 'expo';
+import { StyleSheet, View } from 'react-native';
+
+import { App } from '@/App';
+
+import { DevControls, type DevSettings } from './controls';
+import { DevPanel } from './DevPanel';
+import { createFakeDevice } from './fakes';
+
+const SETTINGS_KEY = 'devSettings';
+
+// The API listens on the port below the preview's own.
+const apiUrl = `http://${location.hostname}:${Number(location.port) - 1}`;
+
+const storedSettings = JSON.parse(
+  localStorage.getItem(SETTINGS_KEY) ?? '{}',
+) as Partial<DevSettings>;
+const controls = new DevControls(storedSettings);
+controls.subscribe(() =>
+  localStorage.setItem(SETTINGS_KEY, JSON.stringify(controls.getSettings())),
+);
+globalThis.devControls = controls;
+
+const device = createFakeDevice(
+  controls,
+  navigator.languages.map((languageTag) => languageTag.slice(0, 2)),
+);
+
+const styles = StyleSheet.create({
+  phone: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center' },
+});
+
+registerRootComponent(() => (
+  <View style={styles.phone}>
+    <App apiUrl={apiUrl} device={device} />
+    {!navigator.webdriver && <DevPanel controls={controls} />}
+  </View>
+));

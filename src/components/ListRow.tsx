@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron of a row that has `onPress`. */
+  trailing?: ReactNode;
+  titleVariant?: 'body' | 'bodyStrong' | 'button';
+  titleTone?: Tone;
+  onPress?: () => void;
+};
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, leading, trailing, titleVariant = 'bodyStrong', onPress } = props;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant={titleVariant} tone={props.titleTone} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" color="muted" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing === undefined ? (
+        onPress && <Icon name="chevron-forward" size={18} color="muted" />
+      ) : (
+        <View style={styles.trailing}>{trailing}</View>
+      )}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+/** A label and its value, for a RowCard of facts. */
+export function DetailRow({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
+  return (
+    <View accessible style={[styles.row, styles.detailRow]}>
+      <AppText color="muted" style={styles.detailLabel}>
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong" tone={tone} align="right" style={styles.texts}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
+  detailRow: { minHeight: 46, alignItems: 'flex-start' },
+  detailLabel: { maxWidth: '55%' },
+});

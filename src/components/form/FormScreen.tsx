@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useTheme } from '@/theme';
+
+import { Notice } from '../Notice';
+import { Screen, ScreenFooter, type ScreenProps } from '../Screen';
+import { DiscardPrompt } from './DiscardPrompt';
+
+/** Route options of a screen that renders FormScreen. */
+export const FORM_SCREEN_OPTIONS = { presentation: 'fullScreenModal' } as const;
+
+type FormScreenProps = Omit<ScreenProps, 'footer'> & {
+  /** The footer's buttons, which stay above the keyboard. */
+  buttons: ReactNode;
+  /** A failure that belongs to no field. It is shown above the buttons. */
+  error?: string;
+  /** Pass false while saving and after a save, so that the screen can close itself. */
+  hasUnsavedChanges?: boolean;
+  onDiscard?: () => void;
+};
+
+export function FormScreen(props: FormScreenProps) {
+  const { buttons, error, hasUnsavedChanges = false, onDiscard, children, ...screenProps } = props;
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const footer = (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {error ? (
+        <View style={[styles.error, { backgroundColor: colors.page }]}>
+          <Notice isAlert tone="danger" title={error} />
+        </View>
+      ) : null}
+      <ScreenFooter>{buttons}</ScreenFooter>
+    </KeyboardStickyView>
+  );
+
+  return (
+    <Screen {...screenProps} footer={footer}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.lg}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <DiscardPrompt hasUnsavedChanges={hasUnsavedChanges} onDiscard={onDiscard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 14, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  error: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { sizes, useTheme } from '@/theme';
+
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { useFieldStyles } from './Field';
+
+type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useFieldStyles();
+  const filledBox = {
+    minHeight: sizes.touchTarget + 2,
+    paddingRight: 0,
+    borderColor: colors.fill,
+    backgroundColor: colors.fill,
+  };
+  return (
+    <View style={[styles.box, filledBox]}>
+      <Icon name="search" size={18} color="muted" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.muted}
+        value={value}
+        onChangeText={onChangeText}
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={100}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close-circle"
+          label={t('common.clear')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export interface HapticService {
+  play(pattern: 'selection' | 'success' | 'warning' | 'error'): void;
+}

@@ -1,0 +1,3 @@
+export const attendanceScreens = {};
+
+export const attendanceTabs = {};

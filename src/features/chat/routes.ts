@@ -1,0 +1,3 @@
+export const chatScreens = {};
+
+export const chatTabs = {};

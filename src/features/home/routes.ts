@@ -1,0 +1,6 @@
+import { HomeScreen } from './HomeScreen';
+import { MoreScreen } from './MoreScreen';
+
+export const homeTabs = { Home: { screen: HomeScreen, linking: '' } };
+
+export const moreTabs = { More: { screen: MoreScreen, linking: 'more' } };

@@ -1,0 +1,3 @@
+export const momentScreens = {};
+
+export const momentTabs = {};

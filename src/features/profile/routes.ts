@@ -1,0 +1,5 @@
+import { ProfileScreen } from './ProfileScreen';
+
+export const profileScreens = {
+  Profile: { screen: ProfileScreen, linking: 'profile' },
+};

@@ -1,0 +1,53 @@
+import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { UnlockScreen } from '@/features/auth/UnlockScreen';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { EmployeeContext } from '@/hooks/useEmployee';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/theme';
+
+import { navigationRef } from './navigationRef';
+import { SignedInEffects } from './SignedInEffects';
+import { OneTimePasswordStack, SignedInStack, SignedOutStack } from './stacks';
+
+const SignedInNavigation = createStaticNavigation(SignedInStack);
+const SignedOutNavigation = createStaticNavigation(SignedOutStack);
+const OneTimePasswordNavigation = createStaticNavigation(OneTimePasswordStack);
+
+const LINKING = { enabled: true, prefixes: ['rakan://'] };
+
+function useNavigationTheme() {
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+}
+
+/** A deep link that launches the app opens once the user has signed in or unlocked. */
+export function RootNavigation() {
+  const theme = useNavigationTheme();
+  const { session } = useServices();
+  const isOnline = useIsOnline();
+  const status = useAppSelector((state) => state.session.status);
+  const employee = useAppSelector((state) => state.session.employee);
+
+  useEffect(() => {
+    if (isOnline) void session.revokeEndedSessions();
+  }, [isOnline, session]);
+
+  if (!employee || status === 'passwordRequired') return <SignedOutNavigation theme={theme} />;
+
+  function renderSession() {
+    if (status === 'locked') return <UnlockScreen />;
+    if (employee?.mustChangePassword) return <OneTimePasswordNavigation theme={theme} />;
+    return (
+      <>
+        <SignedInNavigation ref={navigationRef} theme={theme} linking={LINKING} />
+        <SignedInEffects />
+      </>
+    );
+  }
+
+  return <EmployeeContext value={employee}>{renderSession()}</EmployeeContext>;
+}

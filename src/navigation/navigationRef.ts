@@ -1,0 +1,4 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+
+/** The signed-in navigator, for code that runs outside a screen. */
+export const navigationRef = createNavigationContainerRef();
