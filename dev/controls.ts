@@ -1,4 +1,5 @@
 import type { BiometricResult } from '@/device/biometrics';
+import type { Locale } from '@/i18n/locales';
 
 export const POSITIONS = [
   'inside',
@@ -45,7 +46,8 @@ export class DevControls {
   };
 }
 
+// The dev entry sets these for Playwright.
 declare global {
-  /** Set by the dev entry, for Playwright. */
   var devControls: DevControls;
+  var switchLocale: (locale: Locale) => void;
 }

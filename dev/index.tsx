@@ -3,6 +3,8 @@ import { registerRootComponent } from 'expo';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '@/App';
+import type { AppServices } from '@/services/appServices';
+import { updateSessionEmployee } from '@/store/session';
 
 import { DevControls, type DevSettings } from './controls';
 import { DevPanel } from './DevPanel';
@@ -27,13 +29,17 @@ const device = createFakeDevice(
   navigator.languages.map((languageTag) => languageTag.slice(0, 2)),
 );
 
+function exposeLocaleSwitch({ store }: AppServices): void {
+  globalThis.switchLocale = (locale) => store.dispatch(updateSessionEmployee({ locale }));
+}
+
 const styles = StyleSheet.create({
   phone: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center' },
 });
 
 registerRootComponent(() => (
   <View style={styles.phone}>
-    <App apiUrl={apiUrl} device={device} />
+    <App apiUrl={apiUrl} device={device} onLaunch={exposeLocaleSwitch} />
     {!navigator.webdriver && <DevPanel controls={controls} />}
   </View>
 ));

@@ -23,7 +23,9 @@ import { PreferencesProvider } from './PreferencesProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
-function AppProviders({ apiUrl, device }: AppOptions) {
+type AppProps = AppOptions & { onLaunch?: (services: AppServices) => void };
+
+function AppProviders({ apiUrl, device, onLaunch }: AppProps) {
   const { showBoundary } = useErrorBoundary();
   const [services, setServices] = useState<AppServices | null>(null);
 
@@ -35,6 +37,10 @@ function AppProviders({ apiUrl, device }: AppOptions) {
       .then(([createdServices]) => setServices(createdServices), showBoundary)
       .finally(SplashScreen.hide);
   }, [apiUrl, device, showBoundary]);
+
+  useEffect(() => {
+    if (services) onLaunch?.(services);
+  }, [services, onLaunch]);
 
   if (!services) return null;
   return (
@@ -57,7 +63,7 @@ function AppProviders({ apiUrl, device }: AppOptions) {
   );
 }
 
-export function App({ apiUrl, device }: AppOptions) {
+export function App({ apiUrl, device, onLaunch }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -70,7 +76,7 @@ export function App({ apiUrl, device }: AppOptions) {
               </I18nextProvider>
             )}
           >
-            <AppProviders apiUrl={apiUrl} device={device} />
+            <AppProviders apiUrl={apiUrl} device={device} onLaunch={onLaunch} />
           </ErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>

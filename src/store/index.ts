@@ -2,7 +2,7 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 import { configureStore } from '@reduxjs/toolkit';
 import { KEY_PREFIX, type Persistor, persistReducer, persistStore } from 'redux-persist';
 
-import { clockQueueSlice } from './clockQueue';
+import { clockQueueSlice, type ClockQueueState } from './clockQueue';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 
@@ -42,7 +42,7 @@ export async function loadStore(storage: StoreStorage) {
         { ...persistOptions, key: preferencesSlice.name },
         preferencesSlice.reducer,
       ),
-      clockQueue: persistReducer(
+      clockQueue: persistReducer<ClockQueueState>(
         {
           ...persistOptions,
           key: clockQueueSlice.name,

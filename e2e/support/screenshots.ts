@@ -1,0 +1,84 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { type Locale, LOCALES } from '@/i18n/locales';
+
+import { API_URL } from './environment';
+import { setAirplaneMode } from './phone';
+
+type Variant = { locale: Locale; colorScheme: 'light' | 'dark'; width: number };
+
+const DEFAULT_VARIANT: Variant = { locale: 'en', colorScheme: 'light', width: 390 };
+
+const ALL_VARIANTS = LOCALES.flatMap((locale) =>
+  (['light', 'dark'] as const).flatMap((colorScheme) =>
+    [390, 320].map((width) => ({ locale, colorScheme, width })),
+  ),
+);
+
+const getVariantName = ({ locale, colorScheme, width }: Variant) =>
+  `${locale}-${colorScheme}-${width}`;
+
+/** SCREENSHOT_VARIANTS=en-light-390,ms-dark-320 limits a run to those variants. */
+const VARIANTS = ALL_VARIANTS.filter(
+  (variant) => process.env.SCREENSHOT_VARIANTS?.includes(getVariantName(variant)) ?? true,
+);
+
+async function applyVariant(page: Page, { locale, colorScheme, width }: Variant): Promise<void> {
+  await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(async (newLocale) => {
+    globalThis.switchLocale(newLocale);
+    // Layout events and list measurements each take a frame.
+    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1)
+      await new Promise(requestAnimationFrame);
+    await Promise.allSettled([...document.images].map((image) => image.decode()));
+  }, locale);
+}
+
+export async function expectNoSeriousViolations(page: Page, name: string): Promise<void> {
+  // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+  const { violations } = await new AxeBuilder({ page })
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 160)}`);
+  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Saves the current state as screenshots/<variant>/<name>.png in each variant, and audits it. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    await page.screenshot({
+      path: `screenshots/${getVariantName(variant)}/${name}.png`,
+      animations: 'disabled',
+    });
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+  await expectNoSeriousViolations(page, name);
+}
+
+/** Captures the screen at `path` while loading, failed, and offline with nothing cached. */
+export async function captureQueryStates(page: Page, name: string, path: string): Promise<void> {
+  await page.addInitScript(() => {
+    if (sessionStorage.getItem('clearsCache')) localStorage.removeItem('account:queryCache');
+  });
+  await page.evaluate(() => sessionStorage.setItem('clearsCache', 'true'));
+  await page.route(`${API_URL}/**`, () => {});
+  await page.goto(path);
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, `${name}-loading`);
+
+  await page.unroute(`${API_URL}/**`);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry' }).first().waitFor();
+  await captureScreen(page, `${name}-error`);
+
+  await setAirplaneMode(page, true);
+  await captureScreen(page, `${name}-offline-uncached`);
+  await page.evaluate(() => sessionStorage.removeItem('clearsCache'));
+  await setAirplaneMode(page, false);
+}

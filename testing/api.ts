@@ -1,0 +1,56 @@
+/** The in-memory API. A test declares responses; the server's business rules are not copied here. */
+import { http, HttpResponse, type JsonBodyType } from 'msw';
+import { setupServer } from 'msw/native';
+
+export const API_URL = 'https://api.rakan.test';
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+export type RecordedRequest = { url: URL; body: unknown; authorization: string | null };
+type Reply = JsonBodyType | Response;
+type Responder = (request: RecordedRequest) => Reply | Promise<Reply>;
+
+export const apiServer = setupServer();
+
+// A request without a handler fails like a lost connection and never leaves the process.
+beforeAll(() => apiServer.listen({ onUnhandledRequest: 'error' }));
+afterEach(() => apiServer.resetHandlers(http.all('*', () => HttpResponse.error())));
+afterAll(() => apiServer.close());
+
+/** Answers `path` with `reply` (null for 204), and returns the list that its requests are added to. */
+export function mockEndpoint(
+  method: Method,
+  path: string,
+  reply: Reply | Responder,
+): RecordedRequest[] {
+  const requests: RecordedRequest[] = [];
+  apiServer.use(
+    http[method](API_URL + path, async ({ request }) => {
+      const isJson = request.headers.get('content-type')?.startsWith('application/json');
+      const recordedRequest = {
+        url: new URL(request.url),
+        body: isJson ? JSON.parse((await request.text()) || 'null') : null,
+        authorization: request.headers.get('authorization'),
+      };
+      requests.push(recordedRequest);
+      const result =
+        typeof reply === 'function' ? await (reply as Responder)(recordedRequest) : reply;
+      if (result instanceof Response) return result;
+      return result === null ? new HttpResponse(null, { status: 204 }) : HttpResponse.json(result);
+    }),
+  );
+  return requests;
+}
+
+export function refuseWith(
+  status: number,
+  code: string,
+  fields?: Record<string, string[]>,
+): () => Response {
+  return () => HttpResponse.json({ code, detail: code, fields }, { status });
+}
+
+export const failWithNetworkError = (): Response => HttpResponse.error();
+
+export function createPage<Item>(results: Item[], nextCursor: string | null = null) {
+  return { results, nextCursor };
+}

@@ -1,0 +1,62 @@
+import { DevControls, type DevSettings } from '@dev/controls';
+import { createFakeDevice } from '@dev/fakes';
+import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '@/App';
+import { type AppServices, createAppServices } from '@/services/appServices';
+import type { Home } from '@/services/generated/types.gen';
+
+import { API_URL, mockEndpoint } from './api';
+import { createHome } from './fixtures';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+type LaunchOptions = { path?: string; settings?: Partial<DevSettings>; languageCodes?: string[] };
+
+const launchedServices: AppServices[] = [];
+
+function stopServices(): void {
+  for (const { queryClient, session } of launchedServices.splice(0)) {
+    session.credentials = null;
+    queryClient.getQueryCache().clear();
+  }
+}
+
+afterEach(stopServices);
+
+/** Launches the whole app on what the phone's storage holds, with `path` as its deep link. */
+export async function launchApp({ path, settings, languageCodes }: LaunchOptions = {}) {
+  const controls = new DevControls(settings);
+  const device = createFakeDevice(controls, languageCodes);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `rakan://${path}` : null);
+  const onLaunch = jest.fn<void, [AppServices]>();
+  render(<App apiUrl={API_URL} device={device} onLaunch={onLaunch} />);
+  await waitFor(() => expect(onLaunch).toHaveBeenCalled());
+  const [services] = onLaunch.mock.lastCall as [AppServices];
+  launchedServices.push(services);
+  return { controls, device, services };
+}
+
+export async function restartApp(options: LaunchOptions = {}) {
+  await launchedServices.at(-1)?.flushStore();
+  screen.unmount();
+  return launchApp(options);
+}
+
+/** Stores a session for `home.employee`, answers GET /home, and launches the app. */
+export async function launchSignedInApp(options: LaunchOptions & { home?: Partial<Home> } = {}) {
+  const home = createHome(options.home);
+  mockEndpoint('post', '/auth/login', {
+    accessToken: 'access-1',
+    refreshToken: 'refresh-1',
+    employee: home.employee,
+  });
+  const homeRequests = mockEndpoint('get', '/home', home);
+  const { session } = await createAppServices({
+    apiUrl: API_URL,
+    device: createFakeDevice(new DevControls()),
+  });
+  await session.signIn({ email: home.employee.email, password: 'password' });
+  return { ...(await launchApp(options)), homeRequests };
+}
