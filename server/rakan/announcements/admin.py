@@ -6,7 +6,6 @@ from django.db.models import Count, Q, QuerySet
 from django.http import HttpRequest, HttpResponseBase
 from django.urls import reverse
 from django.utils.html import format_html
-from unfold.decorators import action
 
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.accounts.selectors import list_active_employees
@@ -17,7 +16,7 @@ from rakan.announcements.services import (
     post_announcement,
     update_announcement,
 )
-from rakan.core.admin import ModelAdmin, render_page
+from rakan.core.admin import ModelAdmin, action, render_page
 from rakan.core.spreadsheets import create_spreadsheet_response
 from rakan.media.markdown_editor import MarkdownFormField
 

@@ -9,6 +9,7 @@ from rakan.accounts.models import Employee
 from rakan.accounts.permissions import require_admin
 from rakan.core.errors import InvalidFieldsError
 from rakan.handbook.models import Document
+from rakan.handbook.pdf_text import extract_pdf_text
 from rakan.handbook.search import normalize_text
 from rakan.handbook.selectors import list_categories
 from rakan.media.attachments import attach_files
@@ -50,7 +51,7 @@ def set_content(
             field_name="pdf",
             allowed_kinds=[FileKind.PDF],
         )
-        document.plain_text = ""
+        document.plain_text = normalize_text(extract_pdf_text(pdf_file))
     elif body_md:
         document.file = None
         document.plain_text = normalize_text(convert_to_plain_text(body_md))

@@ -5,10 +5,10 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
 from django.template.defaultfilters import pluralize
-from unfold.decorators import action, display
+from unfold.decorators import display
 
 from rakan.accounts.admin_requests import get_signed_in_admin
-from rakan.core.admin import ReadOnlyModelAdmin, confirm_action
+from rakan.core.admin import ReadOnlyModelAdmin, action, confirm_action
 from rakan.core.errors import ConflictError
 from rakan.core.money import format_money
 from rakan.media.downloads import create_content_response

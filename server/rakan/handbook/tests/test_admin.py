@@ -2,6 +2,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 
 from rakan.handbook.models import Document
 from rakan.handbook.tests.factories import DocumentFactory, PdfDocumentFactory
+from rakan.handbook.tests.samples import create_text_pdf
 from rakan.media.tests.samples import PDF_CONTENT
 
 LIST_URL = "/admin/handbook/document/"
@@ -68,3 +69,11 @@ def test_text_together_with_a_pdf_is_refused(backoffice_client):
     pdf = SimpleUploadedFile("code.pdf", PDF_CONTENT)
 
     assert "Clear the text" in submit_form(backoffice_client, body_md="Text", pdf=pdf).text
+
+
+def test_text_of_an_uploaded_pdf_is_searchable(backoffice_client):
+    pdf = SimpleUploadedFile("code.pdf", create_text_pdf(["# Footwear", "No slippers."]))
+
+    submit_form(backoffice_client, pdf=pdf)
+
+    assert Document.objects.get().plain_text == "Footwear No slippers."
