@@ -34,7 +34,7 @@ function exposeLocaleSwitch({ store }: AppServices): void {
 }
 
 const styles = StyleSheet.create({
-  phone: { flex: 1, width: '100%', maxWidth: 480, alignSelf: 'center' },
+  phone: { flex: 1, width: '100%', maxWidth: 480, marginHorizontal: 'auto' },
 });
 
 registerRootComponent(() => (

@@ -3,8 +3,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { KEY_PREFIX, type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import { clockQueueSlice, type ClockQueueState } from './clockQueue';
-import { preferencesSlice } from './preferences';
-import { sessionSlice } from './session';
+import { preferencesSlice, type PreferencesState } from './preferences';
+import { sessionSlice, type SessionState } from './session';
 
 const SLICE_KEYS = [sessionSlice, preferencesSlice, clockQueueSlice].map(
   ({ name }) => KEY_PREFIX + name,
@@ -30,7 +30,7 @@ export async function loadStore(storage: StoreStorage) {
 
   const store = configureStore({
     reducer: {
-      session: persistReducer(
+      session: persistReducer<SessionState>(
         {
           ...persistOptions,
           key: sessionSlice.name,
@@ -38,7 +38,7 @@ export async function loadStore(storage: StoreStorage) {
         },
         sessionSlice.reducer,
       ),
-      preferences: persistReducer(
+      preferences: persistReducer<PreferencesState>(
         { ...persistOptions, key: preferencesSlice.name },
         preferencesSlice.reducer,
       ),
