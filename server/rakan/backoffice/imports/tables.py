@@ -130,7 +130,9 @@ def read_csv_rows(content: bytes, known_labels: Collection[str]) -> list[TableRo
         ) from None
 
     def create_reader(delimiter: str) -> Any:
-        return csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+        # The appended empty row stays empty unless a quotation mark is still open at the end.
+        lines = io.StringIO(f"{text}\n\n", newline="")
+        return csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
 
     try:
         delimiter = max(
@@ -143,7 +145,10 @@ def read_csv_rows(content: bytes, known_labels: Collection[str]) -> list[TableRo
         ) from None
     for row_number, cells in enumerate(raw_rows, start=1):
         # An unclosed quotation mark swallows the following rows into one cell.
-        if any("\n" in cell and cell.count(delimiter) >= len(cells) for cell in cells):
+        has_rows_in_cell = any(
+            "\n" in cell and cell.count(delimiter) >= len(cells) for cell in cells
+        )
+        if has_rows_in_cell or (cells and row_number == len(raw_rows)):
             raise InvalidInputError(
                 "unclosed_quote", f"Row {row_number} has an unclosed quotation mark"
             )

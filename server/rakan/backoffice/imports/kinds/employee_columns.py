@@ -13,7 +13,7 @@ from rakan.backoffice.imports.cells import (
 )
 from rakan.backoffice.imports.dates import parse_date
 from rakan.backoffice.imports.importer import Column
-from rakan.backoffice.imports.lookups import SiteLookup
+from rakan.backoffice.imports.lookups import EmployeeLookup, SiteLookup
 from rakan.core.localization import Locale
 
 EMPLOYEE_NUMBER_HEADINGS = (
@@ -61,6 +61,18 @@ def parse_birthday(text: str) -> date:
     if birthday > timezone.localdate():
         raise create_cell_error(text, "is in the future")
     return birthday
+
+
+def create_owner_column() -> Column:
+    """Return the employee_number column of a kind whose rows belong to a stored employee."""
+    return Column(
+        "employee_number",
+        EmployeeLookup(Employee.objects.all()).get_employee,
+        "00123",
+        "An employee who is already in Rakan.",
+        is_required=True,
+        aliases=EMPLOYEE_NUMBER_HEADINGS,
+    )
 
 
 def create_employee_columns(sites: SiteLookup) -> list[Column]:

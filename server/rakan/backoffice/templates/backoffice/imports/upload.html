@@ -13,16 +13,7 @@
       {{ file_name }} has {{ report.errors|length|intcomma }} problem{{ report.errors|pluralize }}. Correct the file and upload it again.
       {% if shown_errors|length < report.errors|length %}The first {{ shown_errors|length }} are shown.{% endif %}
     </p>
-    <div class="rk-table-frame rk-scroll" tabindex="0" role="region" aria-label="Problems">
-      <table class="rk-table">
-        <thead><tr><th class="rk-number">Row</th><th>Column</th><th class="rk-wide">Problem</th></tr></thead>
-        <tbody>
-          {% for error in shown_errors %}
-            <tr><td class="rk-number">{{ error.row_number }}</td><td class="rk-strong">{{ error.column }}</td><td>{{ error.message }}</td></tr>
-          {% endfor %}
-        </tbody>
-      </table>
-    </div>
+    {% include "backoffice/imports/errors.html" with errors=shown_errors %}
   {% endif %}
 
   <form method="post" enctype="multipart/form-data" class="rk-card rk-stack" data-busy="Checking the file…" novalidate>
