@@ -5,17 +5,17 @@ from typing import Any
 from django import forms
 from django.contrib.admin.forms import AdminAuthenticationForm
 from django.contrib.auth import update_session_auth_hash
-from django.contrib.auth.forms import AuthenticationForm
+from django.contrib.auth.forms import AuthenticationForm, PasswordChangeForm
 from django.contrib.auth.views import LoginView
 from django.http import HttpRequest, HttpResponse, HttpResponseBase
 from django.shortcuts import redirect, render
 from django.urls import reverse
-from unfold.forms import AdminOwnPasswordChangeForm
 
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.accounts.email_messages import create_set_password_link
 from rakan.accounts.passwords import request_password_reset, reset_password
 from rakan.core.admin import confirm_action
+from rakan.core.admin_forms import style_widgets
 
 
 class SignInForm(AdminAuthenticationForm):
@@ -54,8 +54,9 @@ def show_password_change(request: HttpRequest) -> HttpResponseBase:
     employee = get_signed_in_admin(request)
 
     def create_form(*args: Any, **kwargs: Any) -> forms.Form:
-        form = AdminOwnPasswordChangeForm(employee, *args, **kwargs)
+        form = PasswordChangeForm(employee, *args, **kwargs)
         form.fields["new_password1"].help_text = "At least 8 characters, and not only numbers."
+        style_widgets(form)
         return form
 
     def save_password(data: dict[str, Any]) -> str:

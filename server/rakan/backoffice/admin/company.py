@@ -4,15 +4,16 @@ from typing import Any
 from django import forms
 from django.contrib import admin
 from django.db.models import Count, Q, QuerySet
-from django.http import HttpRequest, HttpResponse, HttpResponseBase
+from django.http import HttpRequest, HttpResponseBase, HttpResponseRedirect
 from django.shortcuts import redirect
-from unfold.decorators import action, display
+from django.urls import reverse
+from unfold.decorators import display
 
 from rakan.backoffice.imports.exports import SiteResource, export_records
 from rakan.company.models import CompanySettings, Site
 from rakan.company.selectors import get_company_settings
 from rakan.company.services import delete_site
-from rakan.core.admin import ModelAdmin
+from rakan.core.admin import ModelAdmin, action
 from rakan.core.admin_forms import MoneyFormField
 
 SITE_HELP_TEXTS = {
@@ -41,7 +42,7 @@ class SiteAdmin(ModelAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Site]:
         employee_count = Count("employees", filter=Q(employees__is_active=True))
-        return super().get_queryset(request).annotate(employee_count=employee_count)
+        return Site.objects.annotate(employee_count=employee_count)
 
     def delete_model(self, request: HttpRequest, obj: Any) -> None:
         delete_site(site=obj)
@@ -85,5 +86,5 @@ class CompanySettingsAdmin(ModelAdmin):
     def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
         return redirect(self.get_change_url(get_company_settings()))
 
-    def response_post_save_change(self, request: HttpRequest, obj: Any) -> HttpResponse:
-        return redirect("admin:index")
+    def response_post_save_change(self, request: HttpRequest, obj: Any) -> HttpResponseRedirect:
+        return HttpResponseRedirect(reverse("admin:index"))

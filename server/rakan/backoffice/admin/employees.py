@@ -5,11 +5,11 @@ from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponseBase
 from django.shortcuts import redirect
 from django.utils.html import format_html
-from unfold.decorators import action, display
+from unfold.decorators import display
 
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.accounts.models import Employee
-from rakan.backoffice.employees import access_pages
+from rakan.backoffice.employees import access_pages, deactivation_pages
 from rakan.backoffice.employees.filters import AccountStateFilter, SetupGapFilter
 from rakan.backoffice.employees.forms import EmployeeForm
 from rakan.backoffice.employees.selectors import (
@@ -20,7 +20,7 @@ from rakan.backoffice.employees.selectors import (
 )
 from rakan.backoffice.employees.services import save_employees
 from rakan.backoffice.imports.exports import EmployeeResource, export_records
-from rakan.core.admin import ModelAdmin
+from rakan.core.admin import ModelAdmin, action
 
 STATE_TONES = {
     AccountState.SENDING: "rk-info",
@@ -34,7 +34,7 @@ STATE_TONES = {
     AccountState.DEACTIVATED: "rk-danger",
 }
 
-FIELDSETS = (
+FIELDSETS: Any = (
     ("Person", {"fields": ("name", "preferred_name", "employee_number", "email", "locale")}),
     ("Job", {"fields": ("dept", "role", "manager", "site", "weekend_days", "join_date")}),
     (
@@ -67,10 +67,12 @@ class EmployeeAdmin(ModelAdmin):
     ordering = ("-is_active", "name")
     actions = ("invite_selected", "issue_selected_passwords", "export_selected")
     actions_list = ("import_file", "invite_new")
-    actions_detail = ("invite_one", "issue_password")
+    actions_detail = ("invite_one", "issue_password", "deactivate_one", "reactivate_one")
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Employee]:
-        return super().get_queryset(request).annotate(account_state=build_account_state())
+        return Employee.objects.annotate(account_state=build_account_state()).order_by(
+            *self.ordering
+        )
 
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
@@ -124,6 +126,9 @@ class EmployeeAdmin(ModelAdmin):
         employee: Any = self.get_object(request, object_id)
         return employee is not None and employee.is_active
 
+    def has_inactive_employee_permission(self, request: HttpRequest, object_id: str) -> bool:
+        return not self.has_active_employee_permission(request, object_id)
+
     @action(
         description="Send invitation",
         icon="forward_to_inbox",
@@ -147,5 +152,29 @@ class EmployeeAdmin(ModelAdmin):
     def issue_password(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
         employee = self.get_record_or_404(request, object_id)
         return access_pages.confirm_one_time_password(
+            request, employee, return_url=self.get_change_url(employee)
+        )
+
+    @action(
+        description="Deactivate",
+        icon="person_off",
+        url_path="deactivate",
+        permissions=["active_employee"],
+    )
+    def deactivate_one(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
+        employee = self.get_record_or_404(request, object_id)
+        return deactivation_pages.confirm_deactivation(
+            request, employee, return_url=self.get_change_url(employee)
+        )
+
+    @action(
+        description="Reactivate",
+        icon="person_check",
+        url_path="reactivate",
+        permissions=["inactive_employee"],
+    )
+    def reactivate_one(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
+        employee = self.get_record_or_404(request, object_id)
+        return deactivation_pages.confirm_reactivation(
             request, employee, return_url=self.get_change_url(employee)
         )

@@ -1,0 +1,69 @@
+from datetime import time
+
+import pytest
+from django import forms
+from django.template.defaultfilters import time as format_time
+
+from rakan.core.admin import confirm_action, get_return_url
+from rakan.core.admin_forms import MoneyFormField, PageForm, add_domain_error
+from rakan.core.errors import ConflictError, InvalidFieldsError
+
+
+class NoteForm(PageForm):
+    note = forms.CharField(required=False, error_messages={"too_short": "Say more."})
+
+
+def get_form_errors(error):
+    form = NoteForm({})
+    add_domain_error(form, error)
+    return form.errors
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_errors"),
+    [
+        (InvalidFieldsError(note="too_short"), {"note": ["Say more."]}),
+        (InvalidFieldsError(note="too_long"), {"note": ["Too long."]}),
+        (InvalidFieldsError(end_date="in_past"), {"__all__": ["End date: in past."]}),
+        (ConflictError("decided", "Already decided"), {"__all__": ["Already decided."]}),
+    ],
+)
+def test_domain_error_is_worded_on_the_form(error, expected_errors):
+    assert get_form_errors(error) == expected_errors
+
+
+def test_money_field_cleans_ringgit_to_minor_units():
+    assert MoneyFormField().clean("19.99") == 1999
+
+
+def test_money_field_compares_ringgit_with_initial_minor_units():
+    assert not MoneyFormField().has_changed(60, "0.60")
+
+
+def test_dates_are_typed_day_first():
+    assert forms.DateField().clean("03/04/2027").isoformat() == "2027-04-03"
+
+
+def test_times_are_shown_in_24_hour_form():
+    assert format_time(time(18, 30)) == "18:30"
+
+
+def test_return_url_ignores_another_host(rf):
+    request = rf.post("/admin/action/", headers={"Referer": "https://other.example/"})
+
+    assert get_return_url(request) == "/admin/"
+
+
+def test_refused_action_is_rolled_back(rf, hr_admin):
+    request = rf.post("/admin/action/", {"_confirmed": "1"})
+    request.user = hr_admin
+
+    def rename_and_refuse(data):
+        hr_admin.name = "Renamed"
+        hr_admin.save()
+        raise ConflictError("refused", "Refused")
+
+    confirm_action(request, title="", submit_label="", perform=rename_and_refuse, return_url="/")
+
+    hr_admin.refresh_from_db()
+    assert hr_admin.name == "Aina Yusof"
