@@ -43,8 +43,6 @@ UNFOLD = {
             "950": "#1e1b4b",
         },
     },
-    "SIDEBAR": {
-        "navigation": "rakan.backoffice.navigation.build_navigation",
-        "show_all_applications": True,
-    },
+    "SIDEBAR": {"navigation": "rakan.backoffice.navigation.build_navigation"},
+    "DASHBOARD_CALLBACK": "rakan.backoffice.dashboard.views.build_dashboard_context",
 }
