@@ -24,6 +24,7 @@ from rakan.attendance.records import load_records
 from rakan.attendance.schedule import ScheduledShift
 from rakan.company.selectors import load_holiday_calendar
 from rakan.leave.days import iterate_dates
+from rakan.leave.models import LeaveStatus
 
 HISTORY_DURATION = timedelta(days=91)
 DEGREES_PER_METRE = 1 / 111_195
@@ -168,6 +169,13 @@ def build_correction(login: str, employee: Employee, clock_in: Tap) -> Attendanc
     )
 
 
+def list_away_dates(login: str, company: DemoCompany) -> set[date]:
+    """Return the dates without clock events, which include those of leave that is still pending."""
+    requests = company.employees[login].leave_requests.filter(status=LeaveStatus.PENDING)
+    dates = {day for request in requests for day in iterate_dates(request.start, request.end)}
+    return dates | {company.today} if login in NOT_IN_TODAY_LOGINS else dates
+
+
 def seed_attendance(company: DemoCompany) -> None:
     generator = random.Random(5)
     now = timezone.now()
@@ -179,11 +187,11 @@ def seed_attendance(company: DemoCompany) -> None:
     events, corrections = [], []
     for login, employee in company.employees.items():
         shifts = index_shifts(records[employee.id].schedule.shifts, now)
+        away_dates = list_away_dates(login, company)
         taps = [
             tap
             for tap in iterate_taps(login, shifts, generator)
-            if tap.at < now
-            and not (login in NOT_IN_TODAY_LOGINS and tap.shift.date == company.today)
+            if tap.at < now and tap.shift.date not in away_dates
         ]
         events += build_events(employee, taps, generator)
         forgotten_shifts = [shifts[index] for name, index in FORGOTTEN_CLOCK_OUTS if name == login]

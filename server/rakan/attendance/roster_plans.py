@@ -29,6 +29,7 @@ class RosterPlan:
     conflicts: list[ShiftConflict]
     existing_count: int  # Identical to a stored shift.
     holiday_count: int
+    extra_shift_count: int  # New shifts on a date on which the employee already has a shift.
     employees_without_site: Sequence[Employee]
 
 
@@ -63,16 +64,20 @@ def create_plan(
         shift for shift in candidates if (shift.employee.join_date or date.min) <= shift.date
     ]
     due = exclude_holidays(employed) if skips_holidays else employed
-    stored = {
-        (shift.employee_id, get_editable_values(shift)) for shift in list_neighbouring_shifts(due)
-    }
+    stored_shifts = list_neighbouring_shifts(due)
+    stored = {(shift.employee_id, get_editable_values(shift)) for shift in stored_shifts}
+    rostered_dates = {(shift.employee_id, shift.date) for shift in stored_shifts}
     missing = [
         shift for shift in due if (shift.employee_id, get_editable_values(shift)) not in stored
     ]
     conflicts = find_shift_conflicts(missing)
     conflict_indexes = {conflict.index for conflict in conflicts}
+    new_shifts = [shift for index, shift in enumerate(missing) if index not in conflict_indexes]
     return RosterPlan(
-        new_shifts=[shift for index, shift in enumerate(missing) if index not in conflict_indexes],
+        new_shifts=new_shifts,
+        extra_shift_count=sum(
+            (shift.employee_id, shift.date) in rostered_dates for shift in new_shifts
+        ),
         conflicts=conflicts,
         existing_count=len(due) - len(missing),
         holiday_count=len(employed) - len(due),

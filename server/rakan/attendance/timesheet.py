@@ -195,7 +195,7 @@ def create_timesheet_response(
 @dataclass(frozen=True, kw_only=True)
 class TimesheetOverview:
     totals: list[EmployeeTotals]
-    missing_clock_outs: list[tuple[Employee, WorkSession]]
+    missing_clock_outs: list[tuple[Employee, WorkSession]]  # Those without a pending correction.
     pending_corrections: list[AttendanceCorrection]
     pending_leave_requests: list[LeaveRequest]
     # The first date of the month for which a queued clock event can still arrive.
@@ -215,20 +215,25 @@ def load_timesheet_overview(month: date) -> TimesheetOverview:
     end = get_month_end(month)
     oldest_accepted_at = timezone.now() - MAX_QUEUED_AGE
     first_unsettled_date = max(month, get_local_date(oldest_accepted_at))
+    corrections = list_pending_corrections().filter(date__range=(month, end))
+    pending_corrections = list(corrections.select_related("employee").order_by("date"))
+    corrected_dates = {(item.employee_id, item.date) for item in pending_corrections}
     totals, missing_clock_outs = [], []
     for employee, days in iterate_month(month):
         totals.append(sum_days(employee, days))
         for day in days:
-            missing_clock_outs += [(employee, item) for item in day.work_sessions if item.is_stale]
+            if (employee.id, day.date) not in corrected_dates:
+                missing_clock_outs += [
+                    (employee, item) for item in day.work_sessions if item.is_stale
+                ]
             # The "out" of a night shift belongs to the previous date.
             if day.shifts and day.shifts[-1].end_at >= oldest_accepted_at:
                 first_unsettled_date = min(first_unsettled_date, day.date)
-    corrections = list_pending_corrections().filter(date__range=(month, end))
     leave = list_charged_requests(start=month, end=end).filter(status=LeaveStatus.PENDING)
     return TimesheetOverview(
         totals=totals,
         missing_clock_outs=missing_clock_outs,
-        pending_corrections=list(corrections.select_related("employee").order_by("date")),
+        pending_corrections=pending_corrections,
         pending_leave_requests=list(
             leave.select_related("employee", "leave_type").order_by("start")
         ),

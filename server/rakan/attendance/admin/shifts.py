@@ -106,7 +106,7 @@ class ShiftAdmin(ModelAdmin):
 
     def get_fields(self, request: HttpRequest, obj: Shift | None = None) -> list[Any]:
         excuse = ["excuse_reason"] if obj and obj.excuse_reason else []
-        return ["employee", "date", ("start", "end"), "site", *excuse]
+        return ["employee", "date", "start", "end", "site", *excuse]
 
     def get_readonly_fields(self, request: HttpRequest, obj: Shift | None = None) -> list[str]:
         return ["employee", "excuse_reason"] if obj else []

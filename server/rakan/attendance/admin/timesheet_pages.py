@@ -73,15 +73,8 @@ def show_timesheet(request: HttpRequest) -> HttpResponseBase:
     month = parse_timesheet_query(request)["month"]
     overview = load_timesheet_overview(month)
     page = Paginator(overview.totals, PAGE_SIZE).get_page(request.GET.get("page"))
-    corrected_dates = {(item.employee_id, item.date) for item in overview.pending_corrections}
     missing_clock_outs = [
-        (
-            employee,
-            session,
-            None
-            if (employee.id, session.date) in corrected_dates
-            else build_correction_url(employee, session),
-        )
+        (employee, session, build_correction_url(employee, session))
         for employee, session in overview.missing_clock_outs[:SHOWN_OPEN_ITEM_COUNT]
     ]
     return render_page(

@@ -185,6 +185,12 @@ def test_pattern_separates_conflicts_from_shifts_already_rostered(employee, site
     assert (plan.existing_count, list_days(item.shift for item in plan.conflicts)) == (1, [16])
 
 
+def test_pattern_counts_shifts_added_beside_another_on_the_same_date(employee):
+    create_shift(employee, 15, "22:00-06:00")
+
+    assert plan_week(employee).extra_shift_count == 1
+
+
 def test_pattern_names_employees_without_a_site(colleague):
     plan = plan_week(colleague)
 

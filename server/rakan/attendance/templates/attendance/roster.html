@@ -26,6 +26,7 @@
   {% if rows %}
     <form method="get" id="roster" class="rk-stack">
       {{ filters.search.as_hidden }}{{ filters.dept.as_hidden }}{{ filters.site.as_hidden }}{{ filters.week }}
+      <p class="rk-muted">The buttons above apply to the people you tick, or to everyone in the filter when nobody is ticked.</p>
       <div class="rk-table-frame">
         <table class="rk-table roster-grid">
           <thead>
@@ -49,7 +50,6 @@
           </tbody>
         </table>
       </div>
-      <p class="rk-muted">The buttons above apply to the people you tick, or to everyone in the filter when nobody is ticked.</p>
     </form>
     {% include "attendance/pagination.html" %}
   {% else %}

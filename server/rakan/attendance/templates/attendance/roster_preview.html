@@ -30,6 +30,9 @@
   {% if past_shift_count %}
     <p class="rk-notice rk-warning">{{ past_shift_count|intcomma }} of these shifts {{ past_shift_count|pluralize:"is,are" }} in the past. Without a clock-in, a past shift counts as an absence.</p>
   {% endif %}
+  {% if plan.extra_shift_count %}
+    <p class="rk-notice rk-warning">{{ plan.extra_shift_count|intcomma }} of these shifts {{ plan.extra_shift_count|pluralize:"falls,fall" }} on a day when the person already has another shift. Both will apply. To replace shifts, remove the old ones first.</p>
+  {% endif %}
   {% if names_without_site %}
     <p class="rk-notice rk-warning">Left out because they have no home site: {{ names_without_site }}. Choose a site for the pattern to include them.</p>
   {% endif %}

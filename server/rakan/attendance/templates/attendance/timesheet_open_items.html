@@ -18,7 +18,7 @@
               <th scope="row">{{ employee }}</th>
               <td>{{ session.date|date:"D j M" }}</td>
               <td>In at {{ session.period.start_at|time:"H:i" }}, counted as 0 hours</td>
-              <td>{% if correction_url %}<a href="{{ correction_url }}" class="rk-link">File a correction</a>{% else %}Correction waiting{% endif %}</td>
+              <td><a href="{{ correction_url }}" class="rk-link">File a correction</a></td>
             </tr>
           {% endfor %}
           {% for correction in overview.pending_corrections %}
