@@ -24,16 +24,23 @@ const VARIANTS = ALL_VARIANTS.filter(
   (variant) => process.env.SCREENSHOT_VARIANTS?.includes(getVariantName(variant)) ?? true,
 );
 
-async function applyVariant(page: Page, { locale, colorScheme, width }: Variant): Promise<void> {
-  await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(async (newLocale) => {
-    globalThis.switchLocale(newLocale);
-    // Layout events and list measurements each take a frame.
-    for (let frameIndex = 0; frameIndex < 4; frameIndex += 1)
+/** Layout events and list measurements each take a frame. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex += 1)
       await new Promise(requestAnimationFrame);
-    await Promise.allSettled([...document.images].map((image) => image.decode()));
-  }, locale);
+    const eagerImages = [...document.images].filter((image) => image.loading !== 'lazy');
+    await Promise.allSettled(eagerImages.map((image) => image.decode()));
+  });
+}
+
+async function applyVariant(page: Page, { locale, colorScheme, width }: Variant): Promise<void> {
+  // react-native-web misses a colour scheme change that arrives in the same frame as a render.
+  await page.emulateMedia({ colorScheme });
+  await waitForLayout(page);
+  await page.setViewportSize({ width, height: width === 320 ? 640 : 844 });
+  await page.evaluate((newLocale) => globalThis.switchLocale(newLocale), locale);
+  await waitForLayout(page);
 }
 
 export async function expectNoSeriousViolations(page: Page, name: string): Promise<void> {

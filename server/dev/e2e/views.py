@@ -60,7 +60,10 @@ def create_record(request: HttpRequest, app_label: str, factory_name: str) -> Js
                 else field.to_python(value)
             )
     record = factory(**attributes)
-    return JsonResponse(model.objects.values().get(pk=record.pk))
+    row = model.objects.values().get(pk=record.pk)
+    # A test passes the row to signIn(), which would type the hash as the password.
+    row.pop("password", None)
+    return JsonResponse(row)
 
 
 def list_records(request: HttpRequest, app_label: str, model_name: str) -> JsonResponse:

@@ -1,5 +1,5 @@
 from calendar import SATURDAY, SUNDAY
-from typing import ClassVar
+from typing import Any, ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.postgres.fields import ArrayField
@@ -27,6 +27,17 @@ class Theme(models.TextChoices):
 
 def get_default_weekend_days() -> list[int]:
     return [SATURDAY, SUNDAY]
+
+
+class EmployeeHistory(HistoricalRecords):
+    """Skips a save that writes only excluded fields, such as each sign-in's `last_login`."""
+
+    def post_save(
+        self, instance: Any, created: bool, using: str | None = None, **kwargs: Any
+    ) -> None:
+        update_fields = kwargs.get("update_fields")
+        if not update_fields or not update_fields.issubset(self.excluded_fields):
+            super().post_save(instance, created, using, **kwargs)
 
 
 class EmployeeManager(BaseUserManager["Employee"]):
@@ -75,7 +86,7 @@ class Employee(Record, AbstractBaseUser):
     biometric_enabled = models.BooleanField(default=False)
     must_change_password = models.BooleanField(default=False)
     is_active = models.BooleanField("active", default=True)
-    history = HistoricalRecords(
+    history = EmployeeHistory(
         excluded_fields=["password", "last_login", "photo", "theme", "biometric_enabled"]
     )
 

@@ -92,7 +92,7 @@ export function SignInScreen() {
         <AppText variant="small" color="muted" align="center">
           {t('auth.providedByHr')}
         </AppText>
-        <Column fill align="center" justify="flex-end">
+        <Column align="center" justify="flex-end" style={styles.languages}>
           <LanguagePicker />
         </Column>
       </KeyboardAwareScrollView>
@@ -101,8 +101,9 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: 24, paddingTop: 64 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: 24, paddingTop: '14%' },
   introduction: { marginTop: spacing.xl, marginBottom: spacing.sm },
   heading: { fontSize: 32, fontVariant: [] },
+  languages: { flexGrow: 1, marginHorizontal: -spacing.lg },
   forgotLink: { marginVertical: spacing.xs },
 });
