@@ -4,8 +4,8 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from django.db import transaction
-from django.db.models import Exists, Q
+from django.db import IntegrityError, transaction
+from django.db.models import Exists
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -19,14 +19,13 @@ from rakan.attendance.records import load_schedule, load_shifts
 from rakan.attendance.schedule import Schedule, ShiftSite
 from rakan.attendance.selectors import (
     DatedClockEvent,
-    build_recent_events_filter,
     describe_clock_event,
     list_observer_ids,
     load_dated_clock_event,
 )
 from rakan.attendance.work_sessions import build_work_sessions, pair_clock_events
 from rakan.company.models import Site
-from rakan.core.errors import ConflictError, UnprocessableError
+from rakan.core.errors import ConflictError, DomainError, UnprocessableError
 from rakan.core.idempotency import find_replayed_record
 from rakan.core.localization import localize_date
 from rakan.leave.selectors import list_approved_requests
@@ -39,8 +38,6 @@ MAX_QUEUED_AGE = timedelta(hours=24)
 MAX_ONLINE_SKEW = timedelta(seconds=60)
 MAX_QUEUED_SKEW = timedelta(minutes=2)
 MAX_PRECISE_ACCURACY_M = 150
-# Long enough to hold every earlier work session that can cover the shift of a new event.
-HISTORY_WINDOW = timedelta(days=2)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -173,15 +170,34 @@ def load_clocking_schedule(
     return Schedule(load_shifts([employee_id], start=start, end=end)[employee_id], {})
 
 
-def store_clock_event(
-    request: ClockRequest,
-    *,
-    employee: Employee,
-    events: list[ClockEvent],
-    has_leave: bool,
-    now: datetime,
-) -> DatedClockEvent:
-    """Validate `request` against the employee's recent `events`, in sequence order, and store it."""
+def lock_clocking_employee(employee_id: UUID) -> tuple[Employee, bool]:
+    """Take the lock of accounts.lock_employee, and tell whether leave can affect a new event.
+
+    The same query reads the manager, which keeps a late, flagged clock-in within 8 queries.
+    """
+    today = timezone.localdate()
+    leave = list_approved_requests(start=today - MAX_QUEUED_AGE - ONE_DAY, end=today + ONE_DAY)
+    employee = (
+        Employee.objects.select_for_update(no_key=True, of=("self",))
+        .select_related("manager")
+        .only("name", "manager__locale", "manager__is_active")
+        .annotate(has_leave=Exists(leave.filter(employee_id=employee_id)))
+        .get(id=employee_id)
+    )
+    return employee, employee.has_leave
+
+
+def load_last_work_session_events(employee_id: UUID) -> list[ClockEvent]:
+    """If an earlier work session covers the shift of a new event, the last one does too."""
+    events = list(ClockEvent.objects.filter(employee_id=employee_id).order_by("-sequence")[:2])
+    return events[:1] if events and events[0].type == ClockType.IN else events[::-1]
+
+
+@transaction.atomic
+def store_clock_event(*, employee_id: UUID, request: ClockRequest) -> DatedClockEvent:
+    employee, has_leave = lock_clocking_employee(employee_id)
+    now = timezone.now()
+    events = load_last_work_session_events(employee_id)
     previous_event = events[-1] if events else None
     at = resolve_event_time(request, previous_event=previous_event, now=now)
     clock_in = previous_event if previous_event and previous_event.type == ClockType.IN else None
@@ -216,39 +232,21 @@ def store_clock_event(
     return describe_clock_event(event, session=session, site_name=site.name if site else None)
 
 
-def lock_clocking_employee(employee_id: UUID) -> tuple[Employee, bool]:
-    """Take the lock of accounts.lock_employee, and tell whether leave can affect a new event.
-
-    The same query reads the manager, which keeps a late, flagged clock-in within 8 queries.
-    """
-    today = timezone.localdate()
-    leave = list_approved_requests(start=today - HISTORY_WINDOW, end=today + ONE_DAY)
-    employee = (
-        Employee.objects.select_for_update(no_key=True, of=("self",))
-        .select_related("manager")
-        .annotate(has_leave=Exists(leave.filter(employee_id=employee_id)))
-        .get(id=employee_id)
-    )
-    return employee, employee.has_leave
-
-
-@transaction.atomic
 def record_clock_event(
     *, employee: Employee, request: ClockRequest
 ) -> tuple[DatedClockEvent, bool]:
     """Return the stored event, and False when `request` replays one that was already stored."""
-    employee, has_leave = lock_clocking_employee(employee.id)
-    now = timezone.now()
-    recent_events = build_recent_events_filter(employee.id, since=now - HISTORY_WINDOW)
-    events = ClockEvent.objects.filter(recent_events | Q(id=request.id)).order_by("sequence")
-    if any(event.id == request.id for event in events) and (
-        replayed_event := find_replayed_record(events, record_id=request.id, owner_id=employee.id)
-    ):
+    try:
+        return store_clock_event(employee_id=employee.id, request=request), True
+    except (DomainError, IntegrityError):
+        # A replay breaks either a clocking rule or the primary key, so only a failed request
+        # pays for this lookup.
+        replayed_event = find_replayed_record(
+            ClockEvent.objects.all(), record_id=request.id, owner_id=employee.id
+        )
+        if replayed_event is None:
+            raise
         return load_dated_clock_event(replayed_event), False
-    stored_event = store_clock_event(
-        request, employee=employee, events=list(events), has_leave=has_leave, now=now
-    )
-    return stored_event, True
 
 
 @transaction.atomic

@@ -1,9 +1,7 @@
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -67,15 +65,6 @@ def list_clock_events_of_day(day: AttendanceDay) -> list[DatedClockEvent]:
         )
         for event in events.order_by("sequence")
     ]
-
-
-def build_recent_events_filter(employee_id: UUID, *, since: datetime) -> Q:
-    """Match the employee's events from the last "in" before `since`, so never half a pair."""
-    last_earlier_clock_in = ClockEvent.objects.filter(
-        employee_id=employee_id, type=ClockType.IN, work_session_start_at__lt=since
-    ).order_by("-sequence")
-    first_sequence = Coalesce(Subquery(last_earlier_clock_in.values("sequence")[:1]), 0)
-    return Q(employee_id=employee_id, sequence__gte=first_sequence)
 
 
 def get_visible_employee(*, viewer: Employee, employee_id: UUID | None) -> Employee:

@@ -11,7 +11,7 @@ from rakan.accounts.models import Employee, Role
 from rakan.approvals.routing import build_routed_filter
 from rakan.attendance.company_time import ONE_DAY, get_local_date, get_week_start
 from rakan.attendance.days import compute_day
-from rakan.attendance.models import AttendanceCorrection, ClockEvent, CorrectionStatus
+from rakan.attendance.models import AttendanceCorrection, ClockEvent, ClockType, CorrectionStatus
 from rakan.attendance.records import (
     assemble_records,
     fetch_clock_event_rows,
@@ -20,12 +20,11 @@ from rakan.attendance.records import (
 )
 from rakan.attendance.schedule import Schedule
 from rakan.attendance.selectors import (
-    build_recent_events_filter,
     list_pending_corrections,
     list_unreviewed_events,
 )
 from rakan.attendance.serializers import DayLeaveSerializer, DayTotalsSerializer, ShiftSerializer
-from rakan.attendance.work_sessions import WorkSession, pair_clock_events
+from rakan.attendance.work_sessions import WorkPeriod, WorkSession, pair_clock_events
 from rakan.company.selectors import load_holiday_calendar
 from rakan.core.serializers import LocalizedTextSerializer, Serializer
 from rakan.leave.days import iterate_dates
@@ -33,6 +32,8 @@ from rakan.leave.selectors import load_approved_leave
 
 # How long after its "out" Home asks about a stale work session.
 MISSING_CLOCK_OUT_WINDOW = timedelta(days=7)
+# Home reads this many of the latest events, however old, so an open work session is always found.
+RECENT_EVENT_COUNT = 60
 
 
 class LeaveDateSerializer(DayLeaveSerializer):
@@ -73,6 +74,13 @@ class AttendanceSummarySerializer(Serializer):
     missing_clock_out = MissingClockOutSerializer(allow_null=True)
     pending_correction_count = serializers.IntegerField()
     unreviewed_event_count = serializers.IntegerField()
+
+
+def load_recent_periods(employee: Employee) -> list[WorkPeriod]:
+    events = ClockEvent.objects.filter(employee_id=employee.id).order_by("-sequence")
+    rows = fetch_clock_event_rows(events[:RECENT_EVENT_COUNT])
+    is_oldest_pair_cut = bool(rows) and rows[-1].type == ClockType.OUT
+    return pair_clock_events(rows[:-1] if is_oldest_pair_cut else rows)
 
 
 def choose_current_date(
@@ -125,8 +133,7 @@ def get_attendance_summary(*, employee: Employee) -> dict[str, Any]:
     end = get_week_start(today) + timedelta(days=13)
 
     since = now - MISSING_CLOCK_OUT_WINDOW
-    events = ClockEvent.objects.filter(build_recent_events_filter(employee.id, since=since))
-    all_periods = pair_clock_events(fetch_clock_event_rows(events))
+    all_periods = load_recent_periods(employee)
     periods = [period for period in all_periods if (period.end_at or now) >= since]
     first_date = min(start, get_local_date(periods[0].start_at)) if periods else start
     corrections = list(list_corrections_in_range([employee.id], start=first_date, end=today))

@@ -236,6 +236,17 @@ def test_replay_returns_the_stored_event_even_weeks_later(send_event):
     assert (response.status_code, response.json()) == (200, stored_event)
 
 
+def test_replay_is_not_stored_again_when_a_new_clock_in_would_be_valid(employee, send_event):
+    event_id = str(uuid4())
+    send_event("in", "15 09:00", id=event_id)
+    send_event("out", "15 12:00")
+
+    response = send_event("in", "15 13:00", id=event_id)
+
+    assert (response.status_code, response.json()["at"]) == (200, format_instant("15 09:00"))
+    assert employee.clock_events.count() == 2
+
+
 def test_id_of_another_employee_is_refused(colleague, send_event):
     [event] = create_events(colleague, "15 08:00")
 

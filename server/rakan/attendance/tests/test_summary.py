@@ -98,6 +98,14 @@ def test_last_event_is_reported_however_old(employee, get_summary):
     assert get_summary("29 08:00")["lastClockEventId"] == str(clock_out.id)
 
 
+def test_long_history_does_not_disturb_the_open_work_session(employee, get_summary):
+    for day in range(1, 17):
+        create_events(employee, f"{day} 09:00", f"{day} 12:00", f"{day} 13:00", f"{day} 18:00")
+    create_events(employee, "17 09:00")
+
+    assert get_summary("17 10:00")["openWorkSession"]["startAt"] == format_instant("17 09:00")
+
+
 def test_missing_clock_out_suggests_the_end_of_the_shift(employee, send_event, get_summary):
     create_shift(employee, 1)
     send_event("in", "1 09:00")
