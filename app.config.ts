@@ -24,11 +24,15 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      // "Save Image" in the share sheet ends the app without this key.
+      NSPhotoLibraryAddUsageDescription: en.ios.NSPhotoLibraryAddUsageDescription,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
   android: {
     package: APPLICATION_ID,
+    // The operator's own Firebase file. Without it the app polls instead of receiving pushes.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -44,6 +48,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    '@config-plugins/react-native-pdf',
+    'expo-image',
     'expo-localization',
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-local-authentication', { faceIDPermission: en.ios.NSFaceIDUsageDescription }],
@@ -56,6 +62,18 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         motionUsagePermission: false,
       },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: en.ios.NSCameraUsageDescription,
+        photosPermission: en.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
     ],
     [
       'expo-splash-screen',

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Pill, PillGroup } from '@/components/Pills';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 
+import { CANNED_PUSH_TYPES, createCannedPush } from './cannedPushes';
 import { type DevControls, POSITIONS } from './controls';
 
 const BIOMETRIC_RESULTS = ['unavailable', 'success', 'failed', 'cancelled'] as const;
+const PUSH_STATUSES = ['unavailable', 'registered', 'denied'] as const;
 const NETWORK_CHOICES = [
   { value: true, label: 'online' },
   { value: false, label: 'offline' },
@@ -48,6 +50,24 @@ export function DevPanel({ controls }: { controls: DevControls }) {
             value={settings.biometricResult}
             onChange={(biometricResult) => controls.updateSettings({ biometricResult })}
           />
+          <AppText variant="label">Push</AppText>
+          <PillGroup
+            wrap
+            label="Push"
+            choices={createChoices(PUSH_STATUSES)}
+            value={settings.pushStatus}
+            onChange={(pushStatus) => controls.updateSettings({ pushStatus })}
+          />
+          <AppText variant="label">Send a push</AppText>
+          <Row wrap gap="xs">
+            {CANNED_PUSH_TYPES.map((type) => (
+              <Pill
+                key={type}
+                label={type}
+                onPress={() => controls.updateSettings({ receivedPush: createCannedPush(type) })}
+              />
+            ))}
+          </Row>
           <AppText variant="small" color="muted">
             Sign in as aisyah, daniel, kumar or aina @serimaju.example, password rakan-demo.
           </AppText>

@@ -1,4 +1,5 @@
 import type { BiometricResult } from '@/device/biometrics';
+import type { PushMessage, PushRegistration } from '@/device/push';
 import type { Locale } from '@/i18n/locales';
 
 export const POSITIONS = [
@@ -15,6 +16,11 @@ export type DevSettings = {
   hasAskedForLocation: boolean;
   isOnline: boolean;
   biometricResult: BiometricResult;
+  pushStatus: PushRegistration['status'];
+  pushToken: string;
+  receivedPush: PushMessage | null;
+  /** Set before a launch, it is the tap that opens the app. */
+  tappedPush: PushMessage | null;
 };
 
 const DEFAULT_SETTINGS: DevSettings = {
@@ -22,6 +28,10 @@ const DEFAULT_SETTINGS: DevSettings = {
   hasAskedForLocation: true,
   isOnline: true,
   biometricResult: 'unavailable',
+  pushStatus: 'unavailable',
+  pushToken: 'fake-device-token',
+  receivedPush: null,
+  tappedPush: null,
 };
 
 /** The state of the simulated phone, which the dev panel and tests change. */

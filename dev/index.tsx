@@ -9,6 +9,8 @@ import { updateSessionEmployee } from '@/store/session';
 import { DevControls, type DevSettings } from './controls';
 import { DevPanel } from './DevPanel';
 import { createFakeDevice } from './fakes';
+import { BrowserBlobStore } from './fakes/BrowserBlobStore';
+import { chooseBrowserFiles } from './fakes/chooseBrowserFiles';
 
 const SETTINGS_KEY = 'devSettings';
 
@@ -27,6 +29,7 @@ globalThis.devControls = controls;
 const device = createFakeDevice(
   controls,
   navigator.languages.map((languageTag) => languageTag.slice(0, 2)),
+  { blobStore: new BrowserBlobStore(), chooseFiles: chooseBrowserFiles },
 );
 
 function exposeLocaleSwitch({ store }: AppServices): void {

@@ -1,4 +1,4 @@
-// Each mock is the one that its library ships for Jest.
+// Each native mock is the one that its library ships for Jest.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -14,3 +14,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+jest.mock('socket.io-client', () =>
+  jest.requireActual('./socketRoute').createRoutedClient(jest.requireActual('socket.io-client')),
+);

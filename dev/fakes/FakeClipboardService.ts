@@ -1,4 +1,4 @@
-import type { ClipboardService } from '../../src/device/clipboard';
+import type { ClipboardService } from '@/device/clipboard';
 
 export class FakeClipboardService implements ClipboardService {
   text = '';

@@ -3,7 +3,7 @@ import {
   type DownloadRequest,
   type FileService,
   type LocalFile,
-} from '../../src/device/files';
+} from '@/device/files';
 
 /** Where the stand-in keeps files: memory in Jest, the Cache API in Chromium. */
 export interface BlobStore {
@@ -16,8 +16,8 @@ export interface BlobStore {
   exportBlob(name: string, blob: Blob): void;
 }
 
-export class MemoryBlobStore implements BlobStore {
-  private readonly blobs = new Map<string, Blob>();
+class MemoryBlobStore implements BlobStore {
+  readonly blobs = new Map<string, Blob>();
 
   async getBlob(path: string) {
     return this.blobs.get(path);
@@ -42,11 +42,14 @@ export class MemoryBlobStore implements BlobStore {
   exportBlob() {}
 }
 
+/** Shared by the launches of one Jest test, as a phone's storage is. */
+export const memoryBlobStore = new MemoryBlobStore();
+
 export class FakeFileService implements FileService {
   readonly sharedFiles: LocalFile[] = [];
   readonly savedFiles: LocalFile[] = [];
 
-  constructor(readonly store: BlobStore = new MemoryBlobStore()) {}
+  constructor(readonly store: BlobStore) {}
 
   async findUri(path: string) {
     const blob = await this.store.getBlob(path);

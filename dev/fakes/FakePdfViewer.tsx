@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { PdfViewerProps } from '../../src/device/pdfViewer';
+import type { PdfViewerProps } from '@/device/pdfViewer';
 
 /** Chromium's own PDF viewer. Jest renders the frame as an inert element. */
 export function FakePdfViewer({ uri, accessibilityLabel }: PdfViewerProps) {

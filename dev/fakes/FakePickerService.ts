@@ -4,12 +4,12 @@ import type {
   PickRefusal,
   PickRequest,
   PickResult,
-} from '../../src/device/pickers';
+} from '@/device/pickers';
 import type { FakeFileService } from './FakeFileService';
 
 export type ChosenFile = { name: string; blob: Blob; width?: number; height?: number };
 
-type FileChooser = (request: PickRequest) => Promise<ChosenFile[]>;
+export type FileChooser = (request: PickRequest) => Promise<ChosenFile[]>;
 
 /** Answers with the next queued choice, otherwise through `chooseFiles`. It resizes nothing. */
 export class FakePickerService implements PickerService {
@@ -18,7 +18,7 @@ export class FakePickerService implements PickerService {
 
   constructor(
     private readonly files: FakeFileService,
-    private readonly chooseFiles: FileChooser = async () => [],
+    private readonly chooseFiles: FileChooser,
   ) {}
 
   queueFiles(...files: { name: string; mimeType: string; sizeBytes?: number }[]) {

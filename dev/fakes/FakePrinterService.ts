@@ -1,5 +1,5 @@
-import { TEMPORARY_DIRECTORY } from '../../src/device/files';
-import type { PrinterService } from '../../src/device/printer';
+import { TEMPORARY_DIRECTORY } from '@/device/files';
+import type { PrinterService } from '@/device/printer';
 import type { FakeFileService } from './FakeFileService';
 
 /** Stores the HTML itself, so sharing the file in Chromium downloads `<name>.html`. */

@@ -4,60 +4,37 @@ import type {
   PushRegistration,
   PushService,
   Reminder,
-} from '../../src/device/push';
+} from '@/device/push';
 
-function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
+import type { DevControls } from '../controls';
 
+/** Delivers the `receivedPush` and `tappedPush` settings, each once. */
 export class FakePushService implements PushService {
-  registration: PushRegistration = {
-    status: 'registered',
-    deviceToken: { platform: 'android', token: 'fake-device-token' },
-  };
-  unregisterCount = 0;
   readonly reminders = new Map<string, Reminder>();
-  private launchMessage: PushMessage | null = null;
-  private readonly tokenListeners = new Set<(deviceToken: DeviceToken) => void>();
-  private readonly receiveListeners = new Set<(message: PushMessage) => void>();
-  private readonly openListeners = new Set<(message: PushMessage) => void>();
+  isRegistered = false;
 
-  emitTokenChange(deviceToken: DeviceToken) {
-    this.registration = { status: 'registered', deviceToken };
-    this.tokenListeners.forEach((listener) => listener(deviceToken));
-  }
+  constructor(private readonly controls: DevControls) {}
 
-  emitReceive(message: PushMessage) {
-    this.receiveListeners.forEach((listener) => listener(message));
-  }
-
-  /** Before the app listens, this is the tap that launches it. */
-  emitOpen(message: PushMessage) {
-    if (this.openListeners.size === 0) this.launchMessage = message;
-    this.openListeners.forEach((listener) => listener(message));
-  }
-
-  async register() {
-    return this.registration;
+  async register(): Promise<PushRegistration> {
+    const status = this.controls.getSettings().pushStatus;
+    this.isRegistered = status === 'registered';
+    return status === 'registered' ? { status, deviceToken: this.getDeviceToken() } : { status };
   }
 
   async unregister() {
-    this.unregisterCount += 1;
+    this.isRegistered = false;
   }
 
   onTokenChange(listener: (deviceToken: DeviceToken) => void) {
-    return addListener(this.tokenListeners, listener);
+    return this.controls.subscribe(() => listener(this.getDeviceToken()));
   }
 
   onReceive(listener: (message: PushMessage) => void) {
-    return addListener(this.receiveListeners, listener);
+    return this.deliverSetting('receivedPush', listener);
   }
 
   onOpen(listener: (message: PushMessage) => void) {
-    if (this.launchMessage) listener(this.launchMessage);
-    this.launchMessage = null;
-    return addListener(this.openListeners, listener);
+    return this.deliverSetting('tappedPush', listener);
   }
 
   async scheduleReminder(reminder: Reminder) {
@@ -66,5 +43,23 @@ export class FakePushService implements PushService {
 
   async cancelReminder(id: string) {
     this.reminders.delete(id);
+  }
+
+  private getDeviceToken(): DeviceToken {
+    return { platform: 'android', token: this.controls.getSettings().pushToken };
+  }
+
+  private deliverSetting(
+    name: 'receivedPush' | 'tappedPush',
+    listener: (message: PushMessage) => void,
+  ) {
+    const deliverMessage = () => {
+      const message = this.controls.getSettings()[name];
+      if (!message) return;
+      this.controls.updateSettings({ [name]: null });
+      listener(message);
+    };
+    deliverMessage();
+    return this.controls.subscribe(deliverMessage);
   }
 }

@@ -1,4 +1,4 @@
-import type { PickRequest, PickSource } from '../../src/device/pickers';
+import type { PickRequest, PickSource } from '@/device/pickers';
 import type { ChosenFile } from './FakePickerService';
 
 const ACCEPTED_TYPES: Record<PickSource, string> = {

@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Colleague } from '@/services/generated/types.gen';
 import { type Tone, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
+import { MediaImage } from './media/MediaImage';
 
 const AVATAR_TONES: Tone[] = ['accent', 'success', 'warning', 'info', 'pink'];
 
@@ -44,6 +45,14 @@ export function Avatar({ person, size = 42 }: AvatarProps) {
       >
         {getInitials(person.name)}
       </AppText>
+      {person.photoUrl ? (
+        <MediaImage
+          file={{ url: person.photoUrl }}
+          isThumbnail
+          hasPlaceholder={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

@@ -1,8 +1,12 @@
 import { BiometricsOffer } from '@/features/auth/BiometricsOffer';
 import { useAccountSync } from '@/features/auth/useAccountSync';
+import { useNotifications } from '@/features/notifications/useNotifications';
+
+import { pathNavigator } from './notificationTargets';
 
 /** Background work and prompts that live as long as the session, whichever screen is open. */
 export function SignedInEffects() {
   useAccountSync();
+  useNotifications(pathNavigator);
   return <BiometricsOffer />;
 }

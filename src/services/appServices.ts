@@ -7,11 +7,13 @@ import type { DeviceServices } from '@/device';
 import { loadStore, type PersistentStore } from '@/store';
 
 import { clearAccountStorage } from './accountStorage';
+import { forgetPostedDeviceToken } from './deviceToken';
 import { client } from './generated/client.gen';
 import { createHttpClient } from './httpClient';
 import { createQueryClient } from './queryClient';
 import { createQueryPersistence } from './queryPersistence';
 import { SessionService } from './SessionService';
+import { SocketClient } from './SocketClient';
 
 export type AppOptions = { apiUrl: string; device: DeviceServices };
 
@@ -21,6 +23,7 @@ export type AppServices = AppOptions &
     http: AxiosInstance;
     queryClient: QueryClient;
     session: SessionService;
+    socket: SocketClient;
   };
 
 function connectQueryManagers(device: DeviceServices): void {
@@ -41,15 +44,23 @@ export async function createAppServices({ apiUrl, device }: AppOptions): Promise
   const session = new SessionService({
     ...persistentStore,
     secureStorage: device.secureStorage,
-    loadAccountData: restoreCache,
+    async loadAccountData(employeeId) {
+      // The only new sign-in that no sign-out precedes is the one after a failed unlock.
+      const { status } = persistentStore.store.getState().session;
+      if (status === 'passwordRequired') await forgetPostedDeviceToken();
+      await restoreCache(employeeId);
+    },
     async clearAccountData() {
       clearCache();
-      await clearAccountStorage();
+      // Not awaited: it needs the network, and it stops pushes even after an offline sign-out.
+      void device.push.unregister();
+      await Promise.all([clearAccountStorage(), device.files.clearAll()]);
     },
   });
   const http = createHttpClient(() => session.credentials);
+  const socket = new SocketClient(apiUrl, () => session.credentials);
   client.setConfig({ baseURL: apiUrl, axios: http });
   connectQueryManagers(device);
   await session.restore();
-  return { ...persistentStore, apiUrl, device, http, queryClient, session };
+  return { ...persistentStore, apiUrl, device, http, queryClient, session, socket };
 }

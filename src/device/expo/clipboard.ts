@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 
 import type { ClipboardService } from '../clipboard';
 
-export const expoClipboardService: ClipboardService = {
+export const expoClipboard: ClipboardService = {
   async copyText(text) {
     await setStringAsync(text);
   },

@@ -18,6 +18,13 @@ function parseStatus(error: unknown): number | null {
   return match ? Number(match[1]) : null;
 }
 
+declare global {
+  interface FormData {
+    /** React Native streams a part that names a local file. */
+    append(name: string, value: { uri: string; name: string; type: string }): void;
+  }
+}
+
 function sanitizeName(name: string): string {
   const safeName = name.replace(/[\\/:*?"<>|[\]{}^`%#]/g, '_');
   return Array.from(safeName).slice(-MAX_NAME_LENGTH).join('');
@@ -46,7 +53,7 @@ async function saveToChosenDirectory({ path, name, mimeType }: LocalFile): Promi
   }
 }
 
-export const expoFileService: FileService = {
+export const expoFiles: FileService = {
   async findUri(path) {
     const file = resolveFile(path);
     return file.exists ? file.uri : null;

@@ -115,7 +115,7 @@ async function importAsset(asset: Asset): Promise<PickedFile | PickRefusal> {
   }
 }
 
-export const expoPickerService: PickerService = {
+export const expoPickers: PickerService = {
   async pickFiles(request) {
     if (request.source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
       return { files: [], refusals: ['camera_denied'] };

@@ -8,7 +8,7 @@ import { prepareFile } from './storagePaths';
 
 const A4_POINTS = { width: 595, height: 842 };
 
-export const expoPrinterService: PrinterService = {
+export const expoPrinter: PrinterService = {
   async printToPdf({ html, name }) {
     // `textZoom` stops Android from applying the user's font scale to the page.
     const { uri } = await printToFileAsync({ html, ...A4_POINTS, textZoom: 100 });

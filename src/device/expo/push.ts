@@ -32,7 +32,7 @@ async function requestPermission(canPrompt: boolean): Promise<boolean> {
 }
 
 // No notification handler is set: without one the system shows nothing in the foreground.
-export const expoPushService: PushService = {
+export const expoPush: PushService = {
   async register({ channelName, canPrompt }) {
     try {
       if (Platform.OS === 'android') {

@@ -1,1 +1,5 @@
-export const notificationScreens = {};
+import { InboxScreen } from './InboxScreen';
+
+export const notificationScreens = {
+  Notifications: { screen: InboxScreen, linking: 'notifications' },
+};

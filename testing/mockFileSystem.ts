@@ -12,7 +12,9 @@ class Entry {
   uri: string;
 
   constructor(...segments: (string | Entry)[]) {
-    this.uri = segments.map((segment) => (typeof segment === 'string' ? segment : segment.uri)).join('/');
+    this.uri = segments
+      .map((segment) => (typeof segment === 'string' ? segment : segment.uri))
+      .join('/');
   }
 
   get name() {
@@ -73,7 +75,8 @@ export class File extends Entry {
   }
 
   write(content: string) {
-    if (!directoryUris.has(this.parentDirectory.uri)) throw new Error(`${this.uri} has no directory`);
+    if (!directoryUris.has(this.parentDirectory.uri))
+      throw new Error(`${this.uri} has no directory`);
     contents.set(this.uri, content);
   }
 
@@ -93,4 +96,7 @@ export class File extends Entry {
   }
 }
 
-export const Paths = { document: new Directory('file:///document'), cache: new Directory('file:///cache') };
+export const Paths = {
+  document: new Directory('file:///document'),
+  cache: new Directory('file:///cache'),
+};

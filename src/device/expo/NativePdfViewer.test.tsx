@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 
-import { NativePdfViewer } from '../NativePdfViewer';
+import { NativePdfViewer } from './NativePdfViewer';
 
 jest.mock('react-native-pdf', () => ({ __esModule: true, default: jest.fn(() => null) }));
 

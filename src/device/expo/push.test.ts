@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { expoPushService as push } from '../push';
+import { expoPush as push } from './push';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
@@ -86,7 +86,16 @@ test('a foreground push is parsed, and one without the expected data is ignored'
   emitNotification(createNotification({ id: 'n1', targetType: 'shift', targetId: '' }));
 
   expect(listener.mock.calls).toEqual([
-    [{ id: 'n1', title: 'Claim approved', body: '', targetType: 'shift', targetId: null, isLocal: false }],
+    [
+      {
+        id: 'n1',
+        title: 'Claim approved',
+        body: '',
+        targetType: 'shift',
+        targetId: null,
+        isLocal: false,
+      },
+    ],
   ]);
 });
 

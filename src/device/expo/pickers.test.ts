@@ -7,12 +7,12 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { expoPickerService } from '../pickers';
-import { contents, resetFileSystem } from './mockFileSystem';
+import { expoPickers } from './pickers';
+import { contents, resetFileSystem } from '@testing/mockFileSystem';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('crypto').randomUUID() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('@testing/mockFileSystem'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -50,13 +50,13 @@ function createAsset(fileName: string, overrides?: Partial<ImagePickerAsset>): I
 
 function pickFromGallery(...assets: ImagePickerAsset[]) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-  return expoPickerService.pickFiles({ source: 'gallery', limit: 5 });
+  return expoPickers.pickFiles({ source: 'gallery', limit: 5 });
 }
 
 function pickDocument(name: string, mimeType: string) {
   const asset = { uri: createAsset(name).uri, name, mimeType, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  return expoPickerService.pickFiles({ source: 'file', limit: 1 });
+  return expoPickers.pickFiles({ source: 'file', limit: 1 });
 }
 
 beforeEach(() => {
@@ -130,7 +130,7 @@ test.each([
 test('a denied camera permission opens no camera', async () => {
   (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
 
-  const result = await expoPickerService.pickFiles({ source: 'camera', limit: 1 });
+  const result = await expoPickers.pickFiles({ source: 'camera', limit: 1 });
 
   expect(result.refusals).toEqual(['camera_denied']);
   expect(launchCameraAsync).not.toHaveBeenCalled();
@@ -140,7 +140,7 @@ test('cancelling a square crop gives no file and no refusal', async () => {
   (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
   jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  const result = await expoPickerService.pickFiles({ source: 'camera', limit: 1, isSquareCrop: true });
+  const result = await expoPickers.pickFiles({ source: 'camera', limit: 1, isSquareCrop: true });
 
   expect(result).toEqual({ files: [], refusals: [] });
   expect(launchCameraAsync).toHaveBeenCalledWith(

@@ -4,14 +4,14 @@ import { shareAsync } from 'expo-sharing';
 import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 
-import { expoClipboardService } from '../clipboard';
-import { expoFileService as files } from '../files';
-import { expoPrinterService } from '../printer';
-import { contents, Directory, File, resetFileSystem } from './mockFileSystem';
+import { expoClipboard } from './clipboard';
+import { expoFiles as files } from './files';
+import { expoPrinter } from './printer';
+import { contents, Directory, File, resetFileSystem } from '@testing/mockFileSystem';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
-jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('@testing/mockFileSystem'));
 jest.mock('expo-image', () => ({
   Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
@@ -146,7 +146,7 @@ test("a printed A4 page is moved into the account's storage", async () => {
     .mocked(printToFileAsync)
     .mockResolvedValue({ uri: 'file:///cache/Print/out.pdf', numberOfPages: 1 });
 
-  const file = await expoPrinterService.printToPdf({ html: '<p>Pay</p>', name: 'Payslip.pdf' });
+  const file = await expoPrinter.printToPdf({ html: '<p>Pay</p>', name: 'Payslip.pdf' });
 
   expect(await files.readText(file.path)).toBe('pdf');
   expect(printToFileAsync).toHaveBeenCalledWith(
@@ -155,7 +155,7 @@ test("a printed A4 page is moved into the account's storage", async () => {
 });
 
 test('text is copied to the clipboard', async () => {
-  await expoClipboardService.copyText('Selamat pagi');
+  await expoClipboard.copyText('Selamat pagi');
 
   expect(setStringAsync).toHaveBeenCalledWith('Selamat pagi');
 });

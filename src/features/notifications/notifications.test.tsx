@@ -1,0 +1,222 @@
+import { createPage, failWithNetworkError, mockEndpoint } from '@testing/api';
+import { createHome } from '@testing/fixtures';
+import { launchSignedInApp, restartApp } from '@testing/renderApp';
+import { startSocketServer } from '@testing/socketServer';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { PushMessage } from '@/device/push';
+import type { Notification } from '@/services/generated/types.gen';
+
+import { getTargetPath } from './targets';
+
+const NOTIFICATION: Notification = {
+  id: 'n1',
+  employeeId: 'employee-1',
+  kind: 'reminder',
+  title: 'Your sign-in changed',
+  body: 'HR changed your e-mail address.',
+  targetType: 'employee',
+  targetId: null,
+  read: false,
+  createdAt: '2027-02-28T23:30:00Z',
+};
+const PUSH: PushMessage = { ...NOTIFICATION, isLocal: false };
+
+const findHeading = (name: string) => screen.findByRole('heading', { name });
+
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(() => fireEvent.press(button));
+}
+
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['claim', 'c1', '/claims/c1'],
+  ['claim', null, '/claims'],
+  ['attendance_correction', 'a1', '/corrections/a1'],
+  ['shift', 's1', '/attendance'],
+  ['clock_reminder', null, '/'],
+  ['added_later', 'x1', '/notifications'],
+])('the target %s %s opens %s', (targetType, targetId, expectedPath) => {
+  expect(getTargetPath({ targetType, targetId })).toBe(expectedPath);
+});
+
+describe('the inbox', () => {
+  it('says when it is empty', async () => {
+    mockEndpoint('get', '/notifications', createPage([]));
+
+    await launchSignedInApp({ path: 'notifications' });
+
+    expect(await findHeading('No notifications yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Mark all as read' })).toBeNull();
+  });
+
+  it('marks a tapped row read and opens its record', async () => {
+    mockEndpoint('get', '/notifications', createPage([NOTIFICATION]));
+    const readRequests = mockEndpoint('post', '/notifications/n1/read', null);
+    await launchSignedInApp({ path: 'notifications' });
+
+    await pressButton('Unread, Your sign-in changed, HR changed your e-mail address., 07:30');
+
+    expect(await findHeading('Profile')).toBeOnTheScreen();
+    await waitFor(() => expect(readRequests).toHaveLength(1));
+  });
+
+  it('marks everything read', async () => {
+    const readRequests = mockEndpoint('post', '/notifications/read-all', null);
+    mockEndpoint('get', '/notifications', () =>
+      createPage([{ ...NOTIFICATION, read: readRequests.length > 0 }]),
+    );
+    await launchSignedInApp({ path: 'notifications' });
+
+    await pressButton('Mark all as read');
+
+    expect(await screen.findByLabelText(/^Your sign-in changed/)).toBeOnTheScreen();
+  });
+
+  it('offers the settings when notifications are turned off', async () => {
+    mockEndpoint('get', '/notifications', createPage([]));
+
+    await launchSignedInApp({ path: 'notifications', settings: { pushStatus: 'denied' } });
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  it('is polled when push registration fails', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    mockEndpoint('get', '/notifications', createPage([]));
+    await launchSignedInApp({ path: 'notifications', settings: { pushStatus: 'unavailable' } });
+    await findHeading('No notifications yet');
+    mockEndpoint('get', '/notifications', createPage([NOTIFICATION]));
+
+    await act(() => jest.advanceTimersByTime(60_000));
+
+    expect(await screen.findByText('Your sign-in changed')).toBeOnTheScreen();
+  });
+});
+
+describe('push registration', () => {
+  const settings = { pushStatus: 'registered', pushToken: 'token-1' } as const;
+
+  async function launchRegisteredApp() {
+    const requests = mockEndpoint('post', '/device-tokens', null);
+    const app = await launchSignedInApp({ settings });
+    await waitFor(() => expect(requests).toHaveLength(1));
+    await waitFor(() => expect(app.services.queryClient.isFetching()).toBe(0));
+    return { ...app, requests };
+  }
+
+  it('does not post the same token after a restart', async () => {
+    const { requests } = await launchRegisteredApp();
+
+    const { device, services } = await restartApp({ settings });
+
+    await waitFor(() => expect(device.push.isRegistered).toBe(true));
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+    expect(requests.map(({ body }) => body)).toEqual([{ platform: 'android', token: 'token-1' }]);
+  });
+
+  it('posts a token that has changed', async () => {
+    const { controls, requests } = await launchRegisteredApp();
+
+    act(() => controls.updateSettings({ pushToken: 'token-2' }));
+
+    await waitFor(() => expect(requests[1]?.body).toEqual({ platform: 'android', token: 'token-2' }));
+  });
+
+  it('posts again after a failed request', async () => {
+    const failedRequests = mockEndpoint('post', '/device-tokens', failWithNetworkError);
+    await launchSignedInApp({ settings });
+    await waitFor(() => expect(failedRequests).toHaveLength(1));
+    const requests = mockEndpoint('post', '/device-tokens', null);
+
+    await restartApp({ settings });
+
+    await waitFor(() => expect(requests).toHaveLength(1));
+  });
+
+  it('ends at sign-out', async () => {
+    const { device, services } = await launchRegisteredApp();
+
+    await act(() => services.session.signOut());
+
+    expect(device.push.isRegistered).toBe(false);
+  });
+});
+
+describe('an incoming notification', () => {
+  it('opens its record from a cold start', async () => {
+    const readRequests = mockEndpoint('post', '/notifications/n1/read', null);
+
+    await launchSignedInApp({ settings: { tappedPush: PUSH } });
+
+    expect(await findHeading('Profile')).toBeOnTheScreen();
+    await waitFor(() => expect(readRequests).toHaveLength(1));
+  });
+
+  it('shows one banner although both the socket and a push deliver it', async () => {
+    const server = await startSocketServer();
+    const { controls } = await launchSignedInApp();
+    await server.emitEvent('notification:new', NOTIFICATION);
+    await pressButton(/Your sign-in changed/);
+    await findHeading('Profile');
+
+    act(() => controls.updateSettings({ receivedPush: PUSH }));
+
+    expect(screen.queryByText('Your sign-in changed')).toBeNull();
+  });
+});
+
+describe('live updates', () => {
+  it('refetch Home once for a burst of changes', async () => {
+    const server = await startSocketServer();
+    const { services } = await launchSignedInApp();
+    await server.waitForClientCount(1);
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+    const homeRequests = mockEndpoint('get', '/home', createHome());
+
+    const changes = ['c1', 'c2', 'c3'].map((targetId) => ({ targetType: 'claim', targetId }));
+    await Promise.all(changes.map((change) => server.emitEvent('record:changed', change)));
+
+    await waitFor(() => expect(homeRequests).toHaveLength(1));
+    await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+    expect(homeRequests).toHaveLength(1);
+  });
+
+  it('refetch the open screen after a reconnect', async () => {
+    const server = await startSocketServer();
+    mockEndpoint('get', '/notifications', createPage([]));
+    await launchSignedInApp({ path: 'notifications' });
+    await findHeading('No notifications yet');
+    await server.waitForClientCount(1);
+    mockEndpoint('get', '/notifications', createPage([NOTIFICATION]));
+
+    server.disconnectClients();
+
+    expect(await screen.findByText('Your sign-in changed')).toBeOnTheScreen();
+  });
+
+  it('pause while the phone is offline', async () => {
+    const server = await startSocketServer();
+    const { controls } = await launchSignedInApp();
+    await server.waitForClientCount(1);
+
+    act(() => controls.updateSettings({ isOnline: false }));
+    await server.waitForClientCount(0);
+    act(() => controls.updateSettings({ isOnline: true }));
+    await server.waitForClientCount(1);
+
+    expect(server.handshakeTokens).toEqual(['access-1', 'access-1']);
+  });
+
+  it('end at sign-out', async () => {
+    const server = await startSocketServer();
+    const { services } = await launchSignedInApp();
+    await server.waitForClientCount(1);
+
+    await act(() => services.session.signOut());
+
+    expect(services.socket.isConnected).toBe(false);
+  });
+});
