@@ -1,11 +1,12 @@
 """Records clock events and their review."""
 
 from dataclasses import dataclass, field
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID, uuid4
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db import IntegrityError, transaction
-from django.db.models import Exists
+from django.db.models.functions import JSONObject
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -15,7 +16,7 @@ from rakan.attendance import messages
 from rakan.attendance.company_time import ONE_DAY, format_local_time, get_local_date
 from rakan.attendance.geofence import compute_distance_m
 from rakan.attendance.models import ClockEvent, ClockFlag, ClockSource, ClockType
-from rakan.attendance.records import load_schedule, load_shifts
+from rakan.attendance.records import load_shifts
 from rakan.attendance.schedule import Schedule, ShiftSite
 from rakan.attendance.selectors import (
     DatedClockEvent,
@@ -28,6 +29,7 @@ from rakan.company.models import Site
 from rakan.core.errors import ConflictError, DomainError, UnprocessableError
 from rakan.core.idempotency import find_replayed_record
 from rakan.core.localization import localize_date
+from rakan.leave.days import LeavePeriod, iterate_dates
 from rakan.leave.selectors import list_approved_requests
 from rakan.notifications.models import NotificationKind
 from rakan.notifications.services import mark_target_read, notify_employees
@@ -161,30 +163,44 @@ def publish_clock_event(event: ClockEvent) -> None:
     )
 
 
-def load_clocking_schedule(
-    employee_id: UUID, *, since: datetime, until: datetime, has_leave: bool
-) -> Schedule:
-    start, end = get_local_date(since), get_local_date(until)
-    if has_leave:
-        return load_schedule(employee_id, start=start - ONE_DAY, end=end + ONE_DAY)
-    return Schedule(load_shifts([employee_id], start=start, end=end)[employee_id], {})
+def lock_clocking_employee(employee_id: UUID) -> tuple[Employee, list[LeavePeriod]]:
+    """Take the lock of accounts.lock_employee, and return the leave that can affect a new event.
 
-
-def lock_clocking_employee(employee_id: UUID) -> tuple[Employee, bool]:
-    """Take the lock of accounts.lock_employee, and tell whether leave can affect a new event.
-
-    The same query reads the manager, which keeps a late, flagged clock-in within 8 queries.
+    One query also reads that leave and the manager, which keeps any clock-in within 8 queries.
     """
     today = timezone.localdate()
-    leave = list_approved_requests(start=today - MAX_QUEUED_AGE - ONE_DAY, end=today + ONE_DAY)
+    leave_rows = (
+        list_approved_requests(start=today - MAX_QUEUED_AGE - ONE_DAY, end=today + ONE_DAY)
+        .filter(employee_id=employee_id)
+        .values(row=JSONObject(start="start", end="end", half_day="half_day"))
+    )
     employee = (
         Employee.objects.select_for_update(no_key=True, of=("self",))
         .select_related("manager")
         .only("name", "manager__locale", "manager__is_active")
-        .annotate(has_leave=Exists(leave.filter(employee_id=employee_id)))
+        .annotate(leave_rows=ArraySubquery(leave_rows))
         .get(id=employee_id)
     )
-    return employee, employee.has_leave
+    return employee, [
+        LeavePeriod(
+            start=date.fromisoformat(row["start"]),
+            end=date.fromisoformat(row["end"]),
+            half_day=row["half_day"],
+        )
+        for row in employee.leave_rows
+    ]
+
+
+def load_clocking_schedule(
+    employee_id: UUID, *, since: datetime, until: datetime, leave_periods: list[LeavePeriod]
+) -> Schedule:
+    shifts = load_shifts([employee_id], start=get_local_date(since), end=get_local_date(until))
+    leave_portions = {
+        day: period.get_portion(day)
+        for period in leave_periods
+        for day in iterate_dates(period.start, period.end)
+    }
+    return Schedule(shifts[employee_id], leave_portions)
 
 
 def load_last_work_session_events(employee_id: UUID) -> list[ClockEvent]:
@@ -195,14 +211,14 @@ def load_last_work_session_events(employee_id: UUID) -> list[ClockEvent]:
 
 @transaction.atomic
 def store_clock_event(*, employee_id: UUID, request: ClockRequest) -> DatedClockEvent:
-    employee, has_leave = lock_clocking_employee(employee_id)
+    employee, leave_periods = lock_clocking_employee(employee_id)
     now = timezone.now()
     events = load_last_work_session_events(employee_id)
     previous_event = events[-1] if events else None
     at = resolve_event_time(request, previous_event=previous_event, now=now)
     clock_in = previous_event if previous_event and previous_event.type == ClockType.IN else None
     schedule = load_clocking_schedule(
-        employee.id, since=clock_in.at if clock_in else at, until=at, has_leave=has_leave
+        employee.id, since=clock_in.at if clock_in else at, until=at, leave_periods=leave_periods
     )
     new_events = []
     site: Site | ShiftSite | None

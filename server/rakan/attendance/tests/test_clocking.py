@@ -13,10 +13,12 @@ from rakan.attendance.tests.support import (
     create_events,
     create_shift,
     format_instant,
+    parse_date,
     summarize_day,
 )
 from rakan.company.tests.factories import SiteFactory
 from rakan.core.tests.concurrency import run_concurrently
+from rakan.leave.tests.factories import ApprovedLeaveRequestFactory
 from rakan.notifications.tasks import deliver_pending_notifications
 
 METRES_PER_DEGREE = 111_194.9266
@@ -324,6 +326,9 @@ def test_clock_in_takes_at_most_eight_queries(
     # Delivery is the worker's job; the test settings would run it inside the request.
     monkeypatch.setattr(deliver_pending_notifications, "delay", lambda: None)
     create_events(employee, "12 09:00")
+    ApprovedLeaveRequestFactory(
+        employee=employee, start=parse_date(15), end=parse_date(15), half_day="pm"
+    )
     client = create_client_at(employee, at)
 
     with CaptureQueriesContext(connection) as queries:
