@@ -44,6 +44,10 @@ export function addMonths(month: string, monthCount: number): string {
   return parseDate(month).add(monthCount, 'month').format('YYYY-MM');
 }
 
+export function getYear(date: string): number {
+  return parseDate(date).year();
+}
+
 export function getMonth(date: string): string {
   return date.slice(0, 7);
 }

@@ -1,1 +1,5 @@
-export const calendarScreens = {};
+import { CalendarScreen } from './CalendarScreen';
+
+export const calendarScreens = {
+  Calendar: { screen: CalendarScreen, linking: 'calendar' },
+};

@@ -11,7 +11,7 @@ from django.template.defaultfilters import pluralize
 from django.urls import URLPattern, path, reverse
 from django.utils import timezone
 from django.utils.formats import date_format
-from unfold.decorators import action, display
+from unfold.decorators import display
 
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.backoffice.holidays.forms import (
@@ -28,7 +28,7 @@ from rakan.backoffice.holidays.services import (
     save_holiday,
 )
 from rakan.company.models import PublicHoliday, Site, State
-from rakan.core.admin import ModelAdmin, backoffice_view, confirm_action
+from rakan.core.admin import ModelAdmin, action, backoffice_view, confirm_action
 from rakan.core.errors import InvalidFieldsError, NotFoundError
 
 

@@ -7,13 +7,13 @@ from django.shortcuts import redirect
 from django.utils.formats import date_format
 from django.utils.html import format_html
 from django.utils.timezone import localtime
-from unfold.decorators import action, display
+from unfold.decorators import display
 from unfold.enums import ActionVariant
 
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.accounts.models import Employee
 from rakan.approvals.routing import can_decide, list_approvers
-from rakan.core.admin import ReadOnlyModelAdmin, confirm_action
+from rakan.core.admin import ReadOnlyModelAdmin, action, confirm_action
 from rakan.leave.admin.forms import FileLeaveForm, OptionalNoteForm, RequiredNoteForm
 from rakan.leave.balances import load_charges
 from rakan.leave.days import LeavePeriod, format_days, get_request_days

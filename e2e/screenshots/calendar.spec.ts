@@ -1,0 +1,21 @@
+import { signIn } from '../support/phone';
+import { captureQueryStates, captureScreen } from '../support/screenshots';
+import { getDemoAccount, seedDemoCompany } from '../support/server';
+import { test } from '../support/test';
+
+test('calendar', async ({ page }) => {
+  await seedDemoCompany();
+  await signIn(page, getDemoAccount('aisyah'), '/calendar');
+  await page.getByRole('radio', { name: 'Company event' }).last().click();
+  await captureScreen(page, 'calendar');
+
+  await page.getByRole('button', { name: 'Company event' }).first().click();
+  await captureScreen(page, 'calendar-event');
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('button', { name: 'Next' }).click();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'calendar-next-month');
+
+  await captureQueryStates(page, 'calendar', '/calendar');
+});

@@ -1,0 +1,88 @@
+import { chooseLeaveDates, listMarchWeekdays } from '../support/leave';
+import { setAirplaneMode, signIn } from '../support/phone';
+import { captureQueryStates, captureScreen } from '../support/screenshots';
+import {
+  createRecord,
+  createTeam,
+  getCompanyDate,
+  getDemoAccount,
+  seedDemoCompany,
+} from '../support/server';
+import { expect, test } from '../support/test';
+
+const YEAR = Number(getCompanyDate().slice(0, 4));
+
+test('leave in the demo company', async ({ page, openPhone }) => {
+  await seedDemoCompany();
+  await signIn(page, getDemoAccount('aisyah'), '/leave');
+  const goBack = () => page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText('Compassionate').waitFor();
+  await page.getByText('Rejected').waitFor();
+  await captureScreen(page, 'leave');
+
+  await page.getByRole('button', { name: /^Annual.*days left/ }).click();
+  await captureScreen(page, 'leave-balance');
+  await page.keyboard.press('Escape');
+
+  for (const status of ['Rejected', 'Medical · 2 days', 'Pending']) {
+    await page.getByText(status, { exact: true }).click();
+    await page.getByText('Timeline').waitFor();
+    await captureScreen(page, `leave-request-${status.split(' ')[0]?.toLowerCase()}`);
+    if (status !== 'Pending') await goBack();
+  }
+  await page.getByRole('button', { name: 'Cancel request' }).click();
+  await captureScreen(page, 'leave-cancel');
+  await page.getByRole('button', { name: 'Keep it' }).click();
+  await goBack();
+
+  await page.getByRole('button', { name: 'Show 4 more types' }).click();
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'leave-offline');
+
+  const managerPhone = await openPhone(getDemoAccount('daniel'), '/approvals');
+  await managerPhone.getByRole('tab', { name: /^Leave/ }).click();
+  const request = managerPhone.getByRole('button', { name: /Tan Mei Ling.*Annual/ });
+  await request.waitFor();
+  await captureScreen(managerPhone, 'leave-approvals');
+  await request.click();
+  await managerPhone.getByText('Also away in the team').waitFor();
+  await captureScreen(managerPhone, 'leave-review');
+});
+
+test('applying for leave', async ({ page }) => {
+  const { employee } = await createTeam();
+  const [monday = '', , wednesday = '', , friday = ''] = listMarchWeekdays(YEAR);
+  await createRecord('company.PublicHolidayFactory', {
+    date: wednesday,
+    name_en: 'Hari Raya Aidilfitri',
+    name_zh: '开斋节',
+  });
+  await signIn(page, employee, '/leave');
+  await page.getByText('No leave requests yet').waitFor();
+  await captureScreen(page, 'leave-empty');
+
+  await page.getByRole('button', { name: 'Apply for leave' }).first().click();
+  await chooseLeaveDates(page, monday, friday);
+  await page.getByRole('switch').click();
+  await page.getByLabel('Reason').fill('Family matter in Ipoh');
+  await expect(page.getByText('8 now, 4.5 after')).toBeAttached();
+  await captureScreen(page, 'leave-apply');
+
+  await page.getByRole('switch').click();
+  await page.getByRole('radio', { name: /^Emergency/ }).click();
+  await page.getByText('Exceeds balance').waitFor();
+  await captureScreen(page, 'leave-apply-over-balance');
+
+  await page.getByRole('radio', { name: /^Medical/ }).click();
+  await page.getByText('14 now, 10 after').waitFor();
+  await captureScreen(page, 'leave-apply-attachment');
+});
+
+test('leave without data', async ({ page }) => {
+  const { employee } = await createTeam();
+  await signIn(page, employee, `/leave/${employee.id}`);
+  await page.getByText('No longer available').waitFor();
+  await captureScreen(page, 'leave-request-missing');
+  await captureQueryStates(page, 'leave', '/leave');
+  await captureQueryStates(page, 'leave-apply', '/leave/apply');
+});
