@@ -1,17 +1,35 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/Screen';
+import { QueryFallback } from '@/components/QueryView';
+import { Screen, ScrollContent } from '@/components/Screen';
+import { SkeletonBlock } from '@/components/Skeleton';
 
-type Params = {
-  date: string;
-  startAt?: string;
-  endAt?: string;
-  refusedEventId?: string;
-  isMissingClockOut?: boolean;
-};
+import { useDailyLog } from '../log/useDailyLog';
+import { CorrectionForm, type CorrectionPrefill } from './CorrectionForm';
 
-export function NewCorrectionScreen(_props: StaticScreenProps<Params>) {
+export function NewCorrectionScreen({ route: { params } }: StaticScreenProps<CorrectionPrefill>) {
   const { t } = useTranslation();
-  return <Screen title={t('attendance.form.title')}>{null}</Screen>;
+  const log = useDailyLog(params.date);
+  const title = t(
+    params.isMissingClockOut ? 'attendance.form.missingClockOutTitle' : 'attendance.form.title',
+  );
+
+  if (log.data) return <CorrectionForm title={title} prefill={params} log={log.data} />;
+  return (
+    <Screen title={title}>
+      <ScrollContent>
+        <QueryFallback
+          query={log}
+          skeleton={
+            <>
+              <SkeletonBlock height={74} />
+              <SkeletonBlock height={74} />
+              <SkeletonBlock height={116} />
+            </>
+          }
+        />
+      </ScrollContent>
+    </Screen>
+  );
 }
