@@ -5745,9 +5745,13 @@ components:
           type: string
         phone:
           type: string
+        formattedPhone:
+          type: string
         emergencyContactName:
           type: string
         emergencyContactPhone:
+          type: string
+        formattedEmergencyContactPhone:
           type: string
         managerId:
           type: string
@@ -5781,6 +5785,8 @@ components:
       - emergencyContactName
       - emergencyContactPhone
       - employeeNumber
+      - formattedEmergencyContactPhone
+      - formattedPhone
       - id
       - joinDate
       - locale

@@ -59,7 +59,9 @@ test('a refused refresh ends the session', async () => {
   await startSocketServer(() => 'session_expired');
   const { requestTokens, onRefusal } = startClient();
 
-  requestTokens.mockRejectedValue(createResponseError(401, { code: 'session_expired', detail: '' }));
+  requestTokens.mockRejectedValue(
+    createResponseError(401, { code: 'session_expired', detail: '' }),
+  );
 
   await waitFor(() => expect(onRefusal).toHaveBeenCalled(), RETRY_WAIT);
 });
@@ -94,7 +96,10 @@ test('an acknowledgement resolves with its record', async () => {
   const { client } = startClient();
   await waitForConnection(client);
 
-  expect(await client.emitWithAck('message:send', { text: 'Hi' })).toEqual({ id: 'm1', text: 'Hi' });
+  expect(await client.emitWithAck('message:send', { text: 'Hi' })).toEqual({
+    id: 'm1',
+    text: 'Hi',
+  });
 });
 
 test("an error acknowledgement rejects with the server's code", async () => {

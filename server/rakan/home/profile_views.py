@@ -1,3 +1,4 @@
+import phonenumbers
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -6,6 +7,7 @@ from rest_framework.views import APIView
 
 from rakan.accounts.authentication import get_employee
 from rakan.accounts.models import Theme
+from rakan.accounts.phone_numbers import DEFAULT_REGION
 from rakan.accounts.serializers import ColleagueSerializer, SessionEmployeeSerializer
 from rakan.core.localization import Locale
 from rakan.core.serializers import Serializer, parse_body
@@ -13,11 +15,23 @@ from rakan.home.profile_services import update_profile
 from rakan.media.serializers import MediaUrlField
 
 
+class FormattedPhoneField(serializers.CharField):
+    """Shows a stored E.164 number as "+60 12-345 6789"."""
+
+    def to_representation(self, value: str) -> str:
+        if not value:
+            return ""
+        number = phonenumbers.parse(value, DEFAULT_REGION)
+        return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
 class ProfileSerializer(SessionEmployeeSerializer):
     employee_number = serializers.CharField()
     phone = serializers.CharField()
+    formatted_phone = FormattedPhoneField(source="phone")
     emergency_contact_name = serializers.CharField()
     emergency_contact_phone = serializers.CharField()
+    formatted_emergency_contact_phone = FormattedPhoneField(source="emergency_contact_phone")
     manager_id = serializers.UUIDField(allow_null=True)
     manager = ColleagueSerializer(allow_null=True)
     site_name = serializers.CharField(source="site.name", allow_null=True)

@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from rakan.accounts.models import Employee
 from rakan.core.serializers import Serializer
+from rakan.realtime.targets import TargetType
 
 
 class NotificationSummarySerializer(Serializer):
@@ -13,4 +14,6 @@ class NotificationSummarySerializer(Serializer):
 
 
 def get_notification_summary(*, employee: Employee) -> dict[str, Any]:
-    return {"unread_count": employee.notifications.filter(read=False).count()}
+    # The Chat tab has its own badge, so a message is not counted twice.
+    unread = employee.notifications.filter(read=False).exclude(target_type=TargetType.CHANNEL)
+    return {"unread_count": unread.count()}

@@ -84,7 +84,10 @@ describe('the inbox', () => {
   });
 
   it('is polled when push registration fails', async () => {
-    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    });
     mockEndpoint('get', '/notifications', createPage([]));
     await launchSignedInApp({ path: 'notifications', settings: { pushStatus: 'unavailable' } });
     await findHeading('No notifications yet');
@@ -122,7 +125,9 @@ describe('push registration', () => {
 
     act(() => controls.updateSettings({ pushToken: 'token-2' }));
 
-    await waitFor(() => expect(requests[1]?.body).toEqual({ platform: 'android', token: 'token-2' }));
+    await waitFor(() =>
+      expect(requests[1]?.body).toEqual({ platform: 'android', token: 'token-2' }),
+    );
   });
 
   it('posts again after a failed request', async () => {

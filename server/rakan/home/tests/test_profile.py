@@ -55,6 +55,13 @@ def test_phone_number_is_stored_as_e164(api, field_name, text, expected_number):
     assert api.get("/me").json()[field_name] == expected_number
 
 
+def test_phone_number_is_formatted_for_display(api):
+    profile = api.patch("/me", {"phone": "0123456789"}).json()
+
+    assert profile["formattedPhone"] == "+60 12-345 6789"
+    assert profile["formattedEmergencyContactPhone"] == ""
+
+
 def test_each_invalid_phone_number_is_reported_and_nothing_is_saved(api):
     response = api.patch(
         "/me", {"preferredName": "Aisyah", "phone": "12345", "emergencyContactPhone": "mother"}

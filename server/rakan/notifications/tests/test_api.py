@@ -48,6 +48,12 @@ def test_home_counts_own_unread_notifications(api, employee, colleague):
     assert api.get("/home").json()["notifications"] == {"unreadCount": 1}
 
 
+def test_home_leaves_chat_messages_to_the_chat_badge(api, employee):
+    NotificationFactory(employee=employee, kind="message", target_type="channel")
+
+    assert api.get("/home").json()["notifications"] == {"unreadCount": 0}
+
+
 def test_marking_read_changes_one_notification(api, employee):
     first, _ = NotificationFactory.create_batch(2, employee=employee)
 
