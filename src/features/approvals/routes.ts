@@ -1,1 +1,5 @@
-export const approvalScreens = {};
+import { ApprovalsScreen } from './ApprovalsScreen';
+
+export const approvalScreens = {
+  Approvals: { screen: ApprovalsScreen, linking: 'approvals' },
+};

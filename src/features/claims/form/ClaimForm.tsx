@@ -1,0 +1,179 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, TextButton } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { FormScreen } from '@/components/form/FormScreen';
+import { AttachmentField } from '@/components/media/AttachmentField';
+import { useAttachments } from '@/components/media/useAttachments';
+import { Notice } from '@/components/Notice';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useErrorMessages } from '@/hooks/useErrorMessages';
+import { useFormErrors } from '@/hooks/useFormErrors';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { DuplicateNotices } from '../DuplicateNotices';
+import { ExpenseFields } from './ExpenseFields';
+import {
+  type ClaimFormValues,
+  findErrorCodes,
+  MAX_RECEIPT_COUNT,
+  type SaveIntent,
+} from './formValues';
+import { MileageFields } from './MileageFields';
+import { useSaveClaim } from './useSaveClaim';
+import { type ClaimInput, useUnsavedInput } from './useUnsavedInput';
+
+const KINDS = ['expense', 'mileage'] as const;
+
+export type ClaimFormProps = {
+  title: string;
+  /** The server's draft, or an empty form. Read once, like `restoredInput`. */
+  savedInput: ClaimInput;
+  /** What the user had entered when the form last closed unsaved. */
+  restoredInput: ClaimInput | null;
+  isEditing: boolean;
+  /** Marks at once what a submission lacks. */
+  showsErrors?: boolean;
+  onStartOver: () => void;
+};
+
+export function ClaimForm(props: ClaimFormProps) {
+  const { savedInput, isEditing, showsErrors } = props;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { translateCode } = useErrorMessages('claims');
+  const [restoredInput] = useState(props.restoredInput);
+  const [initialInput] = useState(restoredInput ?? savedInput);
+  // With `onChange`, editing a field clears the error that was set on it.
+  const form = useForm({ defaultValues: initialInput.values, mode: 'onChange' });
+  const values = useWatch({
+    control: form.control,
+    compute: (current: ClaimFormValues) => current,
+  });
+  const { errors } = useFormState({ control: form.control });
+  const attachments = useAttachments({ initialItems: initialInput.receipts });
+  const [requiresReceipt, setRequiresReceipt] = useState(Boolean(showsErrors));
+
+  const input = { claimId: initialInput.claimId, values, receipts: attachments.items };
+  const unsavedInput = useUnsavedInput({ input, savedInput, isSaved: isEditing });
+  const onError = useFormErrors(form, 'claims');
+  const saving = useSaveClaim({ input, attachments, unsavedInput, isEditing, onError });
+
+  const findCodes = (intent: SaveIntent) =>
+    findErrorCodes(values, { intent, receiptCount: attachments.items.length });
+
+  function showFieldErrors(intent: SaveIntent) {
+    const { receiptUrls, ...fieldCodes } = findCodes(intent);
+    form.clearErrors();
+    Object.entries(fieldCodes).forEach(([name, code], index) => {
+      const shouldFocus = index === 0 && !receiptUrls;
+      form.setError(
+        name as keyof ClaimFormValues,
+        { message: translateCode(code) },
+        { shouldFocus },
+      );
+    });
+  }
+
+  function validateAndSave(intent: SaveIntent) {
+    setRequiresReceipt(intent === 'submit');
+    showFieldErrors(intent);
+    if (Object.keys(findCodes(intent)).length === 0) saving.saveClaim({ intent });
+  }
+
+  function changeKind(kind: ClaimFormValues['kind']) {
+    form.clearErrors();
+    setRequiresReceipt(false);
+    form.setValue('kind', kind);
+  }
+
+  const showSubmissionErrors = useEffectEvent(() => showFieldErrors('submit'));
+  useEffect(() => {
+    if (showsErrors) showSubmissionErrors();
+  }, [showsErrors]);
+
+  const isExpense = values.kind === 'expense';
+  const receiptCode = requiresReceipt ? findCodes('submit').receiptUrls : undefined;
+  const hasErrors = receiptCode !== undefined || Object.keys(errors).length > 0;
+
+  const receiptField = (
+    <AttachmentField
+      label={t(isExpense ? 'claims.fields.receipts' : 'claims.fields.optionalReceipts')}
+      addLabel={t('claims.form.addReceipt')}
+      error={receiptCode && translateCode(receiptCode)}
+      attachments={attachments}
+      limit={MAX_RECEIPT_COUNT}
+      sources={['camera', 'gallery', 'pdf']}
+    />
+  );
+
+  const getButtonProps = (intent: SaveIntent) => ({
+    requiresNetwork: true,
+    isBusy: saving.pendingIntent === intent,
+    isDisabled: saving.pendingIntent !== null && saving.pendingIntent !== intent,
+    onPress: () => validateAndSave(intent),
+  });
+
+  return (
+    <FormScreen
+      title={props.title}
+      error={errors.root?.message ?? (hasErrors ? t('claims.form.hasErrors') : undefined)}
+      // Offline nothing can be saved, so leaving keeps the input instead of asking to discard it.
+      hasUnsavedChanges={unsavedInput.hasChanges && isOnline && !saving.pendingIntent}
+      onDiscard={unsavedInput.clearStoredInput}
+      buttons={
+        <>
+          <Button
+            variant="secondary"
+            label={t('claims.form.saveDraft')}
+            {...getButtonProps('draft')}
+          />
+          <Button
+            label={t('claims.form.submit')}
+            style={{ flex: 1 }}
+            {...getButtonProps('submit')}
+          />
+        </>
+      }
+    >
+      {!isOnline && (
+        <Notice tone="info" icon="phone-portrait-outline" title={t('claims.form.offline')} />
+      )}
+      {restoredInput && unsavedInput.hasChanges && (
+        <Notice
+          tone="accent"
+          icon="refresh-outline"
+          title={t('claims.form.restored')}
+          trailing={<TextButton label={t('claims.form.startOver')} onPress={props.onStartOver} />}
+        />
+      )}
+      <SegmentedControl
+        label={t('claims.fields.kind')}
+        choices={KINDS.map((kind) => ({ value: kind, label: t(`claims.kinds.${kind}`) }))}
+        value={values.kind}
+        onChange={changeKind}
+      />
+      {isExpense && receiptField}
+      {isExpense ? <ExpenseFields form={form} /> : <MileageFields form={form} />}
+      {!isExpense && receiptField}
+      <ConfirmSheet
+        isOpen={saving.duplicateWarnings.length > 0}
+        onClose={saving.dismissWarnings}
+        icon="copy-outline"
+        tone="warning"
+        title={t('claims.form.duplicateTitle')}
+        message={t('claims.form.duplicateMessage')}
+        confirm={{
+          label: t('claims.form.submitAnyway'),
+          requiresNetwork: true,
+          onPress: () => saving.saveClaim({ intent: 'submit', ignoresDuplicates: true }),
+        }}
+        cancelLabel={t('common.discard.cancel')}
+      >
+        <DuplicateNotices warnings={saving.duplicateWarnings} />
+      </ConfirmSheet>
+    </FormScreen>
+  );
+}
