@@ -70,6 +70,7 @@ export function ClaimsScreen() {
   const claims = useInfiniteQuery({
     ...listClaimsInfiniteOptions({ query: filter === 'all' ? {} : { status: filter } }),
     ...CURSOR_PAGING,
+    select: undefined,
   });
   const hasNoClaims = filter === 'all' && claims.data?.pages[0]?.results.length === 0;
   const newClaim = { label: t('claims.new'), onPress: () => navigation.navigate('NewClaim') };

@@ -59,7 +59,11 @@ function Totals({ totals: { toReimburse, inOpenBatches } }: { totals: Reimbursem
 export function ReimbursementsScreen() {
   const { t } = useTranslation();
   const totals = useQuery(getReimbursementTotalsOptions());
-  const claims = useInfiniteQuery({ ...listClaimsToReimburseInfiniteOptions(), ...CURSOR_PAGING });
+  const claims = useInfiniteQuery({
+    ...listClaimsToReimburseInfiniteOptions(),
+    ...CURSOR_PAGING,
+    select: undefined,
+  });
   return (
     <Screen title={t('claims.reimbursement.title')}>
       <PagedList

@@ -16,6 +16,7 @@ export function useClaimApprovals(filter: ReviewFilter, { enabled = true } = {})
   return useInfiniteQuery({
     ...listClaimApprovalsInfiniteOptions({ query: filter }),
     ...CURSOR_PAGING,
+    select: undefined,
     enabled,
   });
 }
