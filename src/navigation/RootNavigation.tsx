@@ -2,6 +2,7 @@ import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigati
 import { useEffect } from 'react';
 
 import { UnlockScreen } from '@/features/auth/UnlockScreen';
+import { ClockQueueProvider } from '@/features/clock/ClockQueueProvider';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { EmployeeContext } from '@/hooks/useEmployee';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -42,10 +43,10 @@ export function RootNavigation() {
     if (status === 'locked') return <UnlockScreen />;
     if (employee?.mustChangePassword) return <OneTimePasswordNavigation theme={theme} />;
     return (
-      <>
+      <ClockQueueProvider>
         <SignedInNavigation ref={navigationRef} theme={theme} linking={LINKING} />
         <SignedInEffects />
-      </>
+      </ClockQueueProvider>
     );
   }
 

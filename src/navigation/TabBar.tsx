@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import { useHome } from '@/hooks/useHome';
 import { useLabelWithCount } from '@/hooks/useLabelWithCount';
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -62,7 +63,7 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
-  const badgeCounts: Partial<Record<TabName, number>> = {};
+  const badgeCounts: Partial<Record<TabName, number>> = { Chat: useHome().data?.chat.unreadCount };
 
   return (
     <View

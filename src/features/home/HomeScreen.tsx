@@ -1,15 +1,42 @@
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
-import { useEmployee } from '@/hooks/useEmployee';
+import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
+import { LatestAnnouncements } from '@/features/announcements/LatestAnnouncements';
+import { ClockCard } from '@/features/clock/ClockCard';
+import { ClockFollowUps } from '@/features/clock/ClockFollowUps';
+import { LeaveBalanceSummary } from '@/features/leave/LeaveBalanceSummary';
 import { useHome } from '@/hooks/useHome';
+import { radius } from '@/theme';
+
+import { Greeting, HomeActions } from './HomeHeader';
+import { WaitingWork } from './WaitingWork';
 
 export function HomeScreen() {
-  const employee = useEmployee();
-  const home = useHome();
+  const homeQuery = useHome();
+  // Clocking works without /home, so the card is withheld only during the first request.
+  const isFirstLoad = homeQuery.isLoading && homeQuery.errorUpdateCount === 0;
+  const skeleton = (
+    <>
+      {isFirstLoad && <SkeletonBlock height={256} borderRadius={radius.hero} />}
+      <SkeletonBlock height={96} />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+
   return (
-    <Screen title={employee.preferredName || employee.name} hasBackButton={false}>
-      <ScrollContent onRefresh={home.refetch}>
-        <QueryView query={home}>{() => null}</QueryView>
+    <Screen title={<Greeting />} actions={<HomeActions />} hasBackButton={false}>
+      <ScrollContent onRefresh={homeQuery.refetch}>
+        {!isFirstLoad && <ClockCard />}
+        <ClockFollowUps />
+        <QueryView query={homeQuery} skeleton={skeleton}>
+          {(home) => (
+            <>
+              <WaitingWork home={home} />
+              <LeaveBalanceSummary balances={home.leave.balances} />
+              <LatestAnnouncements announcements={home.announcements.latest} />
+            </>
+          )}
+        </QueryView>
       </ScrollContent>
     </Screen>
   );

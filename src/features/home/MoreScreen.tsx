@@ -6,11 +6,64 @@ import { RowCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { useEmployee } from '@/hooks/useEmployee';
+import { useHome } from '@/hooks/useHome';
+
+import { type Link, LinkTiles } from './LinkTiles';
+
+const PERSONAL_LINKS: Link[] = [
+  { route: 'Leave', icon: 'airplane-outline', tone: 'info' },
+  { route: 'Claims', icon: 'receipt-outline', tone: 'warning' },
+  { route: 'Payslips', icon: 'wallet-outline', tone: 'success' },
+];
 
 export function MoreScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const employee = useEmployee();
+  const home = useHome().data;
+  const isApprover = employee.role !== 'employee';
+  const openRoute = (route: Link['route']) => navigation.navigate(route);
+
+  const companyLinks: Link[] = [
+    { route: 'Calendar', icon: 'calendar-outline', tone: 'accent' },
+    {
+      route: 'Announcements',
+      icon: 'megaphone-outline',
+      tone: 'pink',
+      badgeCount: home?.announcements.unreadCount,
+    },
+    { route: 'Handbook', icon: 'book-outline', tone: 'warning' },
+  ];
+  const inboxLink: Link = {
+    route: 'Notifications',
+    icon: 'notifications-outline',
+    tone: 'accent',
+    badgeCount: home?.notifications.unreadCount,
+  };
+  const approverLinks: Link[] = [
+    {
+      route: 'Approvals',
+      icon: 'checkmark-done-outline',
+      tone: 'success',
+      badgeCount: home && home.leave.pendingApprovalCount + home.claims.waitingCount,
+    },
+    {
+      route: 'Team',
+      icon: 'people-outline',
+      tone: 'info',
+      badgeCount:
+        home && home.attendance.pendingCorrectionCount + home.attendance.unreviewedEventCount,
+    },
+  ];
+  const adminLinks: Link[] = [
+    {
+      route: 'Reimbursements',
+      icon: 'cash-outline',
+      tone: 'success',
+      badgeCount: home?.claims.toReimburseCount,
+    },
+  ];
+
   return (
     <Screen title={t('common.tabs.More')} hasBackButton={false}>
       <ScrollContent>
@@ -22,6 +75,16 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Profile')}
           />
         </RowCard>
+        <LinkTiles label={t('home.sections.personal')} links={PERSONAL_LINKS} onOpen={openRoute} />
+        <LinkTiles label={t('home.sections.company')} links={companyLinks} onOpen={openRoute} />
+        <LinkTiles
+          label={t(isApprover ? 'home.sections.inboxAndTeam' : 'home.sections.inbox')}
+          links={isApprover ? [inboxLink, ...approverLinks] : [inboxLink]}
+          onOpen={openRoute}
+        />
+        {employee.role === 'admin' && (
+          <LinkTiles label={t('home.sections.admin')} links={adminLinks} onOpen={openRoute} />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -1,0 +1,80 @@
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+
+import { useEmployee } from '@/hooks/useEmployee';
+import { useServices } from '@/hooks/useServices';
+import {
+  getHomeQueryKey,
+  listClockEventsQueryKey,
+} from '@/services/generated/@tanstack/react-query.gen';
+import type { ClockEvent, Home } from '@/services/generated/types.gen';
+import { invalidateTags } from '@/services/queryClient';
+
+import { ClockQueue } from './ClockQueue';
+import { applyClockEvents } from './clockState';
+import { useQueueReminder } from './useQueueReminder';
+
+const ATTENDANCE_TAGS = ['home', 'clock-events', 'attendance'];
+
+type ClockQueueContextValue = { queue: ClockQueue; lastStoredEvent: ClockEvent | null };
+
+const ClockQueueContext = createContext<ClockQueueContextValue | null>(null);
+
+/** Keeps the event on screen between leaving the queue and the next successful refetch. */
+function addEventToCache(queryClient: QueryClient, event: ClockEvent): void {
+  queryClient.setQueryData<Home>(
+    getHomeQueryKey(),
+    (home) =>
+      home && {
+        ...home,
+        attendance: { ...home.attendance, ...applyClockEvents(home.attendance, [event]) },
+      },
+  );
+  queryClient.setQueryData<ClockEvent[]>(
+    listClockEventsQueryKey({ query: { date: event.date } }),
+    (events) => (events && !events.some(({ id }) => id === event.id) ? [...events, event] : events),
+  );
+}
+
+/** Runs the signed-in employee's queue: at sign-in, on reconnect and in the foreground. */
+export function ClockQueueProvider({ children }: { children: ReactNode }) {
+  const { store, flushStore, queryClient } = useServices();
+  const { id: employeeId } = useEmployee();
+  const [lastStoredEvent, setLastStoredEvent] = useState<ClockEvent | null>(null);
+  const [queue] = useState(
+    () =>
+      new ClockQueue({
+        store,
+        flushStore,
+        employeeId,
+        isOnline: () => onlineManager.isOnline(),
+        onStored(event) {
+          addEventToCache(queryClient, event);
+          setLastStoredEvent(event);
+          void invalidateTags(queryClient, ATTENDANCE_TAGS);
+        },
+        onRefused: () => void invalidateTags(queryClient, ATTENDANCE_TAGS),
+      }),
+  );
+
+  useQueueReminder();
+
+  useEffect(() => {
+    queue.start();
+    const unsubscribeOnline = onlineManager.subscribe(() => void queue.sync());
+    const unsubscribeFocus = focusManager.subscribe(() => void queue.sync());
+    return () => {
+      unsubscribeOnline();
+      unsubscribeFocus();
+      queue.stop();
+    };
+  }, [queue]);
+
+  return <ClockQueueContext value={{ queue, lastStoredEvent }}>{children}</ClockQueueContext>;
+}
+
+export function useClockQueue(): ClockQueueContextValue {
+  const value = use(ClockQueueContext);
+  if (!value) throw new Error('useClockQueue() was called outside ClockQueueProvider');
+  return value;
+}
