@@ -6,7 +6,6 @@ from django.contrib.auth.forms import SetPasswordForm
 from django.contrib.auth.views import PasswordResetConfirmView
 from django.http import HttpResponse
 from django.shortcuts import render
-from django.utils import translation
 
 from rakan.accounts.models import Employee
 from rakan.accounts.passwords import reset_password
@@ -32,6 +31,19 @@ PAGE_TEXTS = {
     "open_app": LocalizedText(en="Open Rakan", ms="Buka Rakan", zh="打开 Rakan"),
 }
 
+ERROR_TEXTS = {
+    "password_mismatch": LocalizedText(
+        en="The two passwords are different.",
+        ms="Kedua-dua kata laluan tidak sama.",
+        zh="两次输入的密码不一致。",
+    ),
+    "password_too_common": LocalizedText(
+        en="That password is too easy to guess.",
+        ms="Kata laluan itu terlalu mudah diteka.",
+        zh="此密码太容易被猜到。",
+    ),
+}
+
 
 class SetPasswordView(PasswordResetConfirmView):
     template_name = "accounts/set_password.html"
@@ -53,10 +65,11 @@ class SetPasswordView(PasswordResetConfirmView):
             "texts": {name: text.get_text(locale) for name, text in PAGE_TEXTS.items()},
         }
 
-    def post(self, *args: Any, **kwargs: Any) -> HttpResponse:
-        # Django's password validators translate their messages into the active language.
-        with translation.override(DJANGO_LANGUAGES[self.get_locale()]):
-            return super().post(*args, **kwargs)
+    def form_invalid(self, form: "SetPasswordForm[Employee]") -> HttpResponse:
+        first_error = next(iter(form.errors.as_data().values()))[0]
+        error_text = ERROR_TEXTS.get(first_error.code or "", PAGE_TEXTS["hint"])
+        context = self.get_context_data(form=form, error=error_text.get_text(self.get_locale()))
+        return self.render_to_response(context)
 
     def form_valid(self, form: "SetPasswordForm[Employee]") -> HttpResponse:
         reset_password(employee=self.user, password=form.cleaned_data["new_password1"])

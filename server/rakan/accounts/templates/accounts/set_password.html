@@ -9,10 +9,9 @@
       <input hidden autocomplete="username" value="{{ email }}">
       <label for="password">{{ texts.password }}</label>
       <input id="password" name="new_password1" type="password" autocomplete="new-password" minlength="8" required autofocus>
-      {{ form.new_password1.errors }}
       <label for="confirmation">{{ texts.confirmation }}</label>
       <input id="confirmation" name="new_password2" type="password" autocomplete="new-password" required>
-      <div role="alert">{{ form.new_password2.errors }}</div>
+      {% if error %}<p class="errorlist" role="alert">{{ error }}</p>{% endif %}
       <button class="button">{{ texts.submit }}</button>
     </form>
   {% else %}
