@@ -30,7 +30,7 @@ const featureZones = readdirSync(`${__dirname}/src/features`)
   .map((feature) => ({
     target: `src/features/${feature}`,
     from: 'src/features',
-    except: [feature, ...SHARED_FEATURES].map((name) => `./${name}`),
+    except: [...new Set([feature, ...SHARED_FEATURES])].map((name) => `./${name}`),
   }));
 
 module.exports = defineConfig([

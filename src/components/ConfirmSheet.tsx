@@ -28,7 +28,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
   const { isOpen, onClose, icon, tone, title, message, confirm, alternative } = props;
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
+    <Sheet label={title} isOpen={isOpen} onClose={onClose}>
       <Column align="center" gap="md" style={{ paddingBottom: spacing.xs }}>
         <IconTile icon={icon} tone={tone} size={64} />
         <AppText role="heading" variant="heading" align="center">

@@ -18,10 +18,17 @@ const SLIDE_ANIMATION = {
   animationTimingFunction: 'ease-out' as const,
 };
 
-type SheetProps = { isOpen: boolean; onClose: () => void; title?: string; children: ReactNode };
+type SheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  title?: string;
+  /** The accessible name of a sheet that draws its own heading. */
+  label?: string;
+  children: ReactNode;
+};
 
 /** A bottom sheet for a choice or a confirmation. The backdrop and Android's back close it. */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
+export function Sheet({ isOpen, onClose, title, label, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -34,7 +41,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
-      aria-label={title}
+      aria-label={label ?? title}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Pressable

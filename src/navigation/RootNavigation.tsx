@@ -17,7 +17,8 @@ const SignedInNavigation = createStaticNavigation(SignedInStack);
 const SignedOutNavigation = createStaticNavigation(SignedOutStack);
 const OneTimePasswordNavigation = createStaticNavigation(OneTimePasswordStack);
 
-const LINKING = { enabled: true, prefixes: ['rakan://'] };
+// initialRouteName puts the tabs beneath a deep-linked screen, so that Back has somewhere to go.
+const LINKING = { enabled: true, prefixes: ['rakan://'], config: { initialRouteName: 'Tabs' } };
 
 function useNavigationTheme() {
   const { scheme, colors } = useTheme();

@@ -29,5 +29,7 @@ export type Page<Item> = { results: Item[]; nextCursor: string | null };
 /** Spread after a generated `…InfiniteOptions()` of a cursor-paged list. */
 export const CURSOR_PAGING = {
   initialPageParam: {},
+  // Without it, TypeScript infers no data type from the generated options.
+  select: undefined,
   getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
 };

@@ -34,6 +34,8 @@ def describe_error(error: Exception) -> tuple[int, ErrorBody] | None:
         error = convert_validation_error(error)
     elif isinstance(error, Http404):
         error = NotFoundError()
+    elif isinstance(error, RecursionError):
+        error = InvalidInputError("parse_error", "The JSON is nested too deeply")
     elif isinstance(error, RequestDataTooBig):
         error = TooLargeError("request_too_large", str(error))
 

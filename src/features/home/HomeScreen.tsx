@@ -4,6 +4,7 @@ import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
 import { LatestAnnouncements } from '@/features/announcements/LatestAnnouncements';
 import { ClockCard } from '@/features/clock/ClockCard';
 import { ClockFollowUps } from '@/features/clock/ClockFollowUps';
+import { BalanceGridSkeleton } from '@/features/leave/BalanceGrid';
 import { LeaveBalanceSummary } from '@/features/leave/LeaveBalanceSummary';
 import { useHome } from '@/hooks/useHome';
 import { radius } from '@/theme';
@@ -18,7 +19,7 @@ export function HomeScreen() {
   const skeleton = (
     <>
       {isFirstLoad && <SkeletonBlock height={256} borderRadius={radius.hero} />}
-      <SkeletonBlock height={96} />
+      <BalanceGridSkeleton cardCount={2} />
       <SkeletonRows rowCount={3} />
     </>
   );
@@ -32,7 +33,7 @@ export function HomeScreen() {
           {(home) => (
             <>
               <WaitingWork home={home} />
-              <LeaveBalanceSummary balances={home.leave.balances} />
+              <LeaveBalanceSummary summary={home.leave} />
               <LatestAnnouncements announcements={home.announcements.latest} />
             </>
           )}
