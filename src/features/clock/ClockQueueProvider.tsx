@@ -5,9 +5,9 @@ import { useEmployee } from '@/hooks/useEmployee';
 import { useServices } from '@/hooks/useServices';
 import {
   getHomeQueryKey,
-  listClockEventsQueryKey,
+  getDailyLogQueryKey,
 } from '@/services/generated/@tanstack/react-query.gen';
-import type { ClockEvent, Home } from '@/services/generated/types.gen';
+import type { ClockEvent, DailyLog, Home } from '@/services/generated/types.gen';
 import { invalidateTags } from '@/services/queryClient';
 
 import { ClockQueue } from './ClockQueue';
@@ -30,9 +30,13 @@ function addEventToCache(queryClient: QueryClient, event: ClockEvent): void {
         attendance: { ...home.attendance, ...applyClockEvents(home.attendance, [event]) },
       },
   );
-  queryClient.setQueryData<ClockEvent[]>(
-    listClockEventsQueryKey({ query: { date: event.date } }),
-    (events) => (events && !events.some(({ id }) => id === event.id) ? [...events, event] : events),
+  queryClient.setQueryData<DailyLog>(
+    getDailyLogQueryKey({ query: { date: event.date } }),
+    (log) =>
+      log && {
+        ...log,
+        clockEvents: [...log.clockEvents.filter(({ id }) => id !== event.id), event],
+      },
   );
 }
 

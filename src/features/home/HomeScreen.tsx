@@ -1,7 +1,6 @@
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
-import { LatestAnnouncements } from '@/features/announcements/LatestAnnouncements';
 import { ClockCard } from '@/features/clock/ClockCard';
 import { ClockFollowUps } from '@/features/clock/ClockFollowUps';
 import { BalanceGridSkeleton } from '@/features/leave/BalanceGrid';
@@ -34,7 +33,6 @@ export function HomeScreen() {
             <>
               <WaitingWork home={home} />
               <LeaveBalanceSummary summary={home.leave} />
-              <LatestAnnouncements announcements={home.announcements.latest} />
             </>
           )}
         </QueryView>
