@@ -36,6 +36,9 @@ function exposeLocaleSwitch({ store }: AppServices): void {
   globalThis.switchLocale = (locale) => store.dispatch(updateSessionEmployee({ locale }));
 }
 
+// On a phone a multiline input starts at one line and grows with its text.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 const styles = StyleSheet.create({
   phone: { flex: 1, width: '100%', maxWidth: 480, marginHorizontal: 'auto' },
 });
