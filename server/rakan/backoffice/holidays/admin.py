@@ -62,7 +62,7 @@ class PublicHolidayAdmin(ModelAdmin):
     list_display = ("name_en", "format_date", "format_sites")
     date_hierarchy = "date"
     search_fields = ("name_en", "name_ms", "name_zh")
-    actions_list = ("load",)
+    actions_list = ("load", "import_file")
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[PublicHoliday]:
         return PublicHoliday.objects.prefetch_related("sites")
@@ -132,6 +132,10 @@ class PublicHolidayAdmin(ModelAdmin):
             suggestions=suggestions,
             new_suggestions=new_suggestions,
         )
+
+    @action(description="Import", url_path="import", icon="upload_file")
+    def import_file(self, request: HttpRequest) -> HttpResponseBase:
+        return redirect("import", "holidays")
 
     def remove_shifts(self, request: HttpRequest) -> HttpResponseBase:
         ids_form = HolidayIdsForm(request.GET)

@@ -1,6 +1,7 @@
 {% extends "backoffice/page.html" %}
 
 {% block actions %}
+  <a href="{% url 'import' 'leave_balances' %}" class="rk-button"><span class="material-symbols-outlined" aria-hidden="true">upload_file</span>Import</a>
   <a href="{% url 'admin:leave_leavebalance_export' %}{% querystring page=None %}" class="rk-button" data-download><span class="material-symbols-outlined" aria-hidden="true">download</span>Export</a>
   <a href="{% url 'admin:leave_leavebalance_carry_forward' %}" class="rk-button rk-button-primary">Carry forward</a>
 {% endblock %}
