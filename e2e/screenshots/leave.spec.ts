@@ -47,6 +47,11 @@ test('leave in the demo company', async ({ page, openPhone }) => {
   await request.click();
   await managerPhone.getByText('Also away in the team').waitFor();
   await captureScreen(managerPhone, 'leave-review');
+
+  await managerPhone.getByRole('button', { name: 'Back' }).click();
+  await managerPhone.getByRole('button', { name: /Hafiz Ismail.*Medical/ }).click();
+  await managerPhone.getByRole('button', { name: /^Open/ }).waitFor();
+  await captureScreen(managerPhone, 'leave-review-attachment');
 });
 
 test('applying for leave', async ({ page }) => {

@@ -25,7 +25,7 @@ function ItemSheet({ item, onClose }: { item: CalendarItem; onClose: () => void 
   const isBirthday = item.kind === 'birthday';
 
   return (
-    <Sheet isOpen onClose={onClose}>
+    <Sheet isOpen onClose={onClose} label={title}>
       <Column align="center" gap="sm">
         {isBirthday ? (
           <Avatar person={item.birthday.employee} size={64} />

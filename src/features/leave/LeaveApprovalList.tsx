@@ -19,7 +19,6 @@ export function LeaveApprovalList() {
   const query = useInfiniteQuery({
     ...listLeaveApprovalsInfiniteOptions({ query: filter }),
     ...CURSOR_PAGING,
-    select: undefined,
   });
 
   return (

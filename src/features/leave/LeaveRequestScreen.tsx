@@ -45,7 +45,6 @@ export function LeaveRequestScreen({
   const waitingQuery = useInfiniteQuery({
     ...listLeaveApprovalsInfiniteOptions({ query: { state: 'waiting', scope } }),
     ...CURSOR_PAGING,
-    select: undefined,
     enabled: request !== undefined && !isOwner,
   });
   const queue = useReviewQueue({

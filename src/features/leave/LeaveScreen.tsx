@@ -93,7 +93,6 @@ export function LeaveScreen() {
   const requests = useInfiniteQuery({
     ...listLeaveRequestsInfiniteOptions(),
     ...CURSOR_PAGING,
-    select: undefined,
   });
   const refetchAll = () => Promise.all([balances.refetch(), requests.refetch()]);
   const applyAction = {

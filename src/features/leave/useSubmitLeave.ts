@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +17,7 @@ import { useLeaveTexts } from './useLeaveTexts';
 export function useSubmitLeave(attachments: Attachments) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { haptics } = useDevice();
+  const { haptics, system } = useDevice();
   const { formatApprovers } = useLeaveTexts();
   const [idsByContent] = useState(() => new Map<string, string>());
 
@@ -29,7 +28,7 @@ export function useSubmitLeave(attachments: Attachments) {
       if (!files) return null;
       const application = { ...values, attachmentUrl: files[0]?.url };
       const content = JSON.stringify(application);
-      const id = idsByContent.get(content) ?? randomUUID();
+      const id = idsByContent.get(content) ?? system.createUuid();
       idsByContent.set(content, id);
       const { data } = await createLeaveRequest({ body: { ...application, id } });
       return data;

@@ -41,8 +41,8 @@ class LeaveRequestAdmin(ReadOnlyModelAdmin):
     list_select_related = ("employee", "leave_type")
     search_fields = ("employee__name", "employee__employee_number")
     ordering = ("-end",)
-    actions_list = ("file_leave",)
-    actions_detail = ("approve_leave", "reject_leave", "cancel_leave")
+    actions_list: Any = ("file_leave",)
+    actions_detail: Any = ("approve_leave", "reject_leave", "cancel_leave")
 
     def get_fields(self, request: HttpRequest, obj: Any = None) -> list[Any]:
         is_shown_by_field = {
