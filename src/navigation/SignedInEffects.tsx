@@ -1,5 +1,6 @@
 import { BiometricsOffer } from '@/features/auth/BiometricsOffer';
 import { useAccountSync } from '@/features/auth/useAccountSync';
+import { useChatSync } from '@/features/chat/useChatSync';
 import { useNotifications } from '@/features/notifications/useNotifications';
 
 import { pathNavigator } from './notificationTargets';
@@ -7,6 +8,7 @@ import { pathNavigator } from './notificationTargets';
 /** Background work and prompts that live as long as the session, whichever screen is open. */
 export function SignedInEffects() {
   useAccountSync();
+  useChatSync();
   useNotifications(pathNavigator);
   return <BiometricsOffer />;
 }

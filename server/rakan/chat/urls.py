@@ -8,6 +8,7 @@ urlpatterns = [
     path("channels/<uuid:id>/leave", views.GroupLeaveView.as_view()),
     path("channels/<uuid:id>/members", views.MemberListView.as_view()),
     path("channels/<uuid:id>/messages", views.MessageListView.as_view()),
+    path("channels/<uuid:id>/non-members", views.NonMemberListView.as_view()),
     path("channels/<uuid:id>/read", views.ChannelReadView.as_view()),
     path("channels/<uuid:id>/rename", views.GroupRenameView.as_view()),
     path("messages", views.MessageSendView.as_view()),

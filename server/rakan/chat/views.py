@@ -7,7 +7,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from rakan.accounts.authentication import get_employee
-from rakan.accounts.serializers import ColleagueSerializer
+from rakan.accounts.selectors import search_colleagues
+from rakan.accounts.serializers import ColleagueQuerySerializer, ColleagueSerializer
 from rakan.chat import channel_services, message_services, selectors, serializers
 from rakan.core.pagination import PageQuerySerializer, create_page_response, create_page_schema
 from rakan.core.serializers import parse_body, parse_query
@@ -96,6 +97,25 @@ class MemberListView(APIView):
         fields = parse_body(serializers.NewMembersSerializer, request)
         channel_services.add_group_members(employee=get_employee(request), channel_id=id, **fields)
         return create_channel_response(request, id)
+
+
+class NonMemberListView(APIView):
+    @extend_schema(
+        operation_id="list_non_members",
+        parameters=[ColleagueQuerySerializer],
+        responses=create_page_schema(ColleagueSerializer),
+    )
+    def get(self, request: Request, id: UUID) -> Response:
+        """The colleagues who can be added to the group."""
+        employee = get_employee(request)
+        search = parse_query(ColleagueQuerySerializer, request)["search"]
+        channel = selectors.get_membership(employee=employee, channel_id=id).channel
+        colleagues = search_colleagues(viewer=employee, search=search).exclude(
+            memberships__channel=channel
+        )
+        return create_page_response(
+            request, colleagues, ColleagueSerializer, ordering=("name", "id")
+        )
 
 
 class MessageListView(APIView):

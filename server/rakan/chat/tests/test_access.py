@@ -10,7 +10,14 @@ def request_everything(group, employee, manager):
     file = MediaFileFactory(uploader=employee)
     send_message(sender=employee, channel_id=group.id, attachment_id=file.id)
     path = f"/channels/{group.id}"
-    read_paths = [path, f"{path}/messages", f"{path}/members", file.url, file.thumbnail_url]
+    read_paths = [
+        path,
+        f"{path}/messages",
+        f"{path}/members",
+        f"{path}/non-members",
+        file.url,
+        file.thumbnail_url,
+    ]
     write_paths = [
         "/messages",
         f"{path}/read",

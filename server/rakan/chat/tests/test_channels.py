@@ -133,6 +133,12 @@ def test_an_added_member_reads_earlier_messages_without_an_unread_count(
     assert manager_client.get(f"/channels/{group.id}").json()["unreadCount"] == 0
 
 
+def test_offers_only_colleagues_outside_the_group(employee_client, group):
+    page = employee_client.get(f"/channels/{group.id}/non-members").json()
+
+    assert [colleague["name"] for colleague in page["results"]] == ["Daniel Tan"]
+
+
 def test_adding_a_current_member_changes_nothing(employee_client, group, colleague):
     channel = employee_client.post(
         f"/channels/{group.id}/members", {"memberIds": get_ids(colleague)}

@@ -1,0 +1,139 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, type NativeScrollEvent, StyleSheet, View } from 'react-native';
+
+import { TextButton } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { FloatingPill } from '@/components/FloatingPill';
+import { ScrollContent } from '@/components/Screen';
+import { useEmployee } from '@/hooks/useEmployee';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Channel, Message } from '@/services/generated/types.gen';
+import { sizes, spacing, useTheme } from '@/theme';
+
+import { getChannelTitle } from '../ChannelAvatar';
+import { useUnsentMessages } from '../outbox/useOutbox';
+import { MessageRow } from './MessageRow';
+import { createThreadEntries, type ThreadEntry } from './threadEntries';
+import { useOlderMessages } from './useOlderMessages';
+import { useReadPosition } from './useReadPosition';
+
+/** Within this fraction of its height from the end, the list follows new messages. */
+const FOLLOW_THRESHOLD = 0.25;
+
+const SCROLL_POSITION = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  // An animation that is still running would count as the reader having scrolled away.
+  animateAutoScrollToBottom: false,
+};
+
+function isFarFromEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distance > layoutMeasurement.height * FOLLOW_THRESHOLD;
+}
+
+function getEntryType({ change, file }: ThreadEntry): string {
+  if (change) return 'change';
+  return file ? 'file' : 'text';
+}
+
+type MessageListProps = { channel: Channel; messages: Message[]; isFetching: boolean };
+
+export function MessageList({ channel, messages, isFetching }: MessageListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { getCompanyDate } = useFormatters();
+  const viewer = useEmployee();
+  const list = useRef<FlashListRef<ThreadEntry>>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [isScrolledAway, setIsScrolledAway] = useState(false);
+  const unsentMessages = useUnsentMessages(channel.id);
+  const older = useOlderMessages(channel.id, messages);
+  const unreadRange = useReadPosition({ channel, messages, isFetching });
+  const entries = createThreadEntries({
+    messages,
+    unsentMessages,
+    viewer,
+    unreadRange,
+    getCompanyDate,
+  });
+  const files = entries.flatMap(({ file }) => file ?? []);
+
+  const scrollToFirstUnread = useEffectEvent(() => {
+    const index = entries.findIndex((entry) => entry.isFirstUnread);
+    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => {
+    if (isLaidOut && unreadRange) scrollToFirstUnread();
+  }, [isLaidOut, unreadRange]);
+
+  const lastUnsent = unsentMessages.at(-1);
+  const sendingId = lastUnsent?.errorCode === null ? lastUnsent.id : null;
+  useEffect(() => {
+    if (sendingId) list.current?.scrollToEnd({ animated: false });
+  }, [sendingId]);
+
+  if (entries.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="chatbubble-ellipses-outline"
+          title={t('chat.thread.emptyTitle')}
+          message={t('chat.thread.emptyMessage', { name: getChannelTitle(channel) })}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        getItemType={getEntryType}
+        renderItem={({ item }) => (
+          <MessageRow entry={item} isInGroup={!channel.peer} threadFiles={files} />
+        )}
+        maintainVisibleContentPosition={SCROLL_POSITION}
+        onLoad={() => setIsLaidOut(true)}
+        onScroll={({ nativeEvent }) => setIsScrolledAway(isFarFromEnd(nativeEvent))}
+        onStartReached={older.loadPage}
+        onStartReachedThreshold={1}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          older.canLoad ? (
+            <View style={styles.header}>
+              {older.isLoading ? (
+                <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+              ) : (
+                <TextButton label={t('chat.thread.loadOlder')} onPress={older.loadPage} />
+              )}
+            </View>
+          ) : null
+        }
+      />
+      {isScrolledAway && (
+        <FloatingPill
+          icon="arrow-down"
+          label={t('chat.thread.jumpToLatest')}
+          onPress={() => list.current?.scrollToEnd({ animated: false })}
+          style={styles.jump}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  header: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  jump: { bottom: spacing.md },
+});

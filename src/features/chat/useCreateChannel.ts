@@ -1,0 +1,22 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '@/hooks/useServices';
+import type { Channel, NewChannelRequest } from '@/services/generated/types.gen';
+
+import { storeChannel } from './channelCache';
+
+/** A mutation that creates or finds a channel, closes the forms and opens its thread. */
+export function useCreateChannel() {
+  const navigation = useNavigation();
+  const { queryClient, socket } = useServices();
+  return useMutation({
+    mutationFn: (request: NewChannelRequest) =>
+      socket.emitWithAck<Channel>('channel:create', request),
+    onSuccess(channel) {
+      storeChannel(queryClient, channel);
+      navigation.dispatch(StackActions.popToTop());
+      navigation.navigate('Thread', { id: channel.id });
+    },
+  });
+}

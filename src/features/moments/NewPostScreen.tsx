@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { AttachmentField } from '@/components/media/AttachmentField';
+import { useAttachments } from '@/components/media/useAttachments';
+import { Column, Row } from '@/components/Stack';
+import { showToast } from '@/components/Toast';
+import { useEmployee } from '@/hooks/useEmployee';
+import { useErrorMessages } from '@/hooks/useErrorMessages';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useDevice } from '@/hooks/useServices';
+import { createPost } from '@/services/generated/sdk.gen';
+import type { Post } from '@/services/generated/types.gen';
+import { countCharacters } from '@/utils/text';
+
+import { storePost } from './postCache';
+
+const MAX_POST_LENGTH = 2000;
+const MAX_PHOTO_COUNT = 9;
+
+function Author() {
+  const { t } = useTranslation();
+  const employee = useEmployee();
+  return (
+    <Row gap="md">
+      <Avatar person={employee} />
+      <Column fill>
+        <AppText variant="bodyStrong">{employee.name}</AppText>
+        <AppText variant="small" color="muted">
+          {t('moments.composer.audience')}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+export function NewPostScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { system } = useDevice();
+  const { formatNumber } = useFormatters();
+  const { getErrorMessage } = useErrorMessages('moments');
+  const attachments = useAttachments();
+  const [id] = useState(() => system.createUuid());
+  const [text, setText] = useState('');
+  const characterCount = countCharacters(text);
+  const photoCount = attachments.items.length;
+  const isEmpty = characterCount === 0 && photoCount === 0;
+  const isTooLong = characterCount > MAX_POST_LENGTH;
+
+  const creation = useMutation({
+    /** Resolves to null when a photo could not be uploaded, which its tile shows. */
+    async mutationFn(): Promise<Post | null> {
+      const photos = await attachments.uploadAll();
+      if (!photos) return null;
+      const { data } = await createPost({
+        body: { id, text: text.trim(), photoUrls: photos.map(({ url }) => url) },
+      });
+      return data;
+    },
+    onSuccess(post) {
+      if (!post) return;
+      storePost(queryClient, post);
+      showToast({ title: t('moments.composer.posted') });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('moments.newPost')}
+      error={creation.error ? getErrorMessage(creation.error) : undefined}
+      hasUnsavedChanges={!isEmpty && !creation.isPending && !creation.data}
+      buttons={
+        <Button
+          label={t('moments.composer.submit')}
+          requiresNetwork
+          isDisabled={isEmpty || isTooLong}
+          isBusy={creation.isPending}
+          onPress={creation.mutate}
+          style={{ flex: 1 }}
+        />
+      }
+    >
+      <Author />
+      <Column gap="xs">
+        <TextField
+          multiline
+          label={t('moments.composer.text')}
+          value={text}
+          onChangeText={setText}
+          error={isTooLong ? t('moments.composer.tooLong', { limit: MAX_POST_LENGTH }) : undefined}
+          style={{ minHeight: 140, maxHeight: 260 }}
+        />
+        <AppText
+          variant="small"
+          align="right"
+          color="muted"
+          tone={isTooLong ? 'danger' : undefined}
+        >
+          {formatNumber(characterCount)} / {formatNumber(MAX_POST_LENGTH)}
+        </AppText>
+      </Column>
+      <AttachmentField
+        label={t('moments.composer.photos')}
+        hint={t('moments.composer.photoCount', { selected: photoCount, limit: MAX_PHOTO_COUNT })}
+        addLabel={t('moments.composer.addPhotos')}
+        attachments={attachments}
+        limit={MAX_PHOTO_COUNT}
+        sources={['camera', 'gallery']}
+      />
+    </FormScreen>
+  );
+}
