@@ -69,7 +69,7 @@ function RequestDecision(props: DecisionFooterProps) {
         onSuccess() {
           haptics.play('success');
           setSheetDecision(null);
-          queue.openNext(t(`approvals.result.${decision}`, { name: ownerName }));
+          queue.openNext({ decision, ownerName });
         },
         onError(error) {
           haptics.play('error');
@@ -84,7 +84,7 @@ function RequestDecision(props: DecisionFooterProps) {
   // The live update of this very decision can arrive before its response.
   const isDeciding = submission.isPending || submission.isSuccess;
   if (!canDecide && !isDeciding) {
-    return queue.hasNext && (wasDecidable || queue.hasAdvanced) ? (
+    return queue.nextId && (wasDecidable || queue.hasAdvanced) ? (
       <ScreenFooter>
         <Button label={t('approvals.next')} onPress={queue.openNext} style={styles.button} />
       </ScreenFooter>

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
 import { useFormatters } from '@/hooks/useFormatters';
-import { useNow } from '@/hooks/useNow';
 import type { Colleague } from '@/services/generated/types.gen';
 
 import { AppText } from '../AppText';
@@ -8,15 +9,15 @@ import { Column, Row } from '../Stack';
 
 /** Who sent a request and when, for the top of a review screen's first Card. */
 export function RequesterRow({ person, submittedAt }: { person: Colleague; submittedAt: string }) {
-  const { formatTimeAgo } = useFormatters();
-  const time = formatTimeAgo(submittedAt, useNow());
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
   return (
     <Row accessible gap="md">
       <Avatar person={person} />
       <Column fill>
         <AppText variant="bodyStrong">{person.name}</AppText>
         <AppText variant="small" color="muted">
-          {person.dept} · {time}
+          {person.dept} · {t('approvals.sentAt', { time: formatDateTime(submittedAt) })}
         </AppText>
       </Column>
     </Row>

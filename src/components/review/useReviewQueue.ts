@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Page } from '@/services/queryClient';
 
 import { showToast } from '../Toast';
+import type { Decision } from './CommentSheet';
 
 type ReviewQueueOptions = {
   requestId: string;
@@ -15,6 +16,8 @@ type ReviewQueueOptions = {
   openRequest: (requestId: string) => void;
 };
 
+type DecisionResult = { decision: Decision; ownerName: string };
+
 export type ReviewQueue = ReturnType<typeof useReviewQueue>;
 
 /** Leads an approver through the waiting requests. Call it in the screen, which stays mounted. */
@@ -22,7 +25,7 @@ export function useReviewQueue({ requestId, waitingPages, openRequest }: ReviewQ
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [finishedIds, setFinishedIds] = useState<readonly string[]>([]);
-  const [previousResult, setPreviousResult] = useState<string>();
+  const [previousResult, setPreviousResult] = useState<DecisionResult>();
 
   // The list is refetched after each decision; until then it still holds the finished requests.
   const remainingIds = (waitingPages?.pages ?? [])
@@ -33,15 +36,18 @@ export function useReviewQueue({ requestId, waitingPages, openRequest }: ReviewQ
   const loadedCount = finishedIds.length + remainingIds.length;
   const total = waitingPages?.pages.at(-1)?.nextCursor ? `${loadedCount}+` : loadedCount;
 
+  const describeResult = ({ decision, ownerName }: DecisionResult) =>
+    t(`approvals.result.${decision}`, { name: ownerName });
+
   /** Opens the next waiting request, or leaves the screen after the last one. */
-  function openNext(result?: string): void {
+  function openNext(result?: DecisionResult): void {
     if (nextId) {
       setFinishedIds([...finishedIds, requestId]);
       setPreviousResult(result);
       openRequest(nextId);
       return;
     }
-    if (result) showToast({ title: result });
+    if (result) showToast({ title: describeResult(result) });
     navigation.goBack();
   }
 
@@ -52,9 +58,9 @@ export function useReviewQueue({ requestId, waitingPages, openRequest }: ReviewQ
       index < 0
         ? undefined
         : t('approvals.position', { position: finishedIds.length + index + 1, total }),
-    previousResult,
+    previousResult: previousResult && describeResult(previousResult),
     hasAdvanced: finishedIds.length > 0,
-    hasNext: nextId !== undefined,
+    nextId,
     openNext,
   };
 }

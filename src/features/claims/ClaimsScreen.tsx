@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { useFormatters } from '@/hooks/useFormatters';
 import {
   getClaimTotalsOptions,
+  getCompanyOptions,
   listClaimsInfiniteOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
 import type { ClaimListItem, OwnClaimTotals } from '@/services/generated/types.gen';
@@ -70,8 +71,9 @@ export function ClaimsScreen() {
   const claims = useInfiniteQuery({
     ...listClaimsInfiniteOptions({ query: filter === 'all' ? {} : { status: filter } }),
     ...CURSOR_PAGING,
-    select: undefined,
   });
+  // The form then has its categories and mileage rate at once, and offline.
+  usePrefetchQuery(getCompanyOptions());
   const hasNoClaims = filter === 'all' && claims.data?.pages[0]?.results.length === 0;
   const newClaim = { label: t('claims.new'), onPress: () => navigation.navigate('NewClaim') };
 

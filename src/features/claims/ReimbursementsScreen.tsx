@@ -62,7 +62,6 @@ export function ReimbursementsScreen() {
   const claims = useInfiniteQuery({
     ...listClaimsToReimburseInfiniteOptions(),
     ...CURSOR_PAGING,
-    select: undefined,
   });
   return (
     <Screen title={t('claims.reimbursement.title')}>

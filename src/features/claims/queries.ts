@@ -16,7 +16,6 @@ export function useClaimApprovals(filter: ReviewFilter, { enabled = true } = {})
   return useInfiniteQuery({
     ...listClaimApprovalsInfiniteOptions({ query: filter }),
     ...CURSOR_PAGING,
-    select: undefined,
     enabled,
   });
 }

@@ -1,5 +1,6 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, QueryView } from '@/components/QueryView';
@@ -51,7 +52,16 @@ export function ClaimScreen({ route }: ClaimScreenProps) {
     waitingPages: waitingClaims.data,
     openRequest: showClaim,
   });
-  const isReviewing = action === 'decide' || queue.positionLabel !== undefined;
+  // Loads the next claim ahead, so that a decision opens it without a wait.
+  useQuery({
+    ...getClaimOptions({ path: { id: queue.nextId ?? id } }),
+    enabled: action === 'decide',
+  });
+
+  // A review stays a review once the claim is approved, although an admin could then pay it.
+  const [reviewedId, setReviewedId] = useState<string>();
+  if (action === 'decide' && reviewedId !== id) setReviewedId(id);
+  const isReviewing = reviewedId === id || queue.hasAdvanced;
 
   function editCopy(draftId: string) {
     showClaim(draftId);
@@ -61,7 +71,7 @@ export function ClaimScreen({ route }: ClaimScreenProps) {
   function renderFooter(shownClaim: Claim) {
     if (action === 'edit') return <DraftFooter draft={shownClaim} />;
     if (action === 'copy') return <CopyFooter claimId={id} onCopied={editCopy} />;
-    if (action === 'reimburse') return <ReimbursementFooter key={id} claim={shownClaim} />;
+    if (action === 'reimburse' && !isReviewing) return <ReimbursementFooter claim={shownClaim} />;
     return (
       <DecisionFooter
         queue={queue}

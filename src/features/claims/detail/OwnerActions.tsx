@@ -18,6 +18,7 @@ import {
 import type { Claim } from '@/services/generated/types.gen';
 
 import { convertDraftToValues, findErrorCodes } from '../form/formValues';
+import { useStoredInput } from '../form/useUnsavedInput';
 import { CLAIM_TAGS, useClaimCacheUpdate } from '../queries';
 import { useClaimFeedback } from './useClaimFeedback';
 
@@ -25,6 +26,8 @@ export function DraftFooter({ draft }: { draft: Claim }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reportSuccess, reportFailure } = useClaimFeedback();
+  // Edits that are only on the phone would be missing from the submitted claim.
+  const { value: unsavedInput } = useStoredInput(draft.id);
   const submission = useMutation({
     ...submitClaimMutation(),
     onSuccess: (claim) => reportSuccess(claim, t('claims.results.submitted')),
@@ -36,7 +39,8 @@ export function DraftFooter({ draft }: { draft: Claim }) {
       intent: 'submit',
       receiptCount: draft.receipts.length,
     });
-    if (Object.keys(codes).length === 0) submission.mutate({ path: { id: draft.id } });
+    const isReady = Object.keys(codes).length === 0 && !unsavedInput;
+    if (isReady) submission.mutate({ path: { id: draft.id } });
     else navigation.navigate('EditClaim', { id: draft.id, showsErrors: true });
   }
 

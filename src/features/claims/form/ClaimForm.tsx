@@ -41,7 +41,7 @@ export type ClaimFormProps = {
 
 export function ClaimForm(props: ClaimFormProps) {
   const { savedInput, isEditing, showsErrors } = props;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isOnline = useIsOnline();
   const { translateCode } = useErrorMessages('claims');
   const [restoredInput] = useState(props.restoredInput);
@@ -54,7 +54,10 @@ export function ClaimForm(props: ClaimFormProps) {
   });
   const { errors } = useFormState({ control: form.control });
   const attachments = useAttachments({ initialItems: initialInput.receipts });
-  const [requiresReceipt, setRequiresReceipt] = useState(Boolean(showsErrors));
+  // A new object for each press of a button, so that each press checks the fields again.
+  const [attempt, setAttempt] = useState<{ intent: SaveIntent } | null>(
+    showsErrors ? { intent: 'submit' } : null,
+  );
 
   const input = { claimId: initialInput.claimId, values, receipts: attachments.items };
   const unsavedInput = useUnsavedInput({ input, savedInput, isSaved: isEditing });
@@ -64,39 +67,37 @@ export function ClaimForm(props: ClaimFormProps) {
   const findCodes = (intent: SaveIntent) =>
     findErrorCodes(values, { intent, receiptCount: attachments.items.length });
 
-  function showFieldErrors(intent: SaveIntent) {
-    const { receiptUrls, ...fieldCodes } = findCodes(intent);
+  const showFieldErrors = useEffectEvent(() => {
+    const { receiptUrls, ...fieldCodes } = attempt ? findCodes(attempt.intent) : {};
     form.clearErrors();
     Object.entries(fieldCodes).forEach(([name, code], index) => {
+      const error = { message: translateCode(code) };
       const shouldFocus = index === 0 && !receiptUrls;
-      form.setError(
-        name as keyof ClaimFormValues,
-        { message: translateCode(code) },
-        { shouldFocus },
-      );
+      form.setError(name as keyof ClaimFormValues, error, { shouldFocus });
     });
-  }
+  });
+  useEffect(() => showFieldErrors(), [attempt, i18n.language]);
 
   function validateAndSave(intent: SaveIntent) {
-    setRequiresReceipt(intent === 'submit');
-    showFieldErrors(intent);
+    setAttempt({ intent });
     if (Object.keys(findCodes(intent)).length === 0) saving.saveClaim({ intent });
   }
 
   function changeKind(kind: ClaimFormValues['kind']) {
-    form.clearErrors();
-    setRequiresReceipt(false);
+    setAttempt(null);
     form.setValue('kind', kind);
   }
 
-  const showSubmissionErrors = useEffectEvent(() => showFieldErrors('submit'));
-  useEffect(() => {
-    if (showsErrors) showSubmissionErrors();
-  }, [showsErrors]);
-
   const isExpense = values.kind === 'expense';
-  const receiptCode = requiresReceipt ? findCodes('submit').receiptUrls : undefined;
-  const hasErrors = receiptCode !== undefined || Object.keys(errors).length > 0;
+  const receiptCode = attempt ? findCodes(attempt.intent).receiptUrls : undefined;
+
+  /** The footer's message, because an invalid field may be scrolled out of view. */
+  function summarizeErrors(): string | undefined {
+    const errorCount = Object.keys(errors).length + (receiptCode ? 1 : 0);
+    if (errors.root) return errors.root.message;
+    if (errors.category && errorCount === 1) return errors.category.message;
+    return errorCount > 0 ? t('claims.form.hasErrors') : undefined;
+  }
 
   const receiptField = (
     <AttachmentField
@@ -119,7 +120,7 @@ export function ClaimForm(props: ClaimFormProps) {
   return (
     <FormScreen
       title={props.title}
-      error={errors.root?.message ?? (hasErrors ? t('claims.form.hasErrors') : undefined)}
+      error={summarizeErrors()}
       // Offline nothing can be saved, so leaving keeps the input instead of asking to discard it.
       hasUnsavedChanges={unsavedInput.hasChanges && isOnline && !saving.pendingIntent}
       onDiscard={unsavedInput.clearStoredInput}

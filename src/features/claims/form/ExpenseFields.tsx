@@ -22,6 +22,8 @@ function CategoryField({ form }: FieldsProps) {
   const company = useQuery(getCompanyOptions());
   const { field, fieldState } = useController({ control: form.control, name: 'category' });
   const label = t('claims.fields.category');
+  // Read on every render: react-hook-form reports only the state that has been read.
+  const error = fieldState.error?.message;
 
   if (company.data) {
     const choices = company.data.claimCategories.map(({ id, names, icon }) => ({
@@ -30,7 +32,7 @@ function CategoryField({ form }: FieldsProps) {
       icon: CATEGORY_APPEARANCES[icon].icon,
     }));
     return (
-      <Field label={label} error={fieldState.error?.message}>
+      <Field label={label} error={error}>
         <PillGroup
           wrap
           label={label}
