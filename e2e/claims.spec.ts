@@ -102,7 +102,7 @@ test('from Home the first approval takes 3 taps and each further one 1', async (
     await createClaim(employee, { description });
   await signIn(page, manager);
 
-  await page.getByRole('button', { name: /3 .*(approv|waiting)/i }).click();
+  await page.getByRole('button', { name: /3 waiting for your approval/ }).click();
   await page.getByRole('button', { name: /Lunch/ }).click();
   for (const position of ['1 of 3', '2 of 3', '3 of 3']) {
     await expect(page.getByText(position)).toBeVisible();
