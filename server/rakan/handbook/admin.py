@@ -51,7 +51,7 @@ class DocumentAdmin(ModelAdmin):
     search_fields = ("title", "plain_text")
     readonly_fields = ("get_pdf_link", "version")
 
-    def get_fields(self, request: HttpRequest, obj: Document | None = None) -> list[str]:
+    def get_fields(self, request: HttpRequest, obj: Document | None = None) -> list[Any]:
         pdf_link = ["get_pdf_link"] if obj and obj.file_id else []
         return ["title", "category", *pdf_link, "body_md", "pdf", *(["version"] if obj else [])]
 

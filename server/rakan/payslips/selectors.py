@@ -21,8 +21,8 @@ def list_unpublished_payslips(*, employee: Employee) -> QuerySet[Payslip]:
     return employee.payslips.filter(status=PayslipStatus.DRAFT)
 
 
-def list_year_totals(*, employee: Employee) -> list[dict[str, Any]]:
-    return list(
+def list_year_totals(*, employee: Employee) -> QuerySet[Payslip, Any]:
+    return (
         list_published_payslips(employee=employee)
         .values(year=ExtractYear("period"))
         .annotate(

@@ -3,9 +3,16 @@ from typing import Any
 from rest_framework import serializers
 
 from rakan.company.selectors import get_company_settings
-from rakan.core.serializers import MoneyField, Serializer
+from rakan.core.pagination import PageQuerySerializer
+from rakan.core.serializers import SUPPORTED_YEARS, MoneyField, Serializer
 from rakan.media.serializers import MediaUrlField
 from rakan.payslips.models import Payslip
+
+
+class PayslipQuerySerializer(PageQuerySerializer):
+    year = serializers.IntegerField(
+        required=False, min_value=SUPPORTED_YEARS[0], max_value=SUPPORTED_YEARS[-1]
+    )
 
 
 class PayLineSerializer(Serializer):

@@ -7,10 +7,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from rakan.accounts.authentication import get_employee
-from rakan.core.pagination import PageQuerySerializer, create_page_response, create_page_schema
+from rakan.core.pagination import create_page_response, create_page_schema
+from rakan.core.serializers import parse_query
 from rakan.payslips.selectors import list_published_payslips, list_year_totals
 from rakan.payslips.serializers import (
     PayslipListItemSerializer,
+    PayslipQuerySerializer,
     PayslipSerializer,
     PayYearSerializer,
 )
@@ -19,11 +21,13 @@ from rakan.payslips.serializers import (
 class PayslipListView(APIView):
     @extend_schema(
         operation_id="list_payslips",
-        parameters=[PageQuerySerializer],
+        parameters=[PayslipQuerySerializer],
         responses=create_page_schema(PayslipListItemSerializer),
     )
     def get(self, request: Request) -> Response:
         payslips = list_published_payslips(employee=get_employee(request))
+        if year := parse_query(PayslipQuerySerializer, request).get("year"):
+            payslips = payslips.filter(period__year=year)
         return create_page_response(
             request,
             payslips.defer("earnings", "deductions"),

@@ -73,6 +73,15 @@ def test_list_is_newest_first_with_the_salary_before_a_titled_payslip(create_cli
     ]
 
 
+def test_year_filters_the_list(create_client, employee):
+    PayslipFactory(employee=employee, period=date(2026, 12, 1))
+    PayslipFactory(employee=employee, period=date(2027, 1, 1))
+
+    results = create_client(employee).get("/payslips", {"year": 2026}).json()["results"]
+
+    assert [item["period"] for item in results] == ["2026-12"]
+
+
 def test_pages_return_each_payslip_once(create_client, employee):
     for month in range(1, 9):
         for title in ("", "Bonus", "Commission"):

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, Text } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+import { showToast } from '../Toast';
+import { Touchable } from '../Touchable';
+import { isOpenableUrl } from './urls';
+
+type MarkdownLinkProps = {
+  url: string;
+  /** The link contains an image, so it cannot be part of a Text. */
+  isBlock?: boolean;
+  children: ReactNode;
+};
+
+export function MarkdownLink({ url, isBlock = false, children }: MarkdownLinkProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!isOpenableUrl(url)) return children;
+
+  function openLink() {
+    Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('common.linkFailed') }));
+  }
+
+  return isBlock ? (
+    <Touchable role="link" onPress={openLink}>
+      {children}
+    </Touchable>
+  ) : (
+    <Text role="link" onPress={openLink} style={styles.link}>
+      {children}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  link: { color: tones.accent.foreground, textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,5 @@
+import { useInvalidateTags } from '@/hooks/useInvalidateTags';
+
+export function useInvalidateAnnouncements(): () => void {
+  return useInvalidateTags(['announcements', 'home', 'notifications']);
+}
