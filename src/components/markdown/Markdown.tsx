@@ -36,7 +36,7 @@ function getListMarker(item: ASTNode, list: ASTNode | undefined): string {
   return `${Number(list.attributes.start ?? 1) + item.index}.`;
 }
 
-function createRules(styles: MarkdownStyles): RenderRules {
+function createRules(styles: MarkdownStyles, areImagesKeptOffline: boolean): RenderRules {
   function createBlockRule(style: ViewStyle): RenderFunction {
     return function renderBlock(node, children) {
       return (
@@ -107,7 +107,7 @@ function createRules(styles: MarkdownStyles): RenderRules {
     th: renderCell,
     td: renderCell,
     image: (node) => (
-      <MarkdownImage key={node.key} url={node.attributes.src} description={node.attributes.alt} />
+      <MarkdownImage key={node.key} url={node.attributes.src} description={node.attributes.alt} isKeptOffline={areImagesKeptOffline} />
     ),
     link: (node, children) => (
       <MarkdownLink key={node.key} url={node.attributes.href}>
@@ -137,8 +137,10 @@ function createRules(styles: MarkdownStyles): RenderRules {
   };
 }
 
-export function Markdown({ text }: { text: string }) {
-  const rules = createRules(useMarkdownStyles());
+type MarkdownProps = { text: string; areImagesKeptOffline?: boolean };
+
+export function Markdown({ text, areImagesKeptOffline = false }: MarkdownProps) {
+  const rules = createRules(useMarkdownStyles(), areImagesKeptOffline);
   return (
     <MarkdownDisplay markdownit={parser} rules={rules} mergeStyle={false}>
       {text}

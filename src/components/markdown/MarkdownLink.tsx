@@ -6,7 +6,8 @@ import { createStyles } from '@/theme';
 
 import { showToast } from '../Toast';
 import { Touchable } from '../Touchable';
-import { isOpenableUrl } from './urls';
+
+const OPENABLE_URL_PATTERN = /^(https:\/\/|mailto:|tel:)\S/i;
 
 type MarkdownLinkProps = {
   url: string;
@@ -18,10 +19,10 @@ type MarkdownLinkProps = {
 export function MarkdownLink({ url, isBlock = false, children }: MarkdownLinkProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!isOpenableUrl(url)) return children;
+  if (!OPENABLE_URL_PATTERN.test(url)) return children;
 
   function openLink() {
-    Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('common.linkFailed') }));
+    Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('handbook.linkFailed') }));
   }
 
   return isBlock ? (
