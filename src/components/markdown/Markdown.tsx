@@ -21,7 +21,9 @@ function getTextStyle(styles: MarkdownStyles, parentType: string | undefined): T
     th: styles.headerCellText,
     td: styles.cellText,
   };
-  const defaultStyle = parentType?.startsWith('heading') ? styles.minorHeadingText : styles.bodyText;
+  const defaultStyle = parentType?.startsWith('heading')
+    ? styles.minorHeadingText
+    : styles.bodyText;
   return stylesByParentType[parentType ?? ''] ?? defaultStyle;
 }
 
@@ -107,7 +109,12 @@ function createRules(styles: MarkdownStyles, areImagesKeptOffline: boolean): Ren
     th: renderCell,
     td: renderCell,
     image: (node) => (
-      <MarkdownImage key={node.key} url={node.attributes.src} description={node.attributes.alt} isKeptOffline={areImagesKeptOffline} />
+      <MarkdownImage
+        key={node.key}
+        url={node.attributes.src}
+        description={node.attributes.alt}
+        isKeptOffline={areImagesKeptOffline}
+      />
     ),
     link: (node, children) => (
       <MarkdownLink key={node.key} url={node.attributes.href}>

@@ -22,7 +22,9 @@ export function MarkdownLink({ url, isBlock = false, children }: MarkdownLinkPro
   if (!OPENABLE_URL_PATTERN.test(url)) return children;
 
   function openLink() {
-    Linking.openURL(url).catch(() => showToast({ tone: 'danger', title: t('handbook.linkFailed') }));
+    Linking.openURL(url).catch(() =>
+      showToast({ tone: 'danger', title: t('handbook.linkFailed') }),
+    );
   }
 
   return isBlock ? (

@@ -45,7 +45,9 @@ function PdfDocument({ url, ...props }: DocumentProps & { url: string }) {
           icon="share-outline"
           label={t('media.share')}
           isDisabled={share.isPending}
-          onPress={() => share.mutate({ url, name: `${title}.pdf`, contentType: 'application/pdf' })}
+          onPress={() =>
+            share.mutate({ url, name: `${title}.pdf`, contentType: 'application/pdf' })
+          }
         />
       }
       toolbar={<DocumentFacts {...props} />}

@@ -61,6 +61,9 @@ export async function removeSavedDocuments(
   const entries = await listSavedDocuments();
   const removedEntries = entries.filter(({ id }) => isRemoved(id));
   if (removedEntries.length === 0) return;
-  await replaceIndex(services, entries.filter(({ id }) => !isRemoved(id)));
+  await replaceIndex(
+    services,
+    entries.filter(({ id }) => !isRemoved(id)),
+  );
   for (const { id } of removedEntries) await services.device.files.deleteFile(getPath(id));
 }

@@ -26,8 +26,8 @@ export function useDocument(id: string) {
   }, [data, dataUpdatedAt, isCopyOutdated, saveCopy]);
 
   useEffect(() => {
-    if (isDeleted && savedCopy) removeCopies((savedId) => savedId === id);
-  }, [id, isDeleted, savedCopy, removeCopies]);
+    if (isDeleted) removeCopies((savedId) => savedId === id);
+  }, [id, isDeleted, removeCopies]);
 
   const query: QueryState<Document> = {
     data: data ?? savedCopy ?? undefined,

@@ -1,0 +1,54 @@
+import { createPage, failWithNetworkError, mockEndpoint } from '@testing/api';
+import { createEmployee } from '@testing/fixtures';
+import { launchSignedInApp } from '@testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+async function openForm() {
+  const employee = createEmployee({ role: 'admin' });
+  await launchSignedInApp({ path: 'post-announcement', home: { employee } });
+}
+
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(() => fireEvent.press(button));
+}
+
+async function previewAnnouncement(title: string) {
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'At **15:00**.');
+  await pressButton('Preview');
+}
+
+describe('posting an announcement', () => {
+  it('is not offered to a manager', async () => {
+    mockEndpoint('get', '/announcements', createPage([]));
+    const employee = createEmployee({ role: 'manager' });
+
+    await launchSignedInApp({ path: 'announcements', home: { employee } });
+
+    await screen.findByText('Company news from HR will appear here.');
+    expect(screen.queryByRole('button', { name: 'Post announcement' })).toBeNull();
+  });
+
+  it('needs a title that is more than white space', async () => {
+    await openForm();
+
+    await previewAnnouncement('\u3000');
+
+    expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+  });
+
+  it('retries a failed post with the same text and id', async () => {
+    const requests = mockEndpoint('post', '/announcements', failWithNetworkError);
+    await openForm();
+    await previewAnnouncement('Town hall');
+    await pressButton('Post to everyone');
+
+    await pressButton('Preview');
+    await pressButton('Post to everyone');
+
+    await screen.findByText(/Can’t reach Rakan/);
+    expect(requests[0]?.body).toMatchObject({ title: 'Town hall', bodyMd: 'At **15:00**.' });
+    expect(requests[1]?.body).toEqual(requests[0]?.body);
+  });
+});
