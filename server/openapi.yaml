@@ -2331,6 +2331,12 @@ paths:
         schema:
           type: string
           minLength: 1
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2199
+          minimum: 1900
       tags:
       - payslips
       security:

@@ -1,6 +1,7 @@
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
+import { LatestAnnouncements } from '@/features/announcements/LatestAnnouncements';
 import { ClockCard } from '@/features/clock/ClockCard';
 import { ClockFollowUps } from '@/features/clock/ClockFollowUps';
 import { BalanceGridSkeleton } from '@/features/leave/BalanceGrid';
@@ -33,6 +34,7 @@ export function HomeScreen() {
             <>
               <WaitingWork home={home} />
               <LeaveBalanceSummary summary={home.leave} />
+              <LatestAnnouncements summary={home.announcements} />
             </>
           )}
         </QueryView>

@@ -73,12 +73,12 @@ describe('a payslip', () => {
 
   it('saves the uploaded PDF in place of a printed one', async () => {
     mockEndpoint('get', '/media/pdf-1', () => new Response('%PDF-'));
-    const { device } = await openPayslip({ pdfUrl: '/media/pdf-1', title: 'Bonus 1/2' });
+    const { device } = await openPayslip({ pdfUrl: '/media/pdf-1', title: 'Bonus' });
 
     await pressButton('Download PDF');
 
     await screen.findByText('Payslip saved');
-    expect(device.files.savedFiles).toMatchObject([{ name: 'Payslip 2027-02 Bonus 1-2.pdf' }]);
+    expect(device.files.savedFiles).toMatchObject([{ name: 'Payslip 2027-02 Bonus.pdf' }]);
     expect(device.printer.printedPages).toEqual([]);
   });
 

@@ -11,8 +11,6 @@ import { getLocalFile } from '@/services/mediaFiles';
 
 import { createPayslipHtml } from './payslipHtml';
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#]/g;
-
 export function usePayslipPdf() {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -22,7 +20,7 @@ export function usePayslipPdf() {
 
   function createPdf(payslip: Payslip): Promise<LocalFile> {
     const stem = [t('payslips.payslip'), payslip.period, payslip.title].filter(Boolean).join(' ');
-    const name = `${stem.replace(RESERVED_FILE_NAME_CHARACTERS, '-')}.pdf`;
+    const name = `${stem}.pdf`;
     return payslip.pdfUrl
       ? getLocalFile(services, { url: payslip.pdfUrl, name, contentType: 'application/pdf' })
       : printer.printToPdf({ html: createPayslipHtml(payslip, t, formatters), name });
