@@ -119,7 +119,13 @@ test('a cold open makes one API request', async ({ page }) => {
     if (request.url().startsWith(API_URL)) requestedPaths.push(new URL(request.url()).pathname);
   });
 
-  await page.goto('/', { waitUntil: 'networkidle' });
+  // The socket connects after the launch has started all of its requests.
+  await Promise.all([
+    page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived')),
+    page.waitForResponse(`${API_URL}/home`),
+    page.goto('/'),
+  ]);
+  await page.getByRole('timer').waitFor();
 
   expect(requestedPaths).toEqual(['/home']);
 });

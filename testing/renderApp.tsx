@@ -1,6 +1,6 @@
 import { DevControls, type DevSettings } from '@dev/controls';
 import { createFakeDevice } from '@dev/fakes';
-import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
@@ -9,8 +9,6 @@ import type { Home } from '@/services/generated/types.gen';
 
 import { API_URL, mockEndpoint } from './api';
 import { createHome } from './fixtures';
-
-configure({ asyncUtilTimeout: 10_000 });
 
 type LaunchOptions = { path?: string; settings?: Partial<DevSettings>; languageCodes?: string[] };
 

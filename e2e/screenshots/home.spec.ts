@@ -70,10 +70,9 @@ test('a late clock-in outside the geofence', async ({ page }) => {
   await updatePhone(page, { position: 'outside' });
   await getButton(page, 'Clock In').click();
   await page.getByText('Clocked in at').waitFor();
+  await captureScreen(page, 'clock-working-late');
   await getButton(page, 'Clock Out').click();
   await captureScreen(page, 'clock-confirm-early-out');
-  await getButton(page, 'Not now').click();
-  await captureScreen(page, 'clock-working-late');
 });
 
 test('the end of a shift, offline', async ({ page }) => {

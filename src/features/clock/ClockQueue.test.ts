@@ -69,6 +69,8 @@ async function launchPhone() {
 }
 
 beforeEach(() => {
+  // redux-persist logs each failed write.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   mockEndpoint('post', '/auth/refresh', refuseWith(401, 'session_expired'));
   mockEndpoint('post', '/auth/login', ({ body }) => {
     const { email } = body as CredentialsRequest;
