@@ -19,7 +19,10 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 const EXPECTED_IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
+  // expo-dev-client adds this key, and removes it from a release build with an Xcode build phase.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

@@ -128,6 +128,9 @@ class Employee(Record, AbstractBaseUser):
     def is_staff(self) -> bool:
         return self.is_active and self.is_admin
 
+    def get_full_name(self) -> str:
+        return self.name
+
     def has_perm(self, perm: str, obj: object = None) -> bool:
         return self.is_staff
 

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{% block title %}{% endblock %} · Rakan</title>
     <link rel="icon" href="{% static 'rakan/mark.svg' %}">
+    <link rel="stylesheet" href="{% static 'unfold/fonts/inter/styles.css' %}">
     <link rel="stylesheet" href="{% static 'rakan/page.css' %}">
   </head>
   <body>
