@@ -31,21 +31,23 @@ def write_csv(file: IO[bytes], header: Sequence[str], rows: Iterable[Sequence[Ce
 
 
 def write_xlsx(file: IO[bytes], header: Sequence[str], rows: Iterable[Sequence[Cell]]) -> None:
-    options = {
-        "constant_memory": True,
-        "strings_to_formulas": False,
-        "strings_to_urls": False,
-        "default_date_format": "dd/mm/yyyy",
-    }
+    options = {"constant_memory": True, "default_date_format": "dd/mm/yyyy"}
     with xlsxwriter.Workbook(file, options) as workbook:
         sheet = workbook.add_worksheet()
-        # write() would still turn "{=…}" into an array formula.
-        sheet.add_write_handler(str, lambda worksheet, *args: worksheet.write_string(*args))
         sheet.set_column(0, len(header) - 1, 20)
         sheet.freeze_panes(1, 0)
-        sheet.write_row(0, 0, header, workbook.add_format({"bold": True}))
+        header_format = workbook.add_format({"bold": True})
+        for column_index, heading in enumerate(header):
+            sheet.write_string(0, column_index, heading, header_format)
+        # The typed methods are faster than write(), which would also turn "=…" into a formula.
         for row_index, row in enumerate(rows, start=1):
-            sheet.write_row(row_index, 0, row)
+            for column_index, cell in enumerate(row):
+                if isinstance(cell, str):
+                    sheet.write_string(row_index, column_index, cell)
+                elif isinstance(cell, date):
+                    sheet.write_datetime(row_index, column_index, cell)
+                elif cell is not None:
+                    sheet.write_number(row_index, column_index, cell)
 
 
 def create_spreadsheet_response(
