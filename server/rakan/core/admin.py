@@ -194,6 +194,14 @@ class ModelAdmin(UnfoldModelAdmin):
 class ReadOnlyModelAdmin(ModelAdmin):
     """Lists and shows records that change only through actions or in the app."""
 
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> Any:
+        # Django's history page lists only changes made through this form, and there are none.
+        return super().render_change_form(
+            request, context | {"show_history": False}, *args, **kwargs
+        )
+
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
 

@@ -53,7 +53,7 @@ class EmployeeAdmin(ModelAdmin):
     autocomplete_fields = ("manager",)
     list_display = (
         "show_name",
-        "employee_number",
+        "show_number",
         "dept",
         "role",
         "manager",
@@ -83,6 +83,10 @@ class EmployeeAdmin(ModelAdmin):
     @display(description="Name", ordering="name", header=True)
     def show_name(self, employee: Employee) -> list[str]:
         return [employee.name, employee.email]
+
+    @display(description="Number", ordering="employee_number")
+    def show_number(self, employee: Employee) -> str:
+        return employee.employee_number
 
     @display(description="Account", ordering="account_state")
     def show_account_state(self, employee: Any) -> str:

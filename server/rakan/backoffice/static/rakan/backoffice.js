@@ -70,6 +70,15 @@ document.addEventListener('click', (event) => {
   if (link.ariaBusy !== 'true') void downloadFile(link, link.href);
 });
 
+// Pages such as the timesheet take seconds to compute for a large company. A form page is left out,
+// because its prompt about unsaved changes can cancel the navigation.
+document.addEventListener('click', (event) => {
+  const link = event.target.closest('#nav-sidebar-apps a');
+  const opensNewTab = event.ctrlKey || event.metaKey || event.shiftKey;
+  if (link && !opensNewTab && !document.querySelector('.warn-unsaved-form'))
+    showProgress(link, 'Loading…');
+});
+
 // <input type="file" data-max-size="bytes"> refuses a larger file before it is uploaded.
 document.addEventListener('change', ({ target: input }) => {
   const maxSize = Number(input.dataset.maxSize);
@@ -77,4 +86,14 @@ document.addEventListener('change', ({ target: input }) => {
     window.alert(`${input.files[0].name} is larger than ${maxSize / 1024 / 1024} MB.`);
     input.value = '';
   }
+});
+
+// Select2 replaces an autocomplete's <select> with elements that its <label> does not name.
+window.addEventListener('load', () => {
+  window.django?.jQuery?.(() => {
+    for (const select of document.querySelectorAll('select.select2-hidden-accessible')) {
+      const parts = select.nextElementSibling.querySelectorAll('[role=combobox], [role=textbox]');
+      for (const part of parts) part.ariaLabel = select.labels[0]?.innerText;
+    }
+  });
 });

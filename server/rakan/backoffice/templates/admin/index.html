@@ -15,7 +15,7 @@
 
     <div class="rk-grid rk-grid-wide">
       <section class="rk-card rk-stack">
-        <h2 class="rk-heading">Waiting for you and the managers</h2>
+        <h2 class="rk-heading">Waiting</h2>
         <ul class="rk-list">
           <li>
             <a href="{% url 'admin:leave_leaverequest_changelist' %}?status__exact=pending" class="rk-item">
