@@ -28,7 +28,8 @@ export type NoticeProps = {
 
 export function Notice({ tone, title, message, icon, isAlert, trailing, onPress }: NoticeProps) {
   const { tones } = useTheme();
-  useSpokenMessage(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
+  const spokenText = [title, message].filter(Boolean).join('. ');
+  useSpokenMessage(isAlert ? spokenText : undefined);
 
   const notice = (
     <View
@@ -54,7 +55,13 @@ export function Notice({ tone, title, message, icon, isAlert, trailing, onPress 
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone={tone} />)}
     </View>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{notice}</Touchable> : notice;
+  return onPress ? (
+    <Touchable aria-label={spokenText} onPress={() => onPress()}>
+      {notice}
+    </Touchable>
+  ) : (
+    notice
+  );
 }
 
 const styles = StyleSheet.create({
