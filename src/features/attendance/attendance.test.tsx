@@ -1,6 +1,6 @@
 import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { createDailyLog, createDay, createInstant } from '@testing/attendance';
-import { DAY_SHIFT, NIGHT_SHIFT, STORED_CLOCK_IN } from '@testing/clock';
+import { DAY_SHIFT, NIGHT_SHIFT, OPEN_WORK_SESSION, STORED_CLOCK_IN } from '@testing/clock';
 import { createAttendanceSummary } from '@testing/fixtures';
 import { launchSignedInApp } from '@testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -132,6 +132,22 @@ describe('the daily log', () => {
     await screen.findByText('Bangsar South HQ');
 
     expect(screen.getAllByText('Clocked in · 08:56')).toHaveLength(1);
+  });
+
+  it('includes a queued clock-out in the totals of the current day', async () => {
+    const day = createDay({ status: 'present', firstInAt: OPEN_WORK_SESSION.startAt });
+    mockEndpoint(
+      'get',
+      '/attendance/daily-log',
+      createDailyLog({ day, clockEvents: [STORED_CLOCK_IN] }),
+    );
+    await launchAt(LOG_PATH, {
+      now: createInstant('18:10'),
+      summary: { currentDay: day, openWorkSession: OPEN_WORK_SESSION },
+      localEvents: [{ ...REFUSED_CLOCK_OUT, refusalCode: null }],
+    });
+
+    expect(await screen.findByText('9h 10m')).toBeOnTheScreen();
   });
 
   it("hides another employee's events on the same phone", async () => {

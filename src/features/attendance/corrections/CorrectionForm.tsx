@@ -99,6 +99,9 @@ export function CorrectionForm({ title, prefill, log }: CorrectionFormProps) {
         />
       );
     }
+    const hasSeveralSessions =
+      log.workSessions.length > 1 &&
+      log.workSessions.some(({ startAt }) => getCompanyDate(startAt) === times.date);
     return (
       <>
         <DateField
@@ -107,7 +110,7 @@ export function CorrectionForm({ title, prefill, log }: CorrectionFormProps) {
           maximumDate={getCompanyDate(nowMs)}
           onChange={(date) => changeTimes({ date })}
         />
-        {log.workSessions.length > 1 && (
+        {hasSeveralSessions && (
           <Field label={t('attendance.form.recordedTimes')}>
             <PillGroup
               wrap

@@ -21,7 +21,6 @@ export function CorrectionsScreen() {
   const query = useInfiniteQuery({
     ...listCorrectionsInfiniteOptions(),
     ...CURSOR_PAGING,
-    select: undefined,
   });
   const requestAction = {
     label: t('attendance.form.title'),

@@ -8,7 +8,6 @@ export function useCorrectionApprovals(filter: ReviewFilter, { enabled = true } 
   return useInfiniteQuery({
     ...listCorrectionApprovalsInfiniteOptions({ query: filter }),
     ...CURSOR_PAGING,
-    select: undefined,
     enabled,
   });
 }

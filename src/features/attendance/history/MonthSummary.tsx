@@ -35,7 +35,9 @@ function WorkedHoursChart({ days }: { days: AttendanceDay[] }) {
 
   function getBarStyle({ status, workedMinutes }: AttendanceDay) {
     const { tone } = STATUS_STYLES[status];
-    if (tone === 'neutral') return { height: BASELINE_HEIGHT, backgroundColor: colors.border };
+    if (workedMinutes === 0 && tone !== 'danger') {
+      return { height: BASELINE_HEIGHT, backgroundColor: colors.border };
+    }
     return {
       height: Math.max(MARKER_HEIGHT, (CHART_HEIGHT * workedMinutes) / scaleMinutes),
       backgroundColor: status === 'present' ? colors.accent : tones[tone].foreground,

@@ -5,10 +5,12 @@ import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { getVisibleData, QueryFallback, type QueryState } from '@/components/QueryView';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
 import { useLocalClockEvents } from '@/features/clock/useLocalClockEvents';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useNow';
 import type { DailyLog } from '@/services/generated/types.gen';
 
@@ -26,6 +28,7 @@ export function DayLog({ query, date, isOwn }: DayLogProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShifts } = useAttendanceText();
+  const isOnline = useIsOnline();
   const today = useToday();
   const { queuedEvents, refusedEvents } = useLocalClockEvents();
   const log = getVisibleData(query);
@@ -36,6 +39,14 @@ export function DayLog({ query, date, isOwn }: DayLogProps) {
   );
   const timeline = entries.length > 0 && <EventTimeline entries={entries} date={date} />;
 
+  if (!log && timeline && !isOnline) {
+    return (
+      <>
+        {timeline}
+        <Notice tone="neutral" icon="cloud-offline-outline" title={t('attendance.log.partial')} />
+      </>
+    );
+  }
   if (!log) {
     return (
       <>
@@ -59,7 +70,7 @@ export function DayLog({ query, date, isOwn }: DayLogProps) {
   return (
     <>
       <DayNotices log={log} isOwn={isOwn} hasQueuedEvents={hasQueuedEvents} />
-      {log.day.firstInAt && <DayTotals day={log.day} hasQueuedEvents={hasQueuedEvents} />}
+      <DayTotals day={log.day} hasQueuedEvents={hasQueuedEvents} />
       <SectionLabel
         label={
           log.shifts.length > 0

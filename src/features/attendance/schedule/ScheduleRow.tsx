@@ -12,6 +12,9 @@ import { StatusChip } from '../StatusChip';
 import { joinDetails, useAttendanceText } from '../useAttendanceText';
 import type { ScheduleDay } from './useWeekSchedule';
 
+/** A row's title has two lines. The day's own screen lists any number of shifts. */
+const MAX_LISTED_SHIFT_COUNT = 2;
+
 function sumShiftMinutes(shifts: readonly Shift[]): number {
   const durationsMs = shifts.map((shift) => Date.parse(shift.endAt) - Date.parse(shift.startAt));
   return durationsMs.reduce((sum, durationMs) => sum + durationMs, 0) / MINUTE_MS;
@@ -39,7 +42,10 @@ export function ScheduleRow({ day, isToday, onPress }: ScheduleRowProps) {
     if (hasShifts) {
       const siteNames = new Set(shifts.map((shift) => shift.site.name));
       return {
-        title: shifts.map(formatPeriod).join('\n'),
+        title:
+          shifts.length > MAX_LISTED_SHIFT_COUNT
+            ? t('attendance.schedule.shiftCount', { count: shifts.length })
+            : shifts.map(formatPeriod).join('\n'),
         subtitle: joinDetails(leave && describeLeave(leave), holidayNames?.[locale], ...siteNames),
       };
     }

@@ -1,31 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { RowCard } from '@/components/Card';
-import { PeriodSwitcher } from '@/components/PeriodSwitcher';
 import { QueryView } from '@/components/QueryView';
 import { ScrollContent } from '@/components/Screen';
 import { SkeletonRows } from '@/components/Skeleton';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useNow';
-import { addDays, getWeekStart } from '@/utils/dates';
+import { getWeekStart } from '@/utils/dates';
 
 import type { SegmentProps } from '../segmentProps';
+import { WeekSwitcher } from '../WeekSwitcher';
 import { ScheduleRow } from './ScheduleRow';
 import { useWeekSchedule } from './useWeekSchedule';
 
 export function ScheduleSegment({ date, onDateChange, employeeId }: SegmentProps) {
   const navigation = useNavigation();
-  const { formatDateRange } = useFormatters();
   const today = useToday();
-  const weekStart = getWeekStart(date);
-  const schedule = useWeekSchedule(weekStart, employeeId);
+  const schedule = useWeekSchedule(getWeekStart(date), employeeId);
 
   return (
     <ScrollContent onRefresh={schedule.refetch}>
-      <PeriodSwitcher
-        label={formatDateRange(weekStart, addDays(weekStart, 6))}
-        onStep={(step) => onDateChange(addDays(date, 7 * step))}
-      />
+      <WeekSwitcher value={date} onChange={onDateChange} />
       <QueryView query={schedule} skeleton={<SkeletonRows rowCount={7} />}>
         {(days) => (
           <RowCard>
@@ -35,7 +29,7 @@ export function ScheduleSegment({ date, onDateChange, employeeId }: SegmentProps
                 day={day}
                 isToday={day.date === today}
                 onPress={
-                  day.date <= today
+                  day.date <= today || day.shifts.length > 0
                     ? () => navigation.navigate('AttendanceDay', { date: day.date, employeeId })
                     : undefined
                 }

@@ -19,7 +19,6 @@ export function useFlaggedEvents(scope: ReviewScope) {
   return useInfiniteQuery({
     ...listFlaggedClockEventsInfiniteOptions({ query: { scope } }),
     ...CURSOR_PAGING,
-    select: undefined,
   });
 }
 
