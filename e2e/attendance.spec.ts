@@ -63,11 +63,11 @@ test('a forgotten clock-out costs one short form, and its approval gives 9 hours
   await expect(page.getByText('0h', { exact: true })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Home' }).click();
-  await getButton(page, /When did you leave on/).click();
+  await page.getByText(/When did you leave on/).click();
   await expect(getButton(page, `Left at: ${end}`)).toBeVisible();
   await getButton(page, 'Send request').click();
   await expect(page.getByText('Correction sent')).toBeVisible();
-  await expect(getButton(page, /When did you leave on/)).toBeHidden();
+  await expect(page.getByText(/When did you leave on/)).toBeHidden();
 
   const managerPhone = await openPhone(manager);
   await getButton(managerPhone, /1 correction/).click();
@@ -92,7 +92,7 @@ test('a forgotten clock-out does not stop an offline clock-in', async ({ page })
   await expect(page.getByText(/Clock-in saved on this phone/)).toBeVisible();
   await setAirplaneMode(page, false);
 
-  await expect(getButton(page, /When did you leave on/)).toBeVisible();
+  await expect(page.getByText(/When did you leave on/)).toBeVisible();
   await expect
     .poll(() => listRecords('attendance.ClockEvent', { sequence: '3' }))
     .toMatchObject([{ type: 'in', source: 'queued' }]);

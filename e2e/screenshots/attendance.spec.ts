@@ -108,6 +108,38 @@ test('the daily log and the correction form', async ({ page }) => {
   await captureWhenShown(page, 'Not recorded', 'log-refused');
 });
 
+test('a long name and a split shift with half a day of leave', async ({ page }) => {
+  const { manager } = await createTeam();
+  const name = 'Tengku Nur Sharifah Aleeya Maisarah binti Tengku Abdul Rahman';
+  const employee = await createEmployee({ name, manager });
+  const date = getCompanyDate(-1);
+  for (const [start, end] of [
+    ['09:00', '13:00'],
+    ['17:00', '21:00'],
+  ]) {
+    await createRecord('attendance.ShiftFactory', { employee, date, start, end });
+  }
+  await createRecord('leave.ApprovedLeaveRequestFactory', {
+    employee,
+    start: date,
+    end: date,
+    half_day: 'am',
+  });
+  await createRecord('attendance.ClockEventFactory', {
+    employee,
+    at: toCompanyInstant(date, '17:30'),
+  });
+  await signIn(page, manager, '/team');
+  await pressButton(page, 'Previous');
+  await captureWhenShown(page, 'In at 17:30', 'team-long-name');
+  await pressButton(page, /Tengku/);
+  await captureWhenShown(page, 'Worked', 'history-half-day');
+  await page.getByRole('tab', { name: 'Schedule' }).click();
+  await captureWhenShown(page, '17:00 – 21:00', 'schedule-split');
+  await pressButton(page, /17:00 – 21:00/);
+  await captureWhenShown(page, 'First in', 'day-of-report');
+});
+
 test('empty, loading, failed and offline', async ({ page }) => {
   await signIn(page, await createEmployee({ role: 'manager' }), '/attendance?segment=history');
   await captureWhenShown(page, 'Nothing this month', 'history-empty');

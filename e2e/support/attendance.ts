@@ -23,6 +23,7 @@ export async function storeLocalClockEvents(page: Page, employee: Row, events: L
     lat: 3.1106,
     lng: 101.6654,
     accuracyM: 10,
+    isMocked: false,
   }));
   await page.evaluate(
     (value) => localStorage.setItem('persist:clockQueue', value),

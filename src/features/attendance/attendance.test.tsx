@@ -21,6 +21,7 @@ const QUEUED_CLOCK_IN: QueuedClockEvent = {
   lat: 3.1106,
   lng: 101.6654,
   accuracyM: 12,
+  isMocked: false,
   refusalCode: null,
 };
 const REFUSED_CLOCK_IN = { ...QUEUED_CLOCK_IN, refusalCode: 'clock_event_too_old' };
@@ -52,7 +53,7 @@ async function launchAt(path: string, options: LaunchOptions = {}) {
 
 async function pressButton(name: string | RegExp) {
   const [button] = await screen.findAllByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
+  if (button) await act(async () => void fireEvent.press(button));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -70,7 +71,7 @@ describe('the schedule', () => {
       },
     });
 
-    expect(await screen.findByRole('button', { name: /22:00 – 06:00.*Night/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '22:00 – 06:00' })).toHaveTextContent(/Night/);
     expect(screen.getByText('Annual leave')).toBeOnTheScreen();
     expect(screen.getByText('Hari Raya Aidilfitri')).toBeOnTheScreen();
     expect(shiftRequests).toEqual([]);
@@ -86,9 +87,9 @@ describe('the schedule', () => {
       },
     });
 
-    expect(
-      await screen.findByRole('button', { name: /09:00 – 18:00.*Annual leave · Morning/ }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: '09:00 – 18:00' })).toHaveTextContent(
+      /Annual leave · Morning/,
+    );
   });
 
   it('opens on the current week when a link has an invalid date', async () => {

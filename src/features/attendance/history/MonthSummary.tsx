@@ -38,9 +38,10 @@ function WorkedHoursChart({ days }: { days: AttendanceDay[] }) {
     if (workedMinutes === 0 && tone !== 'danger') {
       return { height: BASELINE_HEIGHT, backgroundColor: colors.border };
     }
+    const workedColor = status === 'late' ? colors.chartWarning : colors.accent;
     return {
       height: Math.max(MARKER_HEIGHT, (CHART_HEIGHT * workedMinutes) / scaleMinutes),
-      backgroundColor: status === 'present' ? colors.accent : tones[tone].foreground,
+      backgroundColor: tone === 'danger' ? tones.danger.foreground : workedColor,
     };
   }
 
