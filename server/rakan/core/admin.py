@@ -144,6 +144,13 @@ class ModelAdmin(UnfoldModelAdmin):
         actions = super().get_actions(request)
         return {name: action for name, action in actions.items() if name != "delete_selected"}
 
+    def lookup_allowed(self, lookup: str, value: str, request: HttpRequest) -> bool:
+        # PostgreSQL rejects a NUL character in a query parameter.
+        return "\0" not in value and super().lookup_allowed(lookup, value, request)
+
+    def get_search_results(self, request: HttpRequest, queryset: Any, search_term: str) -> Any:
+        return super().get_search_results(request, queryset, search_term.replace("\0", ""))
+
     def get_urls(self) -> list[URLPattern]:
         urls = super().get_urls()
         for url in urls:

@@ -25,7 +25,8 @@ def save_with_history(
     new_records = [record for record in records if record._state.adding]
     stored_records = [record for record in records if not record._state.adding]
     model._default_manager.bulk_create(
-        records,
+        # The roster locks employees in id order too, which prevents a deadlock.
+        sorted(records, key=lambda record: record.id),
         batch_size=BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["id"],

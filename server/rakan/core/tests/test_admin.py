@@ -67,3 +67,15 @@ def test_refused_action_is_rolled_back(rf, hr_admin):
 
     hr_admin.refresh_from_db()
     assert hr_admin.name == "Aina Yusof"
+
+
+def test_list_filter_with_a_nul_character_is_a_bad_request(backoffice_client):
+    assert backoffice_client.get("/admin/accounts/employee/?dept=%00").status_code == 400
+
+
+def test_autocomplete_ignores_a_nul_character(backoffice_client):
+    query = {"app_label": "accounts", "model_name": "employee", "field_name": "manager"}
+
+    response = backoffice_client.get("/admin/autocomplete/", query | {"term": "Ai\0na"})
+
+    assert [result["text"] for result in response.json()["results"]] == ["Aina Yusof"]
