@@ -4,6 +4,8 @@ from django.db.models import F, Q
 from rakan.company.models import PublicHoliday, State
 from rakan.core.models import Record
 
+COUNTRY_CODE = "MY"
+
 
 class CompanyEvent(Record):
     title = models.CharField(max_length=120)

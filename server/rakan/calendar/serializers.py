@@ -2,11 +2,10 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from rakan.accounts.serializers import ColleagueSerializer
+from rakan.calendar.models import COUNTRY_CODE
 from rakan.core.serializers import CalendarDateField, LocalizedTextSerializer, Serializer
 from rakan.leave.models import CHARGED_STATUSES
 from rakan.leave.serializers import HolidaySerializer
-
-COUNTRY_CODE = "MY"
 
 
 @extend_schema_field(str)

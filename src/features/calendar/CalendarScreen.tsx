@@ -9,7 +9,6 @@ import { Card, RowCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { PeriodSwitcher } from '@/components/PeriodSwitcher';
-import { Pill } from '@/components/Pills';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -89,7 +88,11 @@ export function CalendarScreen() {
       actions={
         <>
           {month !== getMonth(today) && (
-            <Pill label={t('common.today')} onPress={() => setSelectedDate(today)} />
+            <IconButton
+              icon="today-outline"
+              label={t('common.today')}
+              onPress={() => setSelectedDate(today)}
+            />
           )}
           <IconButton
             icon="add"

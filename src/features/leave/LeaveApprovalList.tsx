@@ -14,7 +14,7 @@ import { useLeaveTexts } from './useLeaveTexts';
 /** The Leave tab of Approvals. */
 export function LeaveApprovalList() {
   const navigation = useNavigation();
-  const { formatDates, formatTypeAndDays } = useLeaveTexts();
+  const { formatPeriod, formatTypeAndDays } = useLeaveTexts();
   const [filter, setFilter] = useState(DEFAULT_REVIEW_FILTER);
   const query = useInfiniteQuery({
     ...listLeaveApprovalsInfiniteOptions({ query: filter }),
@@ -28,7 +28,7 @@ export function LeaveApprovalList() {
       onFilterChange={setFilter}
       summarizeRequest={(request) => ({
         person: request.employee,
-        subtitle: `${formatTypeAndDays(request)} · ${formatDates(request)}`,
+        subtitle: `${formatTypeAndDays(request)}\n${formatPeriod(request)}`,
         trailing:
           request.status === 'pending' ? undefined : <LeaveStatusChip status={request.status} />,
       })}

@@ -37,7 +37,6 @@ export function useLeaveTexts() {
   return {
     formatDays,
     formatHalfDay,
-    formatDates,
 
     getDateStyle: (date: string): DateStyle =>
       getYear(date) === currentYear ? 'weekdayDayMonth' : 'dayMonthYear',

@@ -9,8 +9,7 @@ from holidays import country_holidays
 
 from rakan.backoffice.holidays.names import translate_holiday_name
 from rakan.backoffice.holidays.services import apply_holiday_change
-from rakan.calendar.models import LoadedHoliday
-from rakan.calendar.serializers import COUNTRY_CODE
+from rakan.calendar.models import COUNTRY_CODE, LoadedHoliday
 from rakan.company.models import PublicHoliday, Site
 from rakan.core.localization import LocalizedText
 from rakan.leave.locks import acquire_exclusive_leave_lock
