@@ -31,7 +31,7 @@ export type ClaimFormValues = {
 
 export type SaveIntent = 'draft' | 'submit';
 
-export type ErrorCodes = Partial<Record<keyof ClaimFormValues | 'receiptUrls', string>>;
+type ErrorCodes = Partial<Record<keyof ClaimFormValues | 'receiptUrls', string>>;
 
 export function createEmptyValues(today: string): ClaimFormValues {
   return {
