@@ -55,5 +55,5 @@ def create_page_response(
     ordering: tuple[str, ...] = ("-created_at",),
 ) -> Response:
     rows, next_cursor = fetch_page(request, queryset, ordering=ordering)
-    results = serializer_class(rows, many=True, context={"request": request}).data
+    results = serializer_class(rows, many=True).data
     return Response({"results": results, "next_cursor": next_cursor})

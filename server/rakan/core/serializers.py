@@ -1,20 +1,37 @@
 """Serializers only parse input and shape output. Business rules belong in services."""
 
 from datetime import date, datetime
+from functools import cache
 from typing import Any
 
 from django.utils import timezone
+from django.utils.functional import cached_property
 from djangorestframework_camel_case.util import underscoreize
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.request import Request
+from rest_framework.utils.serializer_helpers import BindingDict
 
 from rakan.core.money import CURRENCY
 
 # Date arithmetic overflows near years 1 and 9999, so input stays far from both.
 SUPPORTED_YEARS = range(1900, 2200)
 
-Serializer = serializers.Serializer[Any]
+
+# DRF deep-copies every field for each serializer instance, which costs more than serializing a
+# page. A field depends on its instance only through `context` and `partial`, so instances without
+# them share one set of fields. This is not a docstring because every schema would inherit it.
+class Serializer(serializers.Serializer[Any]):
+    @cached_property
+    def fields(self) -> BindingDict:
+        if self.context or self.root.partial:
+            return super().fields
+        return build_shared_fields(type(self))
+
+
+@cache
+def build_shared_fields(serializer_class: type[Serializer]) -> BindingDict:
+    return super(Serializer, serializer_class()).fields
 
 
 def parse_data(serializer_class: type[Serializer], data: object) -> dict[str, Any]:

@@ -9,9 +9,9 @@ from uuid import UUID
 import socketio
 from django.conf import settings
 from django.db import transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 from rakan.accounts.models import DeviceSession
+from rakan.core.renderers import CamelCaseJSONRenderer
 from rakan.realtime.targets import TargetType
 
 
