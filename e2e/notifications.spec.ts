@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { signIn, updatePhone } from './support/phone';
-import { createApiClient, createRecord, createTeam, listEmails, listRecords } from './support/server';
+import {
+  createApiClient,
+  createRecord,
+  createTeam,
+  listEmails,
+  listRecords,
+} from './support/server';
 import { expect, test } from './support/test';
 
 async function arrangeLeaveRequest() {
@@ -26,7 +32,9 @@ test('a decision shows a banner that opens the request and marks it read', async
   await page.getByRole('alert').filter({ hasText: 'approved' }).click();
 
   await expect(page).toHaveURL(`/leave/${request.id}`);
-  await expect.poll(() => listRecords('notifications.Notification')).toMatchObject([{ read: true }]);
+  await expect
+    .poll(() => listRecords('notifications.Notification'))
+    .toMatchObject([{ read: true }]);
 });
 
 test('the open inbox shows a new notification, and marks everything read', async ({ page }) => {

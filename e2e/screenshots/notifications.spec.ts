@@ -6,7 +6,10 @@ import { test } from '../support/test';
 test('inbox', async ({ page }) => {
   await seedDemoCompany();
   await signIn(page, getDemoAccount('aisyah'), '/notifications');
-  await page.getByRole('button', { name: /^Unread/ }).first().waitFor();
+  await page
+    .getByRole('button', { name: /^Unread/ })
+    .first()
+    .waitFor();
   await captureScreen(page, 'notifications');
 
   await setAirplaneMode(page, true);

@@ -1,9 +1,15 @@
 /** Files on the server, and their copies on the phone. */
 import { HttpStatusCode } from 'axios';
 
-import { DownloadError, type LocalFile, TEMPORARY_DIRECTORY } from '@/device/files';
+import {
+  DownloadError,
+  type DownloadRequest,
+  type LocalFile,
+  TEMPORARY_DIRECTORY,
+} from '@/device/files';
 
 import type { AppServices } from './appServices';
+import type { Credentials } from './Credentials';
 import type { MediaFile } from './generated/types.gen';
 import { createNetworkError, createResponseError } from './requestErrors';
 import { runWithStallTimeout } from './stallTimeout';
@@ -23,6 +29,13 @@ type DownloadOptions = {
   isKeptOffline?: boolean;
   onProgress?: (fraction: number) => void;
 };
+
+type ActiveDownload = {
+  completion: Promise<void>;
+  progressListeners: DownloadOptions['onProgress'][];
+};
+
+const activeDownloads = new Map<string, ActiveDownload>();
 
 /** Only these URLs are requested with the bearer token. */
 export function isApiMediaUrl(url: string): boolean {
@@ -52,19 +65,11 @@ function convertDownloadError(error: unknown): unknown {
   return error.status === null ? createNetworkError() : createResponseError(error.status);
 }
 
-/** Returns the path of a complete copy. An earlier copy is reused, also offline. */
-export async function downloadMedia(
+async function requestFile(
   { apiUrl, device, session }: MediaServices,
-  url: string,
-  { isKeptOffline = false, onProgress }: DownloadOptions = {},
-): Promise<string> {
-  const { credentials } = session;
-  if (!credentials || !isApiMediaUrl(url)) throw createNotFoundError();
-  const path = getCopyPath(url, isKeptOffline);
-  for (const existingPath of new Set([getCopyPath(url, true), path])) {
-    if (await device.files.findUri(existingPath)) return existingPath;
-  }
-
+  credentials: Credentials,
+  { url, path, onProgress }: Pick<DownloadRequest, 'url' | 'path' | 'onProgress'>,
+): Promise<void> {
   const sendRequest = async () => {
     const headers = { Authorization: `Bearer ${await credentials.getAccessToken()}` };
     await runWithStallTimeout(
@@ -79,12 +84,39 @@ export async function downloadMedia(
   } catch (error) {
     throw convertDownloadError(error);
   }
-
   if (session.credentials !== credentials) {
     // The download finished after sign-out had cleared the phone.
     await device.files.deleteFile(path);
     throw createNotFoundError();
   }
+}
+
+/** Returns the path of a complete copy. It reuses an earlier copy or a download in progress. */
+export async function downloadMedia(
+  services: MediaServices,
+  url: string,
+  { isKeptOffline = false, onProgress }: DownloadOptions = {},
+): Promise<string> {
+  const { credentials } = services.session;
+  if (!credentials || !isApiMediaUrl(url)) throw createNotFoundError();
+  const path = getCopyPath(url, isKeptOffline);
+  for (const existingPath of new Set([getCopyPath(url, true), path])) {
+    if (await services.device.files.findUri(existingPath)) return existingPath;
+  }
+
+  const key = `${credentials.employeeId}:${path}`;
+  const download = activeDownloads.get(key) ?? {
+    progressListeners: [],
+    completion: requestFile(services, credentials, {
+      url,
+      path,
+      onProgress: (fraction) =>
+        activeDownloads.get(key)?.progressListeners.forEach((listener) => listener?.(fraction)),
+    }).finally(() => activeDownloads.delete(key)),
+  };
+  activeDownloads.set(key, download);
+  download.progressListeners.push(onProgress);
+  await download.completion;
   return path;
 }
 

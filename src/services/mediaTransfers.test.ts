@@ -93,6 +93,14 @@ describe('a download', () => {
     expect(downloadFile).toHaveBeenCalledTimes(1);
   });
 
+  it('is shared by concurrent callers', async () => {
+    const { services, downloadFile } = await createServices();
+
+    await Promise.all([downloadMedia(services, '/media/1'), downloadMedia(services, '/media/1')]);
+
+    expect(downloadFile).toHaveBeenCalledTimes(1);
+  });
+
   it('can be removed', async () => {
     const { services, files } = await createServices();
     await downloadMedia(services, '/media/1', { isKeptOffline: true });

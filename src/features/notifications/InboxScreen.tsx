@@ -56,7 +56,6 @@ export function InboxScreen() {
   const query = useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
     ...CURSOR_PAGING,
-    select: undefined,
     // Opening a chat or deciding a request marks its notification read on the server.
     refetchOnMount: 'always',
   });

@@ -11,6 +11,7 @@ from dev.demo.claims import seed_claims
 from dev.demo.handbook import seed_handbook
 from dev.demo.leave import seed_leave
 from dev.demo.moments import seed_moments
+from dev.demo.notifications import seed_notifications
 from dev.demo.payslips import seed_payslips
 from dev.demo.people import seed_people
 from rakan.accounts.models import Employee
@@ -33,3 +34,4 @@ class Command(BaseCommand):
         seed_handbook(company)
         seed_chat(company)
         seed_moments(company)
+        seed_notifications(company)
