@@ -1,5 +1,5 @@
 import { API_URL } from '../support/environment';
-import { createPdf, createPhoto, pickFiles } from '../support/media';
+import { createPdf, createPhoto, pickFiles, waitForPdfPage } from '../support/media';
 import { setAirplaneMode, signIn } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { createTeam } from '../support/server';
@@ -34,6 +34,6 @@ test('attachments and viewers', async ({ page }) => {
 
   await getButton('Back').click();
   await getButton('Open Hotel bill March.pdf').click();
-  await page.getByRole('document', { name: 'Hotel bill March.pdf' }).waitFor();
+  await waitForPdfPage(page.getByRole('document', { name: 'Hotel bill March.pdf' }));
   await captureScreen(page, 'media-pdf-reader');
 });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export type TestFile = { name: string; mimeType: string; buffer: Buffer };
 
@@ -35,6 +35,11 @@ export async function createPdf(page: Page, name = 'document.pdf'): Promise<Test
   const buffer = await printPage.pdf({ format: 'A4' });
   await printPage.close();
   return { name, mimeType: 'application/pdf', buffer };
+}
+
+/** Chromium's PDF viewer reports nothing, but its empty background compresses to under 5 kB. */
+export async function waitForPdfPage(viewer: Locator): Promise<void> {
+  await expect.poll(async () => (await viewer.screenshot()).length).toBeGreaterThan(5000);
 }
 
 /** Returns the paths in the simulated phone's file storage. */

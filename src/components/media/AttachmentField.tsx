@@ -4,6 +4,8 @@ import { Keyboard } from 'react-native';
 
 import type { PickSource } from '@/device/pickers';
 import { useErrorMessages } from '@/hooks/useErrorMessages';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { isRetryableUploadError } from '@/services/uploads';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { AppText } from '../AppText';
@@ -30,10 +32,14 @@ export function AttachmentField(props: AttachmentFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { translateCode } = useErrorMessages('media');
+  const isOnline = useIsOnline();
   const [isChoosing, setIsChoosing] = useState(false);
   const remainingCount = limit - attachments.items.length;
+  // Offline, a failed upload only waits: it is repeated on reconnecting.
   const uploadErrors = attachments.items.flatMap(({ file, errorCode }) =>
-    errorCode ? t('media.fileError', { name: file.name, message: translateCode(errorCode) }) : [],
+    errorCode && (isOnline || !isRetryableUploadError(errorCode))
+      ? t('media.fileError', { name: file.name, message: translateCode(errorCode) })
+      : [],
   );
 
   function chooseSource() {

@@ -72,7 +72,7 @@ export function MediaImage(props: MediaImageProps) {
           recyclingKey={uri}
           cachePolicy="memory-disk"
           contentFit={contentFit}
-          alt=""
+          accessibilityLabel=""
           onLoad={onLoad}
           onError={() => void renewToken().then((isRenewed) => isRenewed || setFailedUri(uri))}
           style={StyleSheet.absoluteFill}

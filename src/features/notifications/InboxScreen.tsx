@@ -16,6 +16,7 @@ import {
   listNotificationsInfiniteOptions,
   markAllNotificationsReadMutation,
 } from '@/services/generated/@tanstack/react-query.gen';
+import type { Notification } from '@/services/generated/types.gen';
 import { CURSOR_PAGING } from '@/services/queryClient';
 
 import { NotificationRow } from './NotificationRow';
@@ -48,8 +49,9 @@ function MarkAllReadButton() {
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const { formatRelativeDate, getCompanyDate } = useFormatters();
+  const { getCompanyDate } = useFormatters();
   const today = useToday();
+  const isToday = ({ createdAt }: Notification) => getCompanyDate(createdAt) === today;
   const markRead = useMarkRead();
   const pushStatus = usePushStatus();
   const unreadCount = useHome().data?.notifications.unreadCount ?? 0;
@@ -68,8 +70,10 @@ export function InboxScreen() {
     >
       <PagedList
         query={query}
-        getSectionLabel={({ createdAt }) => formatRelativeDate(getCompanyDate(createdAt), today)}
-        renderItem={(item) => <NotificationRow notification={item} onRead={markRead} />}
+        getSectionLabel={(item) => t(isToday(item) ? 'common.today' : 'notifications.earlier')}
+        renderItem={(item) => (
+          <NotificationRow notification={item} isToday={isToday(item)} onRead={markRead} />
+        )}
         header={
           pushStatus === 'denied' && (
             <Notice

@@ -12,14 +12,19 @@ import { createStyles, radius, spacing } from '@/theme';
 
 import { getTarget, getTargetPath } from './targets';
 
-type NotificationRowProps = { notification: Notification; onRead: (id: string) => void };
+type NotificationRowProps = {
+  notification: Notification;
+  isToday: boolean;
+  onRead: (id: string) => void;
+};
 
-export function NotificationRow({ notification, onRead }: NotificationRowProps) {
-  const { id, title, body, read: isRead } = notification;
+export function NotificationRow({ notification, isToday, onRead }: NotificationRowProps) {
+  const { id, title, body, createdAt, read: isRead } = notification;
   const { t } = useTranslation();
   const styles = useStyles();
   const linkTo = useLinkTo();
-  const time = useFormatters().formatTime(notification.createdAt);
+  const { formatTime, formatDate, getCompanyDate } = useFormatters();
+  const time = isToday ? formatTime(createdAt) : formatDate(getCompanyDate(createdAt));
   const { icon, tone } = getTarget(notification.targetType);
   const spokenParts = [isRead ? null : t('notifications.unread'), title, body, time];
 

@@ -18,7 +18,7 @@ const NOTIFICATION: Notification = {
   targetType: 'employee',
   targetId: null,
   read: false,
-  createdAt: '2027-02-28T23:30:00Z',
+  createdAt: '2025-02-28T23:30:00Z',
 };
 const PUSH: PushMessage = { ...NOTIFICATION, isLocal: false };
 
@@ -57,7 +57,7 @@ describe('the inbox', () => {
     const readRequests = mockEndpoint('post', '/notifications/n1/read', null);
     await launchSignedInApp({ path: 'notifications' });
 
-    await pressButton('Unread, Your sign-in changed, HR changed your e-mail address., 07:30');
+    await pressButton('Unread, Your sign-in changed, HR changed your e-mail address., 1 Mar');
 
     expect(await findHeading('Profile')).toBeOnTheScreen();
     await waitFor(() => expect(readRequests).toHaveLength(1));

@@ -3,20 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { RowCard } from '@/components/Card';
-import { DetailRow } from '@/components/ListRow';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { DetailRow, ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Profile } from '@/services/generated/types.gen';
-import { spacing } from '@/theme';
+import { spacing, type Tone } from '@/theme';
 
-function PersonalRow({ label, value }: { label: string; value: string }) {
+type PersonalRowProps = { label: string; value: string; icon: IconName; tone: Tone };
+
+function PersonalRow({ label, value, icon, tone }: PersonalRowProps) {
   const { t } = useTranslation();
   return (
-    <DetailRow
-      label={label}
-      value={value || t('profile.notSet')}
-      tone={value ? undefined : 'neutral'}
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={label}
+      subtitle={value || t('profile.notSet')}
     />
   );
 }
@@ -45,11 +49,23 @@ export function ProfileDetails({ profile }: { profile: Profile }) {
     <>
       <SectionLabel label={t('profile.contact.title')} action={isOnline ? editAction : undefined} />
       <RowCard>
-        <PersonalRow label={t('profile.contact.preferredName')} value={profile.preferredName} />
-        <PersonalRow label={t('profile.contact.phone')} value={profile.formattedPhone} />
+        <PersonalRow
+          label={t('profile.contact.preferredName')}
+          value={profile.preferredName}
+          icon="person-outline"
+          tone="accent"
+        />
+        <PersonalRow
+          label={t('profile.contact.phone')}
+          value={profile.formattedPhone}
+          icon="call-outline"
+          tone="info"
+        />
         <PersonalRow
           label={t('profile.contact.emergency')}
           value={emergencyContact.filter(Boolean).join('\n')}
+          icon="heart-outline"
+          tone="pink"
         />
       </RowCard>
       <SectionLabel label={t('profile.work.title')} />
