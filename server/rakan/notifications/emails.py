@@ -11,7 +11,7 @@ EMAIL_BODY = LocalizedText(
     en="{body}\n\nOpen Rakan for the details. You get this e-mail because Rakan cannot send "
     "notifications to your phone.",
     ms="{body}\n\nBuka Rakan untuk melihat butirannya. Anda menerima e-mel ini kerana Rakan tidak "
-    "dapat menghantar pemberitahuan ke telefon anda.",
+    "dapat menghantar notifikasi ke telefon anda.",
     zh="{body}\n\n请打开 Rakan 查看详情。由于 Rakan 无法向您的手机发送通知，您收到了这封邮件。",
 )
 

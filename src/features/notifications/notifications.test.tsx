@@ -160,6 +160,20 @@ describe('an incoming notification', () => {
     await waitFor(() => expect(readRequests).toHaveLength(1));
   });
 
+  it.each([
+    ['the open chat', 'chat-1', 0],
+    ['another chat', 'chat-2', 1],
+  ])('of %s (%s) shows %i banners', async (_name, targetId, expectedCount) => {
+    mockEndpoint('get', '/channels/*', failWithNetworkError);
+    const { controls } = await launchSignedInApp({ path: 'chat/chat-1' });
+    await screen.findByRole('button', { name: 'Back' });
+    const receivedPush = { ...PUSH, title: 'Sales team', targetType: 'channel', targetId };
+
+    await act(async () => controls.updateSettings({ receivedPush }));
+
+    expect(screen.queryAllByText('Sales team')).toHaveLength(expectedCount);
+  });
+
   it('shows one banner although both the socket and a push deliver it', async () => {
     const server = await startSocketServer();
     const { controls } = await launchSignedInApp();
