@@ -1,0 +1,308 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createPage, mockEndpoint, refuseWith } from '@testing/api';
+import { createEmployee } from '@testing/fixtures';
+import { launchSignedInApp } from '@testing/renderApp';
+import { startSocketServer } from '@testing/socketServer';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { dehydrate, focusManager } from '@tanstack/react-query';
+import fc from 'fast-check';
+import { Linking } from 'react-native';
+
+import type { Channel, Message, NewMessageRequest } from '@/services/generated/types.gen';
+import { createQueryClient } from '@/services/queryClient';
+import { serializeCache } from '@/services/queryPersistence';
+
+import { createThreadEntries } from './thread/threadEntries';
+import { getThreadOptions, storeMessage } from './threadCache';
+
+const DANIEL = { id: 'employee-2', name: 'Daniel Tan', dept: 'Sales', photoUrl: null };
+const THREAD_KEY = getThreadOptions('channel-1').queryKey;
+
+function createMessage(sequence: number, overrides: Partial<Message> = {}): Message {
+  return {
+    id: `message-${sequence}`,
+    channelId: 'channel-1',
+    sequence,
+    sender: DANIEL,
+    kind: 'text',
+    text: `Note ${sequence}`,
+    attachment: null,
+    createdAt: '2027-03-01T09:00:00+08:00',
+    ...overrides,
+  };
+}
+
+const createMessages = (count: number, overrides?: Partial<Message>) =>
+  Array.from({ length: count }, (_, index) => createMessage(index + 1, overrides));
+
+/** Opens a thread of `messages`. A message pushed to that array is on the server, without an event. */
+async function openThread(messages: Message[], overrides: Partial<Channel> = {}) {
+  const server = await startSocketServer();
+  const channel: Channel = {
+    id: 'channel-1',
+    name: 'Sales team',
+    peer: null,
+    memberCount: 3,
+    lastMessage: null,
+    lastReadSequence: 1000,
+    unreadCount: 0,
+    ...overrides,
+  };
+  mockEndpoint('get', '/channels/channel-1', channel);
+  const pageRequests = mockEndpoint('get', '/channels/channel-1/messages', ({ url }) => {
+    const after = url.searchParams.get('after');
+    if (after === null) return createPage(messages.slice(-50));
+    const end = Number(after) + 50;
+    return createPage(
+      messages.slice(Number(after), end),
+      end < messages.length ? String(end) : null,
+    );
+  });
+  const app = await launchSignedInApp({ path: 'chat/channel-1' });
+  const { queryClient, socket } = app.services;
+  await waitFor(() => expect(socket.isConnected).toBe(true));
+  await screen.findByText('3 members');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  const listSequences = () => queryClient.getQueryData(THREAD_KEY)?.map(({ sequence }) => sequence);
+  return { ...app, server, pageRequests, listSequences };
+}
+
+async function typeMessage(text: string) {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+}
+
+const getSendButton = () => screen.getByRole('button', { name: 'Send' });
+
+describe('receiving', () => {
+  it('fetches the missed messages after a gap in the sequence numbers', async () => {
+    const messages = createMessages(1);
+    const { server, pageRequests, listSequences } = await openThread(messages);
+    messages.push(createMessage(2), createMessage(3));
+
+    await server.emitEvent('message:new', createMessage(3));
+
+    await waitFor(() => expect(listSequences()).toEqual([1, 2, 3]));
+    expect(pageRequests.at(-1)?.url.search).toBe('?after=1');
+  });
+
+  it('fetches the missed messages on a return to the foreground', async () => {
+    const messages = createMessages(1);
+    await openThread(messages);
+    messages.push(createMessage(2));
+
+    act(() => focusManager.setFocused(false));
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText('Note 2')).toBeOnTheScreen();
+  });
+
+  it('starts again from the latest page when more than 200 messages behind', async () => {
+    const messages = createMessages(1);
+    const { server, listSequences } = await openThread(messages);
+    messages.push(...createMessages(300).slice(1));
+
+    await server.emitEvent('message:new', createMessage(300));
+
+    await waitFor(() => expect(listSequences()).toHaveLength(50));
+    expect(listSequences()?.[0]).toBe(251);
+  });
+
+  it('marks a message read that arrives in the open thread', async () => {
+    const update = {
+      channelId: 'channel-1',
+      lastReadSequence: 2,
+      unreadCount: 0,
+      totalUnreadCount: 0,
+    };
+    const readRequests = mockEndpoint('post', '/channels/channel-1/read', update);
+    const { server } = await openThread(createMessages(1), { lastReadSequence: 1 });
+
+    await server.emitEvent('message:new', createMessage(2));
+
+    await waitFor(() => expect(readRequests.map(({ body }) => body)).toEqual([{ sequence: 2 }]));
+  });
+
+  it('drops the history of a group that was left on another phone', async () => {
+    const { server, listSequences } = await openThread(createMessages(1));
+    mockEndpoint('get', '/channels/channel-1*', refuseWith(404, 'not_found'));
+
+    await server.emitEvent('record:changed', { targetType: 'channel', targetId: 'channel-1' });
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    expect(listSequences()).toBeUndefined();
+  });
+
+  it('keeps each message once and in order, however events are repeated or reordered', () => {
+    const arrivals = fc.shuffledSubarray([1, 2, 3, 4, 5, 1, 2, 3, 4, 5], { minLength: 10 });
+    fc.assert(
+      fc.property(arrivals, (sequences) => {
+        const queryClient = createQueryClient();
+        queryClient.setQueryData(THREAD_KEY, []);
+        sequences.forEach((sequence) => storeMessage(queryClient, createMessage(sequence)));
+        expect(queryClient.getQueryData(THREAD_KEY)).toEqual(createMessages(5));
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('sending', () => {
+  it('shows a message before the server answers', async () => {
+    const { server } = await openThread(createMessages(1));
+    const requests = server.mockEvent('message:send', () => new Promise(() => {}));
+    await typeMessage(' Hello ');
+
+    fireEvent.press(getSendButton());
+
+    await waitFor(() =>
+      expect(requests).toMatchObject([{ channelId: 'channel-1', text: 'Hello' }]),
+    );
+    expect(screen.getByText('Hello')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  it('retries a failed message with the same id', async () => {
+    const { server } = await openThread(createMessages(1));
+    const failedRequests = server.mockEvent('message:send', () => ({
+      error: { code: 'server_error', detail: 'Server error' },
+    }));
+    await typeMessage('Hello');
+    fireEvent.press(getSendButton());
+    const retryButton = await screen.findByRole('button', { name: 'Not sent · Retry' });
+    const requests = server.mockEvent<NewMessageRequest>('message:send', ({ id, text }) =>
+      createMessage(2, { id, text }),
+    );
+
+    fireEvent.press(retryButton);
+
+    await waitFor(() => expect(requests).toEqual(failedRequests));
+    await waitFor(async () => expect(await AsyncStorage.getItem('account:chatOutbox')).toBe('[]'));
+    expect(screen.getAllByText('Hello')).toHaveLength(1);
+  });
+
+  it('allows 4,000 code points', async () => {
+    await openThread(createMessages(1));
+
+    await typeMessage('🎉'.repeat(4000));
+
+    expect(getSendButton()).toBeEnabled();
+  });
+
+  it('refuses 4,001 code points and keeps them', async () => {
+    await openThread(createMessages(1));
+
+    await typeMessage('🎉'.repeat(4001));
+
+    expect(screen.getByText('A message can have up to 4,000 characters.')).toBeOnTheScreen();
+    expect(getSendButton()).toBeDisabled();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('🎉'.repeat(4001));
+  });
+
+  it('keeps a draft when the thread closes', async () => {
+    await openThread(createMessages(1));
+    await typeMessage('Half a thought');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('account:chatDraft:channel-1')).toBe('"Half a thought"'),
+    );
+  });
+});
+
+describe('a text bubble', () => {
+  it('copies its text on a long press', async () => {
+    const { device } = await openThread(createMessages(1));
+
+    fireEvent(screen.getByText('Note 1'), 'longPress');
+
+    await waitFor(() => expect(device.clipboard.text).toBe('Note 1'));
+  });
+
+  it('links a web address and no other scheme', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openThread([
+      createMessage(1, { text: 'See https://example.com/a. Not javascript:void(0)' }),
+    ]);
+
+    fireEvent.press(screen.getByRole('link'));
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.com/a');
+  });
+});
+
+describe('thread entries', () => {
+  const createEntries = (messages: Message[], unreadRange = { after: 0, last: 0 }) =>
+    createThreadEntries({
+      messages,
+      unsentMessages: [],
+      viewer: createEmployee(),
+      unreadRange,
+      getCompanyDate: (instant) => instant.slice(0, 10),
+    });
+
+  it('groups one sender’s messages that are at most 5 minutes apart', () => {
+    const entries = createEntries([
+      createMessage(1),
+      createMessage(2, { createdAt: '2027-03-01T09:05:00+08:00' }),
+      createMessage(3, { createdAt: '2027-03-01T09:10:01+08:00' }),
+      createMessage(4, { createdAt: '2027-03-01T09:10:02+08:00', sender: createEmployee() }),
+    ]);
+
+    expect(entries.map(({ startsGroup }) => startsGroup)).toEqual([true, false, true, true]);
+  });
+
+  it('separates dates', () => {
+    const entries = createEntries([
+      ...createMessages(2),
+      createMessage(3, { createdAt: '2027-03-02T00:00:00+08:00' }),
+    ]);
+
+    expect(entries.map(({ separatorDate }) => separatorDate)).toEqual([
+      '2027-03-01',
+      null,
+      '2027-03-02',
+    ]);
+  });
+
+  it('marks the first unread message of someone else', () => {
+    const messages = [
+      createMessage(1),
+      createMessage(2, { sender: createEmployee() }),
+      createMessage(3),
+    ];
+
+    const entries = createEntries(messages, { after: 1, last: 3 });
+
+    expect(entries.map(({ isFirstUnread }) => isFirstUnread)).toEqual([false, false, true]);
+  });
+});
+
+describe('the stored cache', () => {
+  it('keeps 50 messages of a closed thread', () => {
+    const queryClient = createQueryClient();
+    queryClient.setQueryData(THREAD_KEY, createMessages(500));
+
+    storeMessage(queryClient, createMessage(501));
+
+    expect(queryClient.getQueryData(THREAD_KEY)).toHaveLength(50);
+  });
+
+  it('stays under 1 MB with 100 threads of long messages', () => {
+    const queryClient = createQueryClient();
+    for (let index = 0; index < 100; index += 1) {
+      queryClient.setQueryData(
+        getThreadOptions(`channel-${index}`).queryKey,
+        createMessages(50, { text: '好'.repeat(400) }),
+      );
+    }
+
+    const storedCache = serializeCache({
+      timestamp: 0,
+      buster: '',
+      clientState: dehydrate(queryClient),
+    });
+
+    expect(new TextEncoder().encode(storedCache).length).toBeLessThan(1_000_000);
+  });
+});
