@@ -41,7 +41,8 @@ export async function interceptSocket(
   let currentSocket: WebSocketRoute | undefined;
   await page.routeWebSocket(/socket\.io/, (socket) => {
     currentSocket = socket;
-    if (isBlocked) void socket.close();
+    // An invalid packet fails the attempt at once, where a clean close would wait for its timeout.
+    if (isBlocked) socket.send('invalid');
     else socket.connectToServer();
   });
   return async (isAvailable) => {

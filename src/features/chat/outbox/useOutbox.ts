@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/hooks/useServices';
@@ -36,6 +37,8 @@ function createOutbox(services: AppServices, credentials: Credentials): Outbox {
     deleteFile: (file) => void device.files.deleteFile(file.path),
     async sendMessage(request) {
       requireSignIn();
+      // Ends the socket's backoff; the message is sent again as soon as it connects.
+      if (onlineManager.isOnline()) socket.start();
       storeMessage(queryClient, await socket.emitWithAck<Message>('message:send', request));
     },
   });

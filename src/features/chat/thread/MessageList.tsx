@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
@@ -43,6 +43,16 @@ function getEntryType({ change, file }: ThreadEntry): string {
   return file ? 'file' : 'text';
 }
 
+/** Returns the index of the first unread entry at opening, or undefined to start at the end. */
+function useStartIndex(entries: ThreadEntry[], isUnreadKnown: boolean): number | undefined {
+  const [start, setStart] = useState<{ index?: number } | null>(null);
+  if (isUnreadKnown && !start) {
+    const index = entries.slice(0, -1).findIndex((entry) => entry.isFirstUnread);
+    setStart(index < 0 ? {} : { index });
+  }
+  return start?.index;
+}
+
 type MessageListProps = { channel: Channel; messages: Message[]; isFetching: boolean };
 
 export function MessageList({ channel, messages, isFetching }: MessageListProps) {
@@ -51,7 +61,6 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
   const { getCompanyDate } = useFormatters();
   const viewer = useEmployee();
   const list = useRef<FlashListRef<ThreadEntry>>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const unsentMessages = useUnsentMessages(channel.id);
   const older = useOlderMessages(channel.id, messages);
@@ -65,13 +74,7 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
   });
   const files = entries.flatMap(({ file }) => file ?? []);
 
-  const scrollToFirstUnread = useEffectEvent(() => {
-    const index = entries.findIndex((entry) => entry.isFirstUnread);
-    if (index >= 0) void list.current?.scrollToIndex({ index, animated: false });
-  });
-  useEffect(() => {
-    if (isLaidOut && unreadRange) scrollToFirstUnread();
-  }, [isLaidOut, unreadRange]);
+  const startIndex = useStartIndex(entries, unreadRange !== null);
 
   const lastUnsent = unsentMessages.at(-1);
   const sendingId = lastUnsent?.errorCode === null ? lastUnsent.id : null;
@@ -91,8 +94,11 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
     );
   }
   return (
-    <>
+    <View style={[styles.frame, { borderTopColor: colors.border }]}>
       <FlashList
+        // The list's own scrolling to the end would override a later scrollToIndex().
+        key={startIndex}
+        initialScrollIndex={startIndex}
         ref={list}
         data={entries}
         keyExtractor={(entry) => entry.id}
@@ -101,7 +107,6 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
           <MessageRow entry={item} isInGroup={!channel.peer} threadFiles={files} />
         )}
         maintainVisibleContentPosition={SCROLL_POSITION}
-        onLoad={() => setIsLaidOut(true)}
         onScroll={({ nativeEvent }) => setIsScrolledAway(isFarFromEnd(nativeEvent))}
         onStartReached={older.loadPage}
         onStartReachedThreshold={1}
@@ -128,11 +133,12 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
           style={styles.jump}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, borderTopWidth: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   header: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   jump: { bottom: spacing.md },
