@@ -39,6 +39,7 @@ socket_server = socketio.AsyncServer(
     async_handlers=False,
 )
 database_executor = ThreadPoolExecutor(settings.REQUEST_THREAD_COUNT, "socket")
+event_handlers: dict[str, EventHandler] = {}
 expiry_timers: dict[str, asyncio.TimerHandle] = {}
 
 
@@ -95,22 +96,28 @@ async def handle_disconnect(sid: str, reason: str) -> None:
         expiry_timer.cancel()
 
 
+def run_event_handler(event: str, *, session_id: str, payload: object) -> Mapping[str, Any]:
+    """Return the acknowledgement of `event`. The session is checked again for each event."""
+    try:
+        return event_handlers[event](get_session_employee(session_id), underscoreize(payload))
+    except Exception as error:
+        if description := describe_error(error):
+            return {"error": description[1]}
+        logger.exception("Handler of socket event %s failed", event)
+        return {"error": {"code": "server_error", "detail": "Server error"}}
+
+
 def register_event_handler(event: str, handler: EventHandler) -> None:
     """Run `handler(employee, snake_case_payload)` for `event` and acknowledge with its result."""
 
-    def run_handler(session_id: str, payload: object) -> Mapping[str, Any]:
-        try:
-            return handler(get_session_employee(session_id), underscoreize(payload))
-        except Exception as error:
-            if description := describe_error(error):
-                return {"error": description[1]}
-            logger.exception("Handler of socket event %s failed", event)
-            return {"error": {"code": "server_error", "detail": "Server error"}}
-
     async def handle_event(sid: str, payload: object = None, *extra_arguments: object) -> Any:
         session_id = (await socket_server.get_session(sid))["session_id"]
-        return encode_payload(await run_with_database(lambda: run_handler(session_id, payload)))
+        acknowledgement = await run_with_database(
+            lambda: run_event_handler(event, session_id=session_id, payload=payload)
+        )
+        return encode_payload(acknowledgement)
 
+    event_handlers[event] = handler
     socket_server.on(event, handle_event)
 
 
