@@ -3814,12 +3814,12 @@ components:
           type: boolean
         startTime:
           type: string
-          format: time
           nullable: true
+          pattern: ^\d{2}:\d{2}$
         endTime:
           type: string
-          format: time
           nullable: true
+          pattern: ^\d{2}:\d{2}$
         location:
           type: string
         description:
@@ -4252,10 +4252,10 @@ components:
           format: date
         start:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         end:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         startAt:
           type: string
           format: date-time
@@ -5956,10 +5956,10 @@ components:
           format: date
         start:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         end:
           type: string
-          format: time
+          pattern: ^\d{2}:\d{2}$
         startAt:
           type: string
           format: date-time

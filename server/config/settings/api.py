@@ -30,6 +30,7 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
         "rakan.core.schema.camelize_query_parameters",
+        "rakan.core.schema.describe_times_of_day",
         "rakan.core.schema.add_error_responses",
     ],
 }

@@ -44,3 +44,13 @@ def add_error_responses(result: Schema, **kwargs: object) -> Schema:
             },
         }
     return result
+
+
+def describe_times_of_day(result: Schema, **kwargs: object) -> Schema:
+    """OpenAPI's `time` format requires seconds and an offset, but the API sends `HH:MM`."""
+    for component in result["components"]["schemas"].values():
+        for field in component.get("properties", {}).values():
+            if field.get("format") == "time":
+                del field["format"]
+                field["pattern"] = r"^\d{2}:\d{2}$"
+    return result
