@@ -151,6 +151,19 @@ describe('the daily log', () => {
     expect(await screen.findByText('9h 10m')).toBeOnTheScreen();
   });
 
+  it("keeps the server's totals of an earlier day that has a queued event", async () => {
+    const day = createDay({
+      status: 'present',
+      firstInAt: createInstant('06:00'),
+      workedMinutes: 125,
+    });
+    mockEndpoint('get', '/attendance/daily-log', createDailyLog({ day }));
+    await launchAt(LOG_PATH, { localEvents: [QUEUED_CLOCK_IN] });
+
+    expect(await screen.findByText('2h 05m')).toBeOnTheScreen();
+    expect(screen.getByText('Totals update once the queued records are sent.')).toBeOnTheScreen();
+  });
+
   it("hides another employee's events on the same phone", async () => {
     mockEndpoint('get', '/attendance/daily-log', createDailyLog());
     await launchAt(LOG_PATH, { localEvents: [{ ...REFUSED_CLOCK_IN, employeeId: 'employee-2' }] });

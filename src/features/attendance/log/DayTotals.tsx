@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Stack';
 import { useClockState } from '@/features/clock/useClockState';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHome } from '@/hooks/useHome';
 import type { AttendanceDay } from '@/services/generated/types.gen';
 import { spacing } from '@/theme';
 
@@ -17,7 +18,10 @@ export function DayTotals({ day, hasQueuedEvents }: DayTotalsProps) {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatters();
   const { currentDay } = useClockState().state;
-  const isProjected = hasQueuedEvents && currentDay.date === day.date;
+  // The projection knows the stored events of GET /home's own day only.
+  const isProjectionComplete =
+    useHome().data?.attendance.currentDay.date === day.date || !day.firstInAt;
+  const isProjected = hasQueuedEvents && currentDay.date === day.date && isProjectionComplete;
   const { firstInAt, lastOutAt, lateMinutes, workedMinutes, status } = isProjected
     ? currentDay
     : day;
