@@ -3,17 +3,21 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, QueryView } from '@/components/QueryView';
+import { CancellationFooter } from '@/components/review/CancellationFooter';
 import { DecisionFooter } from '@/components/review/DecisionFooter';
 import { QueuePosition } from '@/components/review/QueuePosition';
 import type { ReviewScope } from '@/components/review/ReviewList';
 import { useReviewQueue } from '@/components/review/useReviewQueue';
-import { Screen, ScreenFooter, ScrollContent } from '@/components/Screen';
+import { Screen, ScrollContent } from '@/components/Screen';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { useEmployee } from '@/hooks/useEmployee';
 import { getCorrectionOptions } from '@/services/generated/@tanstack/react-query.gen';
-import { approveCorrection, rejectCorrection } from '@/services/generated/sdk.gen';
+import {
+  approveCorrection,
+  cancelCorrection,
+  rejectCorrection,
+} from '@/services/generated/sdk.gen';
 
-import { CancelCorrectionButton } from './CancelCorrectionButton';
 import { CorrectionDetails } from './CorrectionDetails';
 import { CORRECTION_TAGS } from './correctionTags';
 import { useCorrectionApprovals } from './useCorrectionApprovals';
@@ -45,9 +49,12 @@ export function CorrectionScreen({
     if (!correction) return null;
     if (correction.canCancel) {
       return (
-        <ScreenFooter>
-          <CancelCorrectionButton id={id} />
-        </ScreenFooter>
+        <CancellationFooter
+          cancelRequest={() => cancelCorrection({ path: { id } })}
+          texts={t('attendance.corrections.cancel', { returnObjects: true })}
+          tags={CORRECTION_TAGS}
+          feature="attendance"
+        />
       );
     }
     return (
