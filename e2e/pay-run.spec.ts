@@ -29,6 +29,7 @@ test('a pay run delivers the mapped lines and the package’s PDF', async ({ pag
   await page.getByRole('button', { name: 'Save and check totals' }).click();
   await expect(page.getByText('2,670.00 MYR net pay')).toBeVisible();
   await page.locator('[name=archive_file]').setInputFiles(zipPath);
+  await expect(page.getByRole('button', { name: 'Publish' })).toBeHidden();
   await page.getByRole('button', { name: 'Add PDFs' }).click();
   await expect(page.getByText('1 PDF matched.')).toBeVisible();
   await page.getByRole('button', { name: 'Publish 1 payslip' }).click();

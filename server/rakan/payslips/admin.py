@@ -45,7 +45,7 @@ class PayslipAdmin(ReadOnlyModelAdmin):
     search_fields = ("employee__name", "employee__employee_number", "title")
     actions = ("publish_selected", "withdraw_selected", "delete_selected_drafts")
     # payslip.html links to these; unfold supplies their URLs.
-    actions_detail = ("edit_payslip", "show_pdf")
+    actions_detail: Any = ("edit_payslip", "show_pdf")
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return True

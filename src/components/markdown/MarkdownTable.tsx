@@ -14,7 +14,8 @@ type ColumnSize = { width: number; flexGrow: number };
 
 const ColumnSizesContext = createContext<ColumnSize[]>([]);
 
-const getText = (node: ASTNode): string => node.content + node.children.map(getText).join('');
+const getText = (node: ASTNode): string =>
+  node.children.length > 0 ? node.children.map(getText).join('') : node.content;
 
 function measureColumn(cellTexts: string[], fontScale: number): ColumnSize {
   const findMaxLength = (texts: string[]) => Math.max(1, ...texts.map((text) => text.length));

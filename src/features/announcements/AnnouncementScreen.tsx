@@ -1,13 +1,11 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { IconButton } from '@/components/IconButton';
+import { DeleteButton } from '@/components/DeleteButton';
 import { ArticleSkeleton } from '@/components/markdown/ArticleSkeleton';
-import { Notice } from '@/components/Notice';
 import { getVisibleData, QueryView } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
@@ -32,50 +30,28 @@ function useMarkRead(id: string, isUnread: boolean): void {
   }, [id, isUnread, isOnline, markRead]);
 }
 
-function DeleteButton({ id }: { id: string }) {
+function DeleteAnnouncementButton({ id }: { id: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getErrorMessage } = useErrorMessages('announcements');
   const invalidateAnnouncements = useInvalidateAnnouncements();
-  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     ...deleteAnnouncementMutation(),
     onSuccess() {
-      setIsConfirming(false);
       showToast({ title: t('announcements.delete.done') });
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
       invalidateAnnouncements();
     },
+    onError: (error) => showToast({ tone: 'danger', title: getErrorMessage(error) }),
   });
-
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        label={t('announcements.delete.label')}
-        requiresNetwork
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon="trash-outline"
-        tone="danger"
-        title={t('announcements.delete.title')}
-        message={t('announcements.delete.message')}
-        confirm={{
-          label: t('common.delete'),
-          variant: 'danger',
-          requiresNetwork: true,
-          isBusy: deletion.isPending,
-          onPress: () => deletion.mutate({ path: { id } }),
-        }}
-      >
-        {deletion.isError && (
-          <Notice isAlert tone="danger" title={getErrorMessage(deletion.error)} />
-        )}
-      </ConfirmSheet>
-    </>
+    <DeleteButton
+      label={t('announcements.delete.label')}
+      title={t('announcements.delete.title')}
+      message={t('announcements.delete.message')}
+      isBusy={deletion.isPending}
+      onConfirm={(options) => deletion.mutate({ path: { id } }, options)}
+    />
   );
 }
 
@@ -94,7 +70,7 @@ export function AnnouncementScreen({ route }: StaticScreenProps<{ id: string }>)
           {t('announcements.announcement')}
         </AppText>
       }
-      actions={isAdmin && announcement && <DeleteButton id={id} />}
+      actions={isAdmin && announcement && <DeleteAnnouncementButton id={id} />}
     >
       <ScrollContent onRefresh={query.refetch}>
         <QueryView query={query} skeleton={<ArticleSkeleton />}>

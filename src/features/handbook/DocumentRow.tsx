@@ -50,7 +50,7 @@ export function DocumentRow({ item, savedVersion, terms }: DocumentRowProps) {
         ) : (
           <IconTile icon="book-outline" tone="warning" />
         )}
-        <Column fill align="flex-start" style={styles.texts}>
+        <Column fill align="flex-start" gap="xs">
           <AppText variant="bodyStrong" numberOfLines={3}>
             <HighlightedText text={item.title} terms={terms} />
           </AppText>
@@ -71,7 +71,6 @@ export function DocumentRow({ item, savedVersion, terms }: DocumentRowProps) {
 
 const useStyles = createStyles(({ fonts, tones }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  texts: { gap: 2 },
   match: {
     ...fonts.semibold,
     color: tones.accent.foreground,

@@ -45,13 +45,17 @@ def map_columns(request: HttpRequest, pay_run_id: UUID) -> HttpResponse:
     pay_run = services.get_pay_run(pay_run_id)
     table = load_table(pay_run)
     saved_mappings = mapping.load_saved_mappings(table.header)
+    # A sample from a month that is already published could be a published amount.
+    has_samples = not Payslip.objects.filter(
+        period=pay_run.period, published_at__isnull=False
+    ).exists()
     column_forms = [
         ColumnForm(
             request.POST or None,
             prefix=str(index),
             initial={
                 **saved_mappings.get(suggestion.heading, suggestion)._asdict(),
-                "sample": mapping.find_sample(table, index),
+                "sample": mapping.find_sample(table, index) if has_samples else "",
                 "is_new": bool(saved_mappings) and suggestion.heading not in saved_mappings,
             },
         )

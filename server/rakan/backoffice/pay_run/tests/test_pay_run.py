@@ -182,6 +182,16 @@ def test_same_export_after_publication_changes_nothing_and_shows_no_amount(backo
     assert "4,628.00" not in response.text
 
 
+def test_column_page_shows_no_sample_of_a_published_month(backoffice_client):
+    review_export(backoffice_client)
+    post_to_pay_run(backoffice_client, "publish/")
+    review_export(backoffice_client)
+
+    response = backoffice_client.get(f"/admin/pay-run/{PayRun.objects.get().id}/columns/")
+
+    assert "2,848.00" not in response.text
+
+
 def test_corrected_export_replaces_only_the_changed_payslip(backoffice_client):
     review_export(backoffice_client)
     post_to_pay_run(backoffice_client, "publish/")

@@ -1,6 +1,15 @@
 {% extends "backoffice/page.html" %}
 {% load humanize %}
 
+{% block extrastyle %}
+  {{ block.super }}
+  <style>
+    /* Publishing waits while a ZIP is chosen but not yet uploaded. */
+    body:has([name="archive_file"]:valid) #publish,
+    body:has([name="archive_file"]:invalid) #upload-reminder { display: none; }
+  </style>
+{% endblock %}
+
 {% block actions %}
   <a class="rk-button" href="{% url 'pay-run-columns' pay_run.id %}">Change columns</a>
   {% include "payslips/pay_run/discard_form.html" %}
@@ -25,7 +34,7 @@
     {% if plan.replacement_count %}<p class="rk-notice rk-warning">This replaces {{ plan.replacement_count|intcomma }} published payslip{{ plan.replacement_count|pluralize }} for {{ pay_run }}. For a second payslip, such as a bonus, start again with a title.</p>{% endif %}
     {% include "payslips/pay_run/list_notice.html" with items=unpaid_names tone="rk-warning" text="Active staff with no row in the export" %}
     {% include "payslips/pay_run/list_notice.html" with items=deactivated_names tone="rk-warning" text="Deactivated staff, who cannot sign in to read theirs" %}
-    {% include "payslips/pay_run/list_notice.html" with items=plan.skipped_row_numbers tone="" text="Rows left out because they are totals or have no amounts" %}
+    {% include "payslips/pay_run/list_notice.html" with items=plan.skipped_row_numbers tone="" text="Totals and rows without amounts are left out. Row numbers" %}
     {% if plan.payslips %}<div class="rk-grid">{% include "payslips/line_tables.html" %}</div>{% endif %}
 
     <form method="post" enctype="multipart/form-data" class="rk-card rk-stack" data-busy="Checking the PDFs…" novalidate>
@@ -50,7 +59,8 @@
     </form>
 
     {% if plan.payslips and not plan.pdf_errors %}
-      <form method="post" action="{% url 'pay-run-publish' pay_run.id %}" class="rk-card rk-row rk-spread" data-busy="Publishing…">
+      <p id="upload-reminder" class="rk-notice rk-warning">Press “{{ pdf_count|yesno:"Replace PDFs,Add PDFs" }}” to upload the ZIP before you publish.</p>
+      <form id="publish" method="post" action="{% url 'pay-run-publish' pay_run.id %}" class="rk-card rk-row rk-spread" data-busy="Publishing…">
         {% csrf_token %}
         <p class="rk-narrow">{{ publication_notice }}</p>
         <button type="submit" class="rk-button rk-button-primary">Publish {{ plan.payslips|length|intcomma }} payslip{{ plan.payslips|pluralize }}</button>
