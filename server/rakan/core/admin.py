@@ -201,6 +201,10 @@ class ModelAdmin(UnfoldModelAdmin):
 class ReadOnlyModelAdmin(ModelAdmin):
     """Lists and shows records that change only through actions or in the app."""
 
+    # mypy compares a subclass with unfold's empty tuple unless its direct base annotates these.
+    actions_list: Any = ()
+    actions_detail: Any = ()
+
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> Any:

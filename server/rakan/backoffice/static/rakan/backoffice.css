@@ -319,7 +319,16 @@ a.rk-card:hover {
 #result_list :is(.field-at, .field-type) {
   white-space: nowrap;
 }
-#main .backdrop-blur-xs {
+/* unfold keeps these light-theme shades in the dark theme, where they lack contrast. */
+.dark body {
+  --color-base-500: #9aa6ba;
+  --color-base-700: #475063;
+}
+.dark .text-primary-600 {
+  color: var(--rk-accent);
+}
+#submit-row > div,
+#main .lg\:backdrop-blur-xs {
   background: var(--rk-card);
 }
 #changelist .rk-empty {
