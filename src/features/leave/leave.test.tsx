@@ -102,7 +102,7 @@ describe('applying', () => {
   it('sends no half day for a type that allows none', async () => {
     const requests = mockEndpoint('post', '/leave-requests', createLeaveRequest());
     await openApplication();
-    fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+    fireEvent(await screen.findByLabelText('Half day'), 'valueChange', true);
     await press('radio', /^Compassionate/);
 
     await press('button', 'Submit');
