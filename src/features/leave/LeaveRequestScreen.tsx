@@ -3,6 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, QueryFallback } from '@/components/QueryView';
+import { CancellationFooter } from '@/components/review/CancellationFooter';
 import { DecisionFooter } from '@/components/review/DecisionFooter';
 import { QueuePosition } from '@/components/review/QueuePosition';
 import { DEFAULT_REVIEW_FILTER, type ReviewScope } from '@/components/review/ReviewList';
@@ -14,10 +15,13 @@ import {
   getLeaveRequestOptions,
   listLeaveApprovalsInfiniteOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
-import { approveLeaveRequest, rejectLeaveRequest } from '@/services/generated/sdk.gen';
+import {
+  approveLeaveRequest,
+  cancelLeaveRequest,
+  rejectLeaveRequest,
+} from '@/services/generated/sdk.gen';
 import { CURSOR_PAGING } from '@/services/queryClient';
 
-import { CancelRequestFooter } from './CancelRequestFooter';
 import { LeaveRequestDetails } from './LeaveRequestDetails';
 import { LEAVE_TAGS } from './queryTags';
 
@@ -55,7 +59,18 @@ export function LeaveRequestScreen({
 
   function renderFooter() {
     if (!request) return null;
-    if (isOwner) return request.status === 'pending' && <CancelRequestFooter requestId={id} />;
+    if (isOwner) {
+      return (
+        request.status === 'pending' && (
+          <CancellationFooter
+            cancelRequest={() => cancelLeaveRequest({ path: { id } })}
+            texts={t('leave.cancel', { returnObjects: true })}
+            tags={LEAVE_TAGS}
+            feature="leave"
+          />
+        )
+      );
+    }
     return (
       <DecisionFooter
         queue={queue}
