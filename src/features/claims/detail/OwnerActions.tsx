@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { IconButton } from '@/components/IconButton';
+import { DeleteButton } from '@/components/DeleteButton';
 import { ScreenFooter } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useInvalidateTags } from '@/hooks/useInvalidateTags';
@@ -69,10 +68,8 @@ export function DeleteDraftButton({ claimId }: { claimId: string }) {
   const navigation = useNavigation();
   const { reportFailure } = useClaimFeedback();
   const invalidateQueries = useInvalidateTags(CLAIM_TAGS);
-  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
     ...deleteClaimMutation(),
-    onSettled: () => setIsConfirming(false),
     onError: reportFailure,
     onSuccess() {
       if (navigation.isFocused()) navigation.goBack();
@@ -81,29 +78,13 @@ export function DeleteDraftButton({ claimId }: { claimId: string }) {
     },
   });
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        label={t('claims.detail.delete')}
-        requiresNetwork
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        icon="trash-outline"
-        tone="danger"
-        title={t('claims.detail.deleteTitle')}
-        message={t('claims.detail.deleteMessage')}
-        confirm={{
-          variant: 'danger',
-          label: t('common.delete'),
-          requiresNetwork: true,
-          isBusy: deletion.isPending,
-          onPress: () => deletion.mutate({ path: { id: claimId } }),
-        }}
-      />
-    </>
+    <DeleteButton
+      label={t('claims.detail.delete')}
+      title={t('claims.detail.deleteTitle')}
+      message={t('claims.detail.deleteMessage')}
+      isBusy={deletion.isPending}
+      onConfirm={(options) => deletion.mutate({ path: { id: claimId } }, options)}
+    />
   );
 }
 
