@@ -70,6 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <View style={styles.mask} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <Tab
@@ -89,7 +90,23 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  container: { position: 'absolute', bottom: 0, left: 10, right: 10, pointerEvents: 'box-none' },
+  container: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: 10,
+    pointerEvents: 'box-none',
+  },
+  // Hides the content that scrolls between the floating bar and the screen's edge.
+  mask: {
+    position: 'absolute',
+    top: 40,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.page,
+  },
   bar: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CountBadge } from '@/components/CountBadge';
@@ -12,6 +12,9 @@ import { useLabelWithCount } from '@/hooks/useLabelWithCount';
 import type { en } from '@/i18n/en';
 import { createStyles, radius, spacing, type Tone } from '@/theme';
 
+/** The narrowest window, in points of unscaled text, in which three labels fit side by side. */
+const MIN_THREE_COLUMN_WIDTH = 360;
+
 export type Link = {
   route: keyof typeof en.home.links;
   icon: IconName;
@@ -23,18 +26,20 @@ function LinkTile({ link, onPress }: { link: Link; onPress: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`home.links.${link.route}`);
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '30%' : '45%';
   const badgeCount = link.badgeCount ?? 0;
   return (
     <Touchable
       aria-label={useLabelWithCount(label, badgeCount)}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis }]}
     >
       <View>
         <IconTile icon={link.icon} tone={link.tone} size={48} />
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
-      <AppText variant="smallStrong" align="center">
+      <AppText variant="smallStrong" align="center" style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -57,18 +62,16 @@ export function LinkTiles({ label, links, onOpen }: LinkTilesProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // A tile is never narrower than its label, so a long word widens it instead of breaking.
   tile: {
     flexGrow: 1,
-    minWidth: '27%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.lg,
-    paddingHorizontal: 2,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  label: { fontSize: 12.5 },
   badge: { position: 'absolute', top: -6, right: -10 },
 }));
