@@ -9,7 +9,7 @@ const linkify = new LinkifyIt().add('ftp:', null).add('//', null);
 
 type Segment = { text: string; url?: string };
 
-export function splitLinks(text: string): Segment[] {
+function splitLinks(text: string): Segment[] {
   const segments: Segment[] = [];
   let endIndex = 0;
   for (const match of linkify.match(text) ?? []) {

@@ -122,6 +122,26 @@ describe('receiving', () => {
     await waitFor(() => expect(readRequests.map(({ body }) => body)).toEqual([{ sequence: 2 }]));
   });
 
+  it.each([
+    ['no banner for the open thread', 'channel-1', 0],
+    ['a banner for another thread', 'channel-2', 1],
+  ])('shows %s', async (_name, targetId, bannerCount) => {
+    const { server } = await openThread(createMessages(1));
+    const notification = {
+      id: 'notification-1',
+      title: 'Title',
+      body: 'Preview',
+      targetType: 'channel',
+      targetId,
+    };
+
+    await server.emitEvent('notification:new', notification);
+    await server.emitEvent('message:new', createMessage(2));
+
+    await screen.findByText('Note 2');
+    expect(screen.queryAllByText('Preview')).toHaveLength(bannerCount);
+  });
+
   it('drops the history of a group that was left on another phone', async () => {
     const { server, listSequences } = await openThread(createMessages(1));
     mockEndpoint('get', '/channels/channel-1*', refuseWith(404, 'not_found'));

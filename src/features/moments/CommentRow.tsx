@@ -48,5 +48,5 @@ export function CommentRow({ comment }: { comment: Comment }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  menu: { marginRight: -10, marginVertical: -spacing.xs },
+  menu: { marginLeft: -spacing.md, marginRight: -10, marginVertical: -spacing.xs },
 });

@@ -108,6 +108,6 @@ export function PostSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  menu: { marginRight: -10 },
+  menu: { marginLeft: -spacing.md, marginRight: -10 },
   readMore: { marginTop: -spacing.lg, marginBottom: -spacing.sm },
 });

@@ -90,7 +90,7 @@ function GroupHeader({ group }: { group: Channel }) {
         />
         <ListRow
           title={t('chat.group.rename')}
-          leading={<IconTile icon="pencil-outline" />}
+          leading={<IconTile icon="create-outline" />}
           onPress={() => navigation.navigate('RenameGroup', { id, name })}
         />
         <ListRow
