@@ -136,6 +136,8 @@ function createRules(styles: MarkdownStyles, areImagesKeptOffline: boolean): Ren
         {children}
       </AppText>
     ),
+    // The library already starts a new text block at a hard break.
+    hardbreak: () => null,
     text: (node) => node.content,
     strong: createSpanRule(styles.strong),
     em: createSpanRule(styles.emphasis),

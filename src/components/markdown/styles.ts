@@ -8,7 +8,7 @@ const ITALIC_FONT = Platform.select({ ios: 'System', default: 'sans-serif' });
 
 export const useMarkdownStyles = createStyles(({ colors, fonts, tones }) => ({
   body: { gap: spacing.md },
-  paragraph: { gap: spacing.md },
+  paragraph: { gap: 2 },
   heading: { marginTop: spacing.sm, marginBottom: -spacing.xs },
   list: { gap: 6 },
   listItem: { flexDirection: 'row', gap: spacing.sm },
