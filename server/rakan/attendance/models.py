@@ -16,8 +16,9 @@ MAX_CORRECTION_DURATION = timedelta(hours=24)
 
 
 def build_local_timestamp(*terms: str | models.Expression) -> Func:
+    # Expressions compare by keyword order, and a migration lists keywords alphabetically.
     return Func(
-        *terms, template="(%(expressions)s)", arg_joiner=" + ", output_field=models.DateTimeField()
+        *terms, arg_joiner=" + ", template="(%(expressions)s)", output_field=models.DateTimeField()
     )
 
 
