@@ -99,6 +99,9 @@ class Employee(Record, AbstractBaseUser):
         indexes = (
             models.Index(fields=("name",), name="employee_name"),
             models.Index(fields=("role",), name="employee_role"),
+            models.Index(
+                fields=("id",), condition=models.Q(is_active=False), name="employee_inactive"
+            ),
         )
         constraints = (
             models.CheckConstraint(

@@ -2,14 +2,15 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.db.models import Count, Q, QuerySet
+from django.db.models import OuterRef, QuerySet, Subquery
 from django.http import HttpRequest, HttpResponseBase
 from django.urls import reverse
 from django.utils.html import format_html
 
 from rakan.accounts.admin_requests import get_signed_in_admin
+from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_employees
-from rakan.announcements.models import MAX_BODY_LENGTH, Announcement
+from rakan.announcements.models import MAX_BODY_LENGTH, Announcement, ReadReceipt
 from rakan.announcements.selectors import list_employees_who_have_not_read
 from rakan.announcements.services import (
     delete_announcement,
@@ -17,6 +18,7 @@ from rakan.announcements.services import (
     update_announcement,
 )
 from rakan.core.admin import ModelAdmin, action, render_page
+from rakan.core.compiled_queries import RowCount
 from rakan.core.spreadsheets import create_spreadsheet_response
 from rakan.media.markdown_editor import MarkdownFormField
 
@@ -47,10 +49,13 @@ class AnnouncementAdmin(ModelAdmin):
         return [(None, {"fields": ("title", "body_md"), "description": description})]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Announcement]:
-        is_active_reader = Q(read_receipts__employee__is_active=True)
+        # A subquery counts the receipts of the listed page only.
+        receipts = ReadReceipt.objects.filter(announcement=OuterRef("id")).exclude(
+            employee__in=Employee.objects.filter(is_active=False)
+        )
         return Announcement.objects.annotate(
             unread_count=list_active_employees().count()
-            - Count("read_receipts", filter=is_active_reader)
+            - Subquery(receipts.values(count=RowCount()))
         )
 
     @admin.display(description="Not read by")

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db.models import Exists, OuterRef, QuerySet
 
 from rakan.accounts.models import Employee
@@ -6,13 +8,13 @@ from rakan.announcements.models import Announcement, ReadReceipt
 from rakan.media.models import MediaFile
 
 
-def build_is_read_condition(employee: Employee) -> Exists:
-    return Exists(ReadReceipt.objects.filter(announcement=OuterRef("pk"), employee=employee))
+def build_is_read_condition(employee_id: UUID) -> Exists:
+    return Exists(ReadReceipt.objects.filter(announcement=OuterRef("pk"), employee_id=employee_id))
 
 
 def list_announcements(*, viewer: Employee) -> QuerySet[Announcement]:
     return Announcement.objects.select_related("author").annotate(
-        is_read=build_is_read_condition(viewer)
+        is_read=build_is_read_condition(viewer.id)
     )
 
 

@@ -4,10 +4,13 @@ The approver is resolved on every read, so a former manager loses access at once
 to any model whose owner is its `employee` field.
 """
 
-from django.db.models import Q
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
 
 from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_admins
+from rakan.core.compiled_queries import CompiledQuery
 from rakan.core.errors import ForbiddenError, InvalidFieldsError
 
 
@@ -36,12 +39,21 @@ def require_rejection_note(note: str) -> str:
     return note.strip()
 
 
+@CompiledQuery
+def admin_routed_owner_query(*, admin_id: UUID) -> QuerySet[Employee, tuple[UUID]]:
+    """A union reads three index ranges. One OR across the join would scan every employee twice."""
+    employee_ids = Employee.objects.values_list("id")
+    return employee_ids.filter(Q(manager_id=admin_id) | Q(manager=None)).union(
+        employee_ids.filter(manager__is_active=False), all=True
+    )
+
+
 def build_routed_filter(*, approver: Employee) -> Q:
     """Match the requests whose list_approvers() includes `approver`."""
-    routed = Q(employee__manager=approver)
-    if approver.is_admin:
-        routed |= Q(employee__manager__isnull=True) | Q(employee__manager__is_active=False)
-    return routed & ~Q(employee=approver)
+    if not approver.is_admin:
+        return Q(employee__manager=approver)
+    owner_ids = admin_routed_owner_query.build_subquery(admin_id=approver.id)
+    return Q(employee__in=owner_ids) & ~Q(employee=approver)
 
 
 def build_decidable_filter(*, actor: Employee) -> Q:

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db import IntegrityError, transaction
+from django.db.models import QuerySet
 from django.db.models.functions import JSONObject
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -26,6 +27,7 @@ from rakan.attendance.selectors import (
 )
 from rakan.attendance.work_sessions import build_work_sessions, pair_clock_events
 from rakan.company.models import Site
+from rakan.core.compiled_queries import CompiledQuery
 from rakan.core.errors import ConflictError, DomainError, UnprocessableError
 from rakan.core.idempotency import find_replayed_record
 from rakan.core.localization import localize_date
@@ -203,9 +205,14 @@ def load_clocking_schedule(
     return Schedule(shifts[employee_id], leave_portions)
 
 
+@CompiledQuery
+def last_events_query(*, employee_id: UUID) -> QuerySet[ClockEvent]:
+    return ClockEvent.objects.filter(employee_id=employee_id).order_by("-sequence")[:2]
+
+
 def load_last_work_session_events(employee_id: UUID) -> list[ClockEvent]:
     """If an earlier work session covers the shift of a new event, the last one does too."""
-    events = list(ClockEvent.objects.filter(employee_id=employee_id).order_by("-sequence")[:2])
+    events = last_events_query.fetch_models(employee_id=employee_id)
     return events[:1] if events and events[0].type == ClockType.IN else events[::-1]
 
 

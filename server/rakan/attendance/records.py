@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator, Sequence
 from datetime import date, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -15,6 +16,7 @@ from rakan.attendance.models import AttendanceCorrection, ClockEvent, Correction
 from rakan.attendance.schedule import Schedule, ScheduledShift, ShiftSite
 from rakan.attendance.work_sessions import ClockEventRow, WorkPeriod, pair_clock_events
 from rakan.company.selectors import HolidayCalendar, load_holiday_calendar
+from rakan.core.compiled_queries import CompiledQuery
 from rakan.leave.days import iterate_dates
 from rakan.leave.selectors import ApprovedLeave, ApprovedLeaveCalendar, load_approved_leave
 
@@ -25,15 +27,20 @@ SCHEDULE_MARGIN = timedelta(days=2)
 EMPLOYEE_BATCH_SIZE = 500
 
 
+@CompiledQuery
+def shift_query(*, employee_ids: Collection[UUID], start: date, end: date) -> QuerySet[Shift, Any]:
+    return Shift.objects.filter(employee_id__in=employee_ids, date__range=(start, end)).values_list(
+        *("id", "employee_id", "date", "start", "end", "excuse_reason"),
+        *("site_id", "site__name", "site__lat", "site__lng", "site__radius_m"),
+    )
+
+
 def load_shifts(
     employee_ids: Collection[UUID], *, start: date, end: date
 ) -> defaultdict[UUID, list[ScheduledShift]]:
     """Load the shifts from `start` to `end` and those within SCHEDULE_MARGIN, by employee id."""
-    rows = Shift.objects.filter(
-        employee_id__in=employee_ids, date__range=(start - SCHEDULE_MARGIN, end + SCHEDULE_MARGIN)
-    ).values_list(
-        *("id", "employee_id", "date", "start", "end", "excuse_reason"),
-        *("site_id", "site__name", "site__lat", "site__lng", "site__radius_m"),
+    rows = shift_query.fetch_rows(
+        employee_ids=employee_ids, start=start - SCHEDULE_MARGIN, end=end + SCHEDULE_MARGIN
     )
     shifts = defaultdict(list)
     for shift_id, employee_id, day, start_time, end_time, excuse_reason, *site_columns in rows:
@@ -75,18 +82,22 @@ def compute_session_range(start: date, end: date) -> tuple[datetime, datetime]:
     )
 
 
-def fetch_clock_event_rows(events: QuerySet[ClockEvent]) -> list[ClockEventRow]:
-    return [ClockEventRow._make(row) for row in events.values_list(*ClockEventRow._fields)]
+@CompiledQuery
+def clock_event_query(
+    *, employee_ids: Collection[UUID], since: datetime, until: datetime
+) -> QuerySet[ClockEvent, Any]:
+    return ClockEvent.objects.filter(
+        employee_id__in=employee_ids, work_session_start_at__range=(since, until)
+    ).values_list(*ClockEventRow._fields)
 
 
 def load_clocked_periods(
     employee_ids: Collection[UUID], *, start: date, end: date
 ) -> dict[UUID, list[WorkPeriod]]:
-    events = ClockEvent.objects.filter(
-        employee_id__in=employee_ids, work_session_start_at__range=compute_session_range(start, end)
-    )
+    since, until = compute_session_range(start, end)
+    event_rows = clock_event_query.fetch_rows(employee_ids=employee_ids, since=since, until=until)
     rows = defaultdict(list)
-    for row in fetch_clock_event_rows(events):
+    for row in map(ClockEventRow._make, event_rows):
         rows[row.employee_id].append(row)
     return {employee_id: pair_clock_events(rows[employee_id]) for employee_id in employee_ids}
 
@@ -95,12 +106,20 @@ def convert_correction(correction: AttendanceCorrection) -> WorkPeriod:
     return WorkPeriod(correction.id, correction.start_at, correction.end_at, is_correction=True)
 
 
-def list_corrections_in_range(
-    employee_ids: Collection[UUID], *, start: date, end: date
+@CompiledQuery
+def correction_query(
+    *, employee_ids: Collection[UUID], since: datetime, until: datetime
 ) -> QuerySet[AttendanceCorrection]:
     return AttendanceCorrection.objects.filter(
-        employee_id__in=employee_ids, start_at__range=compute_session_range(start, end)
+        employee_id__in=employee_ids, start_at__range=(since, until)
     ).order_by("decided_at", "created_at")
+
+
+def load_corrections(
+    employee_ids: Collection[UUID], *, start: date, end: date
+) -> list[AttendanceCorrection]:
+    since, until = compute_session_range(start, end)
+    return correction_query.fetch_models(employee_ids=employee_ids, since=since, until=until)
 
 
 def is_leave_shown(
@@ -158,7 +177,7 @@ def load_records(
     shifts = load_shifts(employee_ids, start=start, end=end)
     clocked_periods = load_clocked_periods(employee_ids, start=start, end=end)
     corrections = defaultdict(list)
-    for correction in list_corrections_in_range(employee_ids, start=start, end=end):
+    for correction in load_corrections(employee_ids, start=start, end=end):
         corrections[correction.employee_id].append(correction)
     leave = load_approved_leave(employee_ids=employee_ids, start=start, end=end)
     holidays = load_holiday_calendar(start=start, end=end)

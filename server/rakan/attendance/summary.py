@@ -3,7 +3,9 @@
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
+from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework import serializers
 
@@ -14,8 +16,7 @@ from rakan.attendance.days import compute_day
 from rakan.attendance.models import AttendanceCorrection, ClockEvent, ClockType, CorrectionStatus
 from rakan.attendance.records import (
     assemble_records,
-    fetch_clock_event_rows,
-    list_corrections_in_range,
+    load_corrections,
     load_shifts,
 )
 from rakan.attendance.schedule import Schedule
@@ -24,8 +25,9 @@ from rakan.attendance.selectors import (
     list_unreviewed_events,
 )
 from rakan.attendance.serializers import DayLeaveSerializer, DayTotalsSerializer, ShiftSerializer
-from rakan.attendance.work_sessions import WorkPeriod, WorkSession, pair_clock_events
+from rakan.attendance.work_sessions import ClockEventRow, WorkPeriod, WorkSession, pair_clock_events
 from rakan.company.selectors import load_holiday_calendar
+from rakan.core.compiled_queries import CompiledQuery
 from rakan.core.serializers import LocalizedTextSerializer, Serializer
 from rakan.leave.days import iterate_dates
 from rakan.leave.selectors import load_approved_leave
@@ -76,9 +78,14 @@ class AttendanceSummarySerializer(Serializer):
     unreviewed_event_count = serializers.IntegerField()
 
 
+@CompiledQuery
+def recent_event_query(*, employee_id: UUID) -> QuerySet[ClockEvent, Any]:
+    events = ClockEvent.objects.filter(employee_id=employee_id).order_by("-sequence")
+    return events.values_list(*ClockEventRow._fields)[:RECENT_EVENT_COUNT]
+
+
 def load_recent_periods(employee: Employee) -> list[WorkPeriod]:
-    events = ClockEvent.objects.filter(employee_id=employee.id).order_by("-sequence")
-    rows = fetch_clock_event_rows(events[:RECENT_EVENT_COUNT])
+    rows = list(map(ClockEventRow._make, recent_event_query.fetch_rows(employee_id=employee.id)))
     is_oldest_pair_cut = bool(rows) and rows[-1].type == ClockType.OUT
     return pair_clock_events(rows[:-1] if is_oldest_pair_cut else rows)
 
@@ -136,7 +143,7 @@ def get_attendance_summary(*, employee: Employee) -> dict[str, Any]:
     all_periods = load_recent_periods(employee)
     periods = [period for period in all_periods if (period.end_at or now) >= since]
     first_date = min(start, get_local_date(periods[0].start_at)) if periods else start
-    corrections = list(list_corrections_in_range([employee.id], start=first_date, end=today))
+    corrections = load_corrections([employee.id], start=first_date, end=today)
     records = assemble_records(
         employee=employee,
         shifts=load_shifts([employee.id], start=first_date, end=end)[employee.id],

@@ -17,7 +17,7 @@ from rakan.attendance.clocking import ClockRequest, record_clock_event, review_c
 from rakan.attendance.days import AttendanceDay, compute_day, compute_days
 from rakan.attendance.models import ClockEvent
 from rakan.attendance.records import (
-    list_corrections_in_range,
+    load_corrections,
     load_employee_records,
     load_schedule,
 )
@@ -157,14 +157,18 @@ class DailyLogView(APIView):
     )
     def get(self, request: Request) -> Response:
         employee, day = load_queried_day(request)
-        corrections = list_corrections_in_range([employee.id], start=day.date, end=day.date)
+        corrections = load_corrections([employee.id], start=day.date, end=day.date)
         log = {
             "employee": employee,
             "day": day,
             "shifts": day.shifts,
             "work_sessions": day.work_sessions,
             "clock_events": list_clock_events_of_day(day),
-            "corrections": corrections.filter(date=day.date).select_related("employee"),
+            "corrections": [
+                {**vars(correction), "employee": employee}
+                for correction in corrections
+                if correction.date == day.date
+            ],
         }
         return Response(serializers.DailyLogSerializer(log).data)
 

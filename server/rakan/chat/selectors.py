@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_employees
 from rakan.chat.models import Channel, Membership, Message
+from rakan.core.compiled_queries import CompiledQuery
 from rakan.media.models import MediaFile
 
 MESSAGE_PAGE_SIZE = 50
@@ -84,9 +85,13 @@ def fetch_message_page(
     return messages.select_related("sender", "attachment").order_by("sequence"), next_sequence
 
 
+@CompiledQuery
+def unread_counts_query(*, employee_id: UUID) -> QuerySet[Membership, tuple[int]]:
+    return Membership.objects.filter(employee_id=employee_id).values_list("unread_count")
+
+
 def count_unread_messages(*, employee: Employee) -> int:
-    total: int = employee.memberships.aggregate(total=Sum("unread_count", default=0))["total"]
-    return total
+    return sum(count for (count,) in unread_counts_query.fetch_rows(employee_id=employee.id))
 
 
 def can_read_chat_file(employee: Employee, file: MediaFile) -> bool:

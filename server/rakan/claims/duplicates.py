@@ -5,10 +5,12 @@ from uuid import UUID
 
 from django.db import models
 from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models.expressions import RawSQL
 
 from rakan.accounts.models import Employee
 from rakan.claims.models import Claim, ClaimReceipt, ClaimStatus
 from rakan.claims.selectors import list_visible_claims
+from rakan.core.compiled_queries import CompiledQuery
 
 PAYABLE_STATUSES = (ClaimStatus.SUBMITTED, ClaimStatus.APPROVED, ClaimStatus.REIMBURSED)
 MAX_WARNING_COUNT = 5
@@ -77,3 +79,18 @@ def build_duplicate_filter() -> Q:
         amount_minor_units=OuterRef("amount_minor_units"),
     )
     return ~Q(status=ClaimStatus.REJECTED) & (Exists(same_receipt) | Exists(same_amount))
+
+
+@CompiledQuery
+def duplicate_id_query() -> QuerySet[Claim, tuple[UUID]]:
+    return Claim.objects.filter(build_duplicate_filter()).values_list("id")
+
+
+def build_duplicate_flag() -> RawSQL:
+    """Return build_duplicate_filter() as an annotation, which a list need not compile again."""
+    ids = duplicate_id_query.build_subquery()
+    # With EXISTS or IN, PostgreSQL may compute the ids of every duplicate in the company.
+    return RawSQL(
+        f"SELECT COUNT(*) > 0 FROM ({ids.sql}) AS duplicate WHERE duplicate.id = claims_claim.id",
+        ids.params,
+    )

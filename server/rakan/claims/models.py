@@ -83,6 +83,11 @@ class Claim(Record):
             models.Index(fields=("employee", "-date", "-created_at"), name="claim_employee_date"),
             models.Index(fields=("status", "submitted_at"), name="claim_status_submitted_at"),
             models.Index(fields=("-decided_at",), name="claim_decided_at"),
+            models.Index(
+                fields=("decided_at", "id"),
+                condition=Q(status=ClaimStatus.APPROVED, batch__isnull=True),
+                name="claim_to_reimburse",
+            ),
         )
         constraints = (
             models.CheckConstraint(

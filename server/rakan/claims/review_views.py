@@ -10,7 +10,7 @@ from rakan.accounts.authentication import get_employee
 from rakan.accounts.permissions import require_admin
 from rakan.approvals.serializers import ApprovalQuerySerializer
 from rakan.claims import selectors
-from rakan.claims.duplicates import build_duplicate_filter
+from rakan.claims.duplicates import build_duplicate_flag
 from rakan.claims.models import Claim
 from rakan.claims.serializers import ClaimReviewItemSerializer, ReimbursementTotalsSerializer
 from rakan.core.pagination import PageQuerySerializer, create_page_response, create_page_schema
@@ -21,7 +21,7 @@ def create_review_page_response(
     request: Request, claims: QuerySet[Claim], *, ordering: str
 ) -> Response:
     claims = claims.select_related("employee", "category").annotate(
-        is_possible_duplicate=build_duplicate_filter()
+        is_possible_duplicate=build_duplicate_flag()
     )
     return create_page_response(
         request, claims, ClaimReviewItemSerializer, ordering=(ordering, "id")

@@ -1,12 +1,14 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from rakan.company.models import CompanySettings, PublicHoliday
+from rakan.core.compiled_queries import CompiledQuery
 
 
 def get_company_settings() -> CompanySettings:
@@ -35,12 +37,17 @@ class HolidayCalendar:
         return None
 
 
-def load_holiday_calendar(*, start: date, end: date) -> HolidayCalendar:
-    """Load the holidays from `start` to `end` inclusive, for all sites, in one query."""
-    holidays = PublicHoliday.objects.filter(date__range=(start, end)).annotate(
+@CompiledQuery
+def holiday_query(*, start: date, end: date) -> QuerySet[Any]:
+    holidays: QuerySet[Any] = PublicHoliday.objects.filter(date__range=(start, end)).annotate(
         site_ids=ArrayAgg("sites__id", filter=Q(sites__isnull=False), default=[])
     )
+    return holidays
+
+
+def load_holiday_calendar(*, start: date, end: date) -> HolidayCalendar:
+    """Load the holidays from `start` to `end` inclusive, for all sites, in one query."""
     calendar = HolidayCalendar({})
-    for holiday in holidays:
+    for holiday in holiday_query.fetch_models(start=start, end=end):
         calendar.holidays_by_date.setdefault(holiday.date, []).append((holiday, holiday.site_ids))
     return calendar

@@ -16,6 +16,10 @@ class Record(models.Model):
         abstract = True
 
 
+def localize_name(name_en: str, name_ms: str, name_zh: str) -> LocalizedText:
+    return LocalizedText(en=name_en, ms=name_ms or name_en, zh=name_zh or name_en)
+
+
 class TranslatedName(models.Model):
     """A name that HR enters in three languages. A blank translation falls back to English."""
 
@@ -31,6 +35,4 @@ class TranslatedName(models.Model):
 
     @property
     def names(self) -> LocalizedText:
-        return LocalizedText(
-            en=self.name_en, ms=self.name_ms or self.name_en, zh=self.name_zh or self.name_en
-        )
+        return localize_name(self.name_en, self.name_ms, self.name_zh)

@@ -21,7 +21,7 @@ class PageQuerySerializer(Serializer):
 
 
 @cache
-def create_page_schema(item_serializer_class: type[Serializer]) -> Serializer:
+def create_page_schema(item_serializer_class: type[Serializer]) -> serializers.Serializer[Any]:
     """Describe `{results, nextCursor}` for `extend_schema(responses=…)`."""
     return inline_serializer(
         item_serializer_class.__name__.removesuffix("Serializer") + "Page",

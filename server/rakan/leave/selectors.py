@@ -1,6 +1,7 @@
-from collections.abc import Iterable
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -11,8 +12,10 @@ from rakan.approvals.routing import (
     build_routed_filter,
     build_visible_filter,
 )
+from rakan.core.compiled_queries import CompiledQuery
 from rakan.core.errors import InvalidFieldsError, NotFoundError
 from rakan.core.localization import LocalizedText
+from rakan.core.models import localize_name
 from rakan.leave.days import LeavePeriod, Portion, iterate_dates
 from rakan.leave.models import CHARGED_STATUSES, LeaveRequest, LeaveStatus, LeaveType
 from rakan.media.models import MediaFile
@@ -101,30 +104,48 @@ class ApprovedLeaveCalendar:
         return self.leave_by_employee_and_date.get((employee_id, day))
 
 
+@CompiledQuery
+def approved_leave_query(
+    *, employee_ids: Collection[UUID], start: date, end: date
+) -> QuerySet[LeaveRequest, Any]:
+    return (
+        list_approved_requests(start=start, end=end)
+        .filter(employee_id__in=employee_ids)
+        .values_list(
+            *("id", "employee_id", "start", "end", "half_day", "leave_type__counts_calendar_days"),
+            *("leave_type__name_en", "leave_type__name_ms", "leave_type__name_zh"),
+        )
+    )
+
+
 def load_approved_leave(
-    *, employee_ids: Iterable[UUID], start: date, end: date
+    *, employee_ids: Collection[UUID], start: date, end: date
 ) -> ApprovedLeaveCalendar:
     """Load the approved leave of `employee_ids` from `start` to `end` inclusive, in one query.
 
     Every date of a request is covered, including the weekends and holidays inside it: the employee
     is away on those dates, although they are charged only when `counts_calendar_days` is true.
     """
-    leave_requests = (
-        list_approved_requests(start=start, end=end)
-        .filter(employee_id__in=employee_ids)
-        .select_related("leave_type")
-    )
+    rows = approved_leave_query.fetch_rows(employee_ids=employee_ids, start=start, end=end)
     calendar = ApprovedLeaveCalendar({})
-    for leave_request in leave_requests:
-        period = LeavePeriod.from_request(leave_request)
-        type_names = leave_request.leave_type.names
+    for (
+        request_id,
+        employee_id,
+        first_date,
+        last_date,
+        half_day,
+        counts_calendar_days,
+        *names,
+    ) in rows:
+        period = LeavePeriod(start=first_date, end=last_date, half_day=half_day)
+        type_names = localize_name(*names)
         for day in iterate_dates(max(period.start, start), min(period.end, end)):
-            calendar.leave_by_employee_and_date[leave_request.employee_id, day] = ApprovedLeave(
-                request_id=leave_request.id,
+            calendar.leave_by_employee_and_date[employee_id, day] = ApprovedLeave(
+                request_id=request_id,
                 type_names=type_names,
                 last_date=period.end,
                 portion=period.get_portion(day),
-                counts_calendar_days=leave_request.leave_type.counts_calendar_days,
+                counts_calendar_days=counts_calendar_days,
             )
     return calendar
 
