@@ -1,3 +1,5 @@
+import { createRoutedClient as mockCreateClient } from './socketRoute';
+
 // Each native mock is the one that its library ships for Jest.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -15,6 +17,4 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
-jest.mock('socket.io-client', () =>
-  jest.requireActual('./socketRoute').createRoutedClient(jest.requireActual('socket.io-client')),
-);
+jest.mock('socket.io-client', () => mockCreateClient(jest.requireActual('socket.io-client')));

@@ -7,7 +7,7 @@ import type { DatePickerProps, DatePickerService } from '../datePicker';
 const createUtcDate = (date: string, time: string) => new Date(`${date}T${time}:00Z`);
 
 function Picker(props: DatePickerProps) {
-  const { mode, value, minimumDate, maximumDate } = props;
+  const { mode, value, minimumDate, maximumDate, onChange } = props;
   const isDate = mode === 'date';
   const iosDisplay = isDate ? 'inline' : 'spinner';
   return (
@@ -23,8 +23,9 @@ function Picker(props: DatePickerProps) {
       locale={isDate ? props.languageTag : 'en-GB'}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
+      // Android reopens its dialog when this function changes, so it must not depend on `props`.
       onValueChange={(_event, date) =>
-        props.onChange(isDate ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16))
+        onChange(isDate ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16))
       }
       onDismiss={props.onDismiss}
     />

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { createPage, failWithNetworkError, mockEndpoint } from '@testing/api';
 import { createHome } from '@testing/fixtures';
 import { launchSignedInApp, restartApp } from '@testing/renderApp';
@@ -227,6 +228,24 @@ describe('live updates', () => {
     await server.waitForClientCount(1);
 
     expect(server.handshakeTokens).toEqual(['access-1', 'access-1']);
+  });
+
+  it.each([
+    [19_000, 1],
+    [20_000, 2],
+  ])('after %i ms in the background have used %i connections', async (elapsedMs, expectedCount) => {
+    const server = await startSocketServer();
+    const { services } = await launchSignedInApp();
+    await waitFor(() => expect(services.socket.isConnected).toBe(true));
+    const getNow = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+    act(() => focusManager.setFocused(false));
+    getNow.mockReturnValue(Date.now() + elapsedMs);
+    act(() => focusManager.setFocused(true));
+    getNow.mockRestore();
+
+    await waitFor(() => expect(services.socket.isConnected).toBe(true));
+    expect(server.handshakeTokens).toHaveLength(expectedCount);
   });
 
   it('end at sign-out', async () => {

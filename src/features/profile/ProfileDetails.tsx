@@ -35,7 +35,8 @@ export function ProfileDetails({ profile }: { profile: Profile }) {
     label: t('profile.contact.edit'),
     onPress: () => navigation.navigate('EditProfile'),
   };
-  const emergencyContact = [profile.emergencyContactName, profile.formattedEmergencyContactPhone];
+  // The number is first, so that a long name cannot push it out of the row.
+  const emergencyContact = [profile.formattedEmergencyContactPhone, profile.emergencyContactName];
   const workFacts = [
     ['employeeNumber', profile.employeeNumber],
     ['dept', profile.dept],
