@@ -130,7 +130,7 @@ Without a signal, clock as usual: Rakan sends it later. If you forget, ask for a
 
 1. Hentikan kerja dan jauhi bahaya.
 2. Hubungi penyelia syif, atau [999](tel:999) jika kecederaan serius.
-3. Laporkan kepada Sumber Manusia pada hari yang sama untuk tuntutan PERKESO.""",
+3. Laporkan kepada HR pada hari yang sama untuk tuntutan PERKESO.""",
 }
 
 

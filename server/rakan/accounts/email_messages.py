@@ -10,7 +10,7 @@ from rakan.core.localization import LocalizedText
 SUBJECTS: dict[str, LocalizedText] = {
     AccountEmailKind.PASSWORD_RESET: LocalizedText(
         en="Reset your Rakan password",
-        ms="Tetapkan semula kata laluan Rakan anda",
+        ms="Set semula kata laluan Rakan anda",
         zh="重设您的 Rakan 密码",
     ),
     AccountEmailKind.INVITATION: LocalizedText(
@@ -18,7 +18,7 @@ SUBJECTS: dict[str, LocalizedText] = {
     ),
     AccountEmailKind.ACCESS_CHANGED: LocalizedText(
         en="HR changed your Rakan sign-in",
-        ms="HR telah menukar log masuk Rakan anda",
+        ms="HR telah menukar butiran log masuk Rakan anda",
         zh="人事部已更改您的 Rakan 登录资料",
     ),
 }
@@ -28,17 +28,17 @@ BODIES: dict[str, LocalizedText] = {
         en="Hello {name},\n\nChoose a new password here:\n{link}\n\n"
         "The link works once, for 3 days. If you did not ask for it, ignore this e-mail.",
         ms="Salam {name},\n\nPilih kata laluan baharu di sini:\n{link}\n\n"
-        "Pautan ini sah sekali sahaja, selama 3 hari. Jika anda tidak memintanya, abaikan e-mel ini.",
+        "Pautan sekali guna ini sah selama 3 hari. Jika anda tidak memintanya, abaikan e-mel ini.",
         zh="{name}，您好：\n\n请在此设置新密码：\n{link}\n\n"
-        "链接只能使用一次，3 天内有效。如果这不是您的操作，请忽略此邮件。",
+        "链接只能使用一次，3 天内有效。如果这不是您的操作，请忽略此电邮。",
     ),
     AccountEmailKind.INVITATION: LocalizedText(
         en="Hello {name},\n\nHR has created your account in Rakan, the staff app for clocking, "
         "leave, pay and claims. Choose your password here:\n{link}\n\n"
         "The link works once, for 3 days. Then sign in to the app with this e-mail address.",
-        ms="Salam {name},\n\nHR telah membuka akaun anda dalam Rakan, aplikasi kakitangan untuk "
+        ms="Salam {name},\n\nHR telah membuka akaun anda dalam Rakan, aplikasi pekerja untuk "
         "kehadiran, cuti, gaji dan tuntutan. Pilih kata laluan anda di sini:\n{link}\n\n"
-        "Pautan ini sah sekali sahaja, selama 3 hari. Kemudian log masuk dengan alamat e-mel ini.",
+        "Pautan sekali guna ini sah selama 3 hari. Kemudian log masuk dengan alamat e-mel ini.",
         zh="{name}，您好：\n\n人事部已为您开设 Rakan 账户，可用于打卡、请假、查看薪水单和报销。"
         "请在此设置密码：\n{link}\n\n链接只能使用一次，3 天内有效。之后请用此电邮地址登录应用。",
     ),

@@ -19,7 +19,7 @@ REMINDER_WORKING_DAY_COUNT = 3
 REMINDER_BODY = LocalizedText(
     en="{name} has been waiting for your decision for 3 working days.",
     ms="{name} telah menunggu keputusan anda selama 3 hari bekerja.",
-    zh="{name} 已等待您的批复 3 个工作日。",
+    zh="{name} 的申请已等待您审批 3 个工作日。",
 )
 
 

@@ -3,37 +3,37 @@
 from rakan.core.localization import LocalizedText
 
 FLAGGED_EVENT_TITLE = LocalizedText(
-    en="Attendance to review", ms="Kehadiran untuk disemak", zh="有打卡记录待查看"
+    en="Attendance to review", ms="Kehadiran perlu disemak", zh="有打卡记录待审核"
 )
 FLAGGED_CLOCK_IN_BODY = LocalizedText(
     en="{name}'s clock-in at {time} on {date} needs a look.",
     ms="Daftar masuk {name} pada {date}, {time} perlu disemak.",
-    zh="{name} 在 {date} {time} 的上班打卡需要查看。",
+    zh="{name} 在 {date} {time} 的上班打卡需要审核。",
 )
 FLAGGED_CLOCK_OUT_BODY = LocalizedText(
     en="{name}'s clock-out at {time} on {date} needs a look.",
     ms="Daftar keluar {name} pada {date}, {time} perlu disemak.",
-    zh="{name} 在 {date} {time} 的下班打卡需要查看。",
+    zh="{name} 在 {date} {time} 的下班打卡需要审核。",
 )
 
 CORRECTION_REQUESTED_TITLE = LocalizedText(
     en="Attendance correction to decide",
-    ms="Pembetulan kehadiran menunggu keputusan",
-    zh="补打卡申请待批复",
+    ms="Pembetulan kehadiran menunggu kelulusan",
+    zh="补打卡申请待批准",
 )
 CORRECTION_REQUESTED_BODY = LocalizedText(
     en="{name} asked to correct {date}.",
     ms="{name} memohon pembetulan untuk {date}.",
-    zh="{name} 申请补 {date} 的打卡。",
+    zh="{name} 提交了 {date} 的补打卡申请。",
 )
 CORRECTION_FILED_TITLE = LocalizedText(
     en="Attendance correction filed for you",
-    ms="Pembetulan kehadiran difailkan untuk anda",
+    ms="Pembetulan dihantar bagi pihak anda",
     zh="已代您提交补打卡申请",
 )
 CORRECTION_FILED_BODY = LocalizedText(
     en="{name} filed a correction for {date}.",
-    ms="{name} memfailkan pembetulan untuk {date}.",
+    ms="{name} menghantar pembetulan untuk {date}.",
     zh="{name} 提交了 {date} 的补打卡申请。",
 )
 CORRECTION_APPROVED_TITLE = LocalizedText(
@@ -63,11 +63,11 @@ CORRECTION_CANCELLED_BODY = LocalizedText(
 CORRECTION_WAITING_TITLE = LocalizedText(
     en="A correction is still waiting",
     ms="Pembetulan kehadiran masih menunggu",
-    zh="补打卡申请仍待批复",
+    zh="补打卡申请仍待批准",
 )
 
 CLOCK_IN_REMINDER_TITLE = LocalizedText(
-    en="Time to clock in", ms="Masa untuk daftar masuk", zh="该上班打卡了"
+    en="Time to clock in", ms="Sudah tiba masa daftar masuk", zh="该上班打卡了"
 )
 CLOCK_IN_REMINDER_BODY = LocalizedText(
     en="Your shift starts at {time}.",

@@ -13,11 +13,13 @@ from rakan.notifications.services import notify_employees
 from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
-SUBMISSION_TITLE = LocalizedText(en="Claim to review", ms="Tuntutan untuk disemak", zh="报销待批准")
+SUBMISSION_TITLE = LocalizedText(
+    en="Claim to review", ms="Tuntutan menunggu kelulusan", zh="报销待批准"
+)
 SUBMISSION_BODY = LocalizedText(
     en="{name} submitted a claim dated {date}.",
     ms="{name} menghantar tuntutan bertarikh {date}.",
-    zh="{name} 提交了 {date}的报销申请。",
+    zh="{name} 提交了 {date} 的报销申请。",
 )
 REMINDER_TITLE = LocalizedText(
     en="A claim is still waiting", ms="Tuntutan masih menunggu", zh="报销仍待批准"
@@ -38,17 +40,17 @@ OUTCOME_BODIES: dict[str, LocalizedText] = {
     ClaimStatus.APPROVED: LocalizedText(
         en="{name} approved your claim dated {date}.",
         ms="{name} meluluskan tuntutan anda yang bertarikh {date}.",
-        zh="{name} 批准了您 {date}的报销申请。",
+        zh="{name} 批准了您 {date} 的报销申请。",
     ),
     ClaimStatus.REJECTED: LocalizedText(
         en="{name} rejected your claim dated {date}. Open it to see why.",
         ms="{name} menolak tuntutan anda yang bertarikh {date}. Buka untuk melihat sebabnya.",
-        zh="{name} 拒绝了您 {date}的报销申请。打开以查看原因。",
+        zh="{name} 拒绝了您 {date} 的报销申请。点按查看原因。",
     ),
     ClaimStatus.REIMBURSED: LocalizedText(
         en="{name} marked your claim dated {date} as paid.",
         ms="{name} menandakan tuntutan anda yang bertarikh {date} sebagai telah dibayar.",
-        zh="{name} 已将您 {date}的报销标记为已付还。",
+        zh="{name} 已将您 {date} 的报销标记为已付还。",
     ),
 }
 

@@ -4,7 +4,7 @@ DEFAULT_CLAIM_CATEGORIES = [
     ("Meals", "Makan", "餐费", ClaimCategoryIcon.MEALS),
     ("Travel", "Perjalanan", "交通费", ClaimCategoryIcon.TRAVEL),
     ("Tolls and parking", "Tol dan letak kereta", "过路费与停车费", ClaimCategoryIcon.TOLLS),
-    ("Accommodation", "Penginapan", "住宿", ClaimCategoryIcon.ACCOMMODATION),
+    ("Accommodation", "Penginapan", "住宿费", ClaimCategoryIcon.ACCOMMODATION),
     ("Supplies", "Bekalan", "用品", ClaimCategoryIcon.SUPPLIES),
     ("Medical", "Perubatan", "医药费", ClaimCategoryIcon.MEDICAL),
     ("Entertainment", "Keraian", "应酬费", ClaimCategoryIcon.ENTERTAINMENT),

@@ -26,13 +26,15 @@ class Message:
 SUBMITTED = Message(
     title=LocalizedText(en="Leave request", ms="Permohonan cuti", zh="请假申请"),
     body=LocalizedText(
-        en="{name} asks for leave: {dates}.",
+        en="{name} asked for leave: {dates}.",
         ms="{name} memohon cuti: {dates}.",
-        zh="{name} 申请请假：{dates}。",
+        zh="{name} 提交了请假申请：{dates}。",
     ),
 )
 FILED = Message(
-    title=LocalizedText(en="Leave filed for you", ms="Cuti dimohon untuk anda", zh="已代您请假"),
+    title=LocalizedText(
+        en="Leave filed for you", ms="Cuti dimohon untuk anda", zh="已代您提交请假申请"
+    ),
     body=LocalizedText(
         en="{name} filed a leave request for you: {dates}.",
         ms="{name} memohon cuti bagi pihak anda: {dates}.",
@@ -44,15 +46,15 @@ APPROVED = Message(
     body=LocalizedText(
         en="{name} approved your leave: {dates}.",
         ms="{name} meluluskan cuti anda: {dates}.",
-        zh="{name} 已批准您的请假：{dates}。",
+        zh="{name} 批准了您的请假申请：{dates}。",
     ),
 )
 REJECTED = Message(
     title=LocalizedText(en="Leave rejected", ms="Cuti ditolak", zh="请假已拒绝"),
     body=LocalizedText(
         en="{name} rejected your leave: {dates}.",
-        ms="{name} menolak cuti anda: {dates}.",
-        zh="{name} 已拒绝您的请假：{dates}。",
+        ms="{name} menolak permohonan cuti anda: {dates}.",
+        zh="{name} 拒绝了您的请假申请：{dates}。",
     ),
 )
 WITHDRAWN = Message(
@@ -60,9 +62,9 @@ WITHDRAWN = Message(
         en="Leave request cancelled", ms="Permohonan cuti dibatalkan", zh="请假申请已取消"
     ),
     body=LocalizedText(
-        en="{name} no longer asks for leave: {dates}.",
-        ms="{name} tidak lagi memohon cuti: {dates}.",
-        zh="{name} 已取消请假申请：{dates}。",
+        en="{name} cancelled their leave request: {dates}.",
+        ms="{name} membatalkan permohonan cuti: {dates}.",
+        zh="{name} 取消了请假申请：{dates}。",
     ),
     has_email_fallback=False,
 )
@@ -70,8 +72,8 @@ CANCELLED_BY_HR = Message(
     title=LocalizedText(en="Leave cancelled", ms="Cuti dibatalkan", zh="假期已取消"),
     body=LocalizedText(
         en="{name} cancelled your leave: {dates}. The days are back in your balance.",
-        ms="{name} membatalkan cuti anda: {dates}. Harinya dikembalikan ke baki anda.",
-        zh="{name} 已取消您的假期：{dates}。天数已退回。",
+        ms="{name} membatalkan cuti anda: {dates}. Hari cuti dikembalikan ke baki anda.",
+        zh="{name} 取消了您的假期：{dates}。天数已退回。",
     ),
 )
 RECOUNTED = Message(
@@ -83,7 +85,7 @@ RECOUNTED = Message(
     ),
 )
 
-DATE_RANGE = LocalizedText(en="{start} – {end}", ms="{start} – {end}", zh="{start}至{end}")
+DATE_RANGE = LocalizedText(en="{start} – {end}", ms="{start} – {end}", zh="{start} 至 {end}")
 
 
 def localize_dates(leave_request: LeaveRequest) -> LocalizedText:

@@ -8,7 +8,9 @@ from rakan.leave.selectors import list_employee_ids_on_leave
 from rakan.realtime.targets import TargetType
 
 REMINDER_TITLE = LocalizedText(
-    en="Leave request waiting", ms="Permohonan cuti menunggu", zh="请假申请待批准"
+    en="A leave request is still waiting",
+    ms="Permohonan cuti masih menunggu",
+    zh="请假申请仍待批准",
 )
 
 

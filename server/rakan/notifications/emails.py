@@ -12,7 +12,7 @@ EMAIL_BODY = LocalizedText(
     "notifications to your phone.",
     ms="{body}\n\nBuka Rakan untuk melihat butirannya. Anda menerima e-mel ini kerana Rakan tidak "
     "dapat menghantar notifikasi ke telefon anda.",
-    zh="{body}\n\n请打开 Rakan 查看详情。由于 Rakan 无法向您的手机发送通知，您收到了这封邮件。",
+    zh="{body}\n\n请打开 Rakan 查看详情。由于 Rakan 无法向您的手机发送通知，您收到了这封电邮。",
 )
 
 

@@ -23,7 +23,7 @@ from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
 NOTIFICATION_TITLE = LocalizedText(
-    en="Your payslip is ready", ms="Slip gaji anda sudah sedia", zh="您的薪水单已发布"
+    en="Your payslip is ready", ms="Slip gaji anda sudah tersedia", zh="您的薪水单已发布"
 )
 MONTH_PATTERNS = LocalizedText(en="F Y", ms="F Y", zh="Y年n月")
 INSERT_BATCH_SIZE = 1000

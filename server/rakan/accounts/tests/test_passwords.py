@@ -48,7 +48,7 @@ def test_the_emailed_link_sets_the_password(employee, request_reset, client):
 def test_the_reset_email_is_in_the_employees_language(request_reset):
     request_reset(EmployeeFactory(locale="ms").email)
 
-    assert mail.outbox[0].subject == "Tetapkan semula kata laluan Rakan anda"
+    assert mail.outbox[0].subject == "Set semula kata laluan Rakan anda"
 
 
 def test_an_unknown_email_is_accepted_and_sends_nothing(request_reset):

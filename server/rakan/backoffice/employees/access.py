@@ -30,7 +30,7 @@ MAX_PASSWORD_COUNT = 200
 
 ACCESS_CHANGED_TITLE = LocalizedText(
     en="HR changed your sign-in",
-    ms="HR telah menukar log masuk anda",
+    ms="HR telah menukar butiran log masuk anda",
     zh="人事部已更改您的登录资料",
 )
 ACCESS_CHANGED_BODY = LocalizedText(

@@ -240,5 +240,5 @@ def test_the_approver_is_notified_without_the_type_or_reason(client, manager, le
     post_application(client, leave_type, "2027-03-22", "2027-03-24", reason="Surgery")
 
     assert list(manager.notifications.values_list("title", "body")) == [
-        ("Leave request", "Nur Aisyah Rahman asks for leave: 22 Mar – 24 Mar.")
+        ("Leave request", "Nur Aisyah Rahman asked for leave: 22 Mar – 24 Mar.")
     ]
