@@ -3,6 +3,8 @@
 import os
 from pathlib import Path
 
+import structlog
+
 DATA_DIRECTORY = Path(__file__).resolve().parents[2] / ".data"
 
 os.environ.setdefault("SECRET_KEY", "development-only-secret-key-that-is-never-deployed")
@@ -28,6 +30,14 @@ INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 # The browser preview runs on another port than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+
+# Readable logs with whole exception messages, and no line for a request that succeeds.
+LOGGING["formatters"]["structured"]["processors"] = [
+    structlog.stdlib.add_log_level,
+    structlog.stdlib.ProcessorFormatter.remove_processors_meta,
+    structlog.dev.ConsoleRenderer(colors=False, exception_formatter=structlog.dev.plain_traceback),
+]
+LOGGING["loggers"]["django_structlog"]["level"] = "WARNING"
 
 STATIC_ROOT = ""
 WHITENOISE_USE_FINDERS = True
