@@ -16,6 +16,7 @@ import psutil
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 WAIT_TIMEOUT_SECONDS = 120
+STOP_TIMEOUT_SECONDS = 15
 POLL_INTERVAL_SECONDS = 0.2
 
 
@@ -60,6 +61,7 @@ class Service:
                 cwd=self.working_directory,
                 env=self.environment,
                 user=self.user.pw_uid if self.user else None,
+                group=self.user.pw_gid if self.user else None,
                 stdin=subprocess.DEVNULL,
                 stdout=log,
                 stderr=log,
@@ -93,9 +95,15 @@ class Service:
         self.process.wait()
         psutil.wait_procs(processes[1:], timeout=5)
 
+    def stop(self) -> None:
+        self.process.terminate()
+        with suppress(subprocess.TimeoutExpired):
+            self.process.wait(STOP_TIMEOUT_SECONDS)
+        self.kill()
+
     def __enter__(self) -> Self:
         self.start()
         return self
 
     def __exit__(self, *exception_details: object) -> None:
-        self.kill()
+        self.stop()
