@@ -4,6 +4,7 @@ import io
 import struct
 from dataclasses import dataclass
 
+from django.core.files import File
 from PIL import Image, ImageOps, UnidentifiedImageError
 
 from rakan.core.errors import InvalidInputError
@@ -49,10 +50,10 @@ def convert_to_bitmap(image: Image.Image) -> Image.Image:
     return bitmap
 
 
-def decode_image(content: bytes) -> DecodedImage | None:
-    """Return None when `content` is not in one of SUPPORTED_FORMATS."""
+def decode_image(file: "File[bytes]") -> DecodedImage | None:
+    """Return None when `file` is not in one of SUPPORTED_FORMATS."""
     try:
-        image = Image.open(io.BytesIO(content), formats=SUPPORTED_FORMATS)
+        image = Image.open(file, formats=SUPPORTED_FORMATS)
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise create_image_too_large_error()
         return DecodedImage(is_gif=image.format == "GIF", bitmap=convert_to_bitmap(image))

@@ -1,8 +1,14 @@
-"""Detects an upload's type from its content and produces the bytes to store."""
+"""Detects an upload's type from its content and produces the file to store.
+
+An upload can be 25 MB, so nothing here reads all of it into memory.
+"""
 
 import mimetypes
 from dataclasses import dataclass
 from pathlib import PurePosixPath
+
+from django.core.files import File
+from django.core.files.base import ContentFile
 
 from rakan.core.errors import InvalidInputError
 from rakan.media.images import (
@@ -28,6 +34,7 @@ PDF_TRAILER = b"%%EOF"
 PDF_MARKER_RANGE_BYTES = 1024
 GIF_TRAILER = b";"
 PADDING_BYTES = b"\0 \r\n"
+MAX_PADDING_BYTES = 1024 * 1024
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -35,7 +42,7 @@ class ProcessedFile:
     kind: FileKind
     name: str
     content_type: str
-    content: bytes
+    content: "File[bytes]"
     thumbnail: bytes | None = None
     width: int | None = None
     height: int | None = None
@@ -47,39 +54,44 @@ def split_file_name(name: str) -> tuple[str, str]:
     return path.stem.strip()[:MAX_STEM_LENGTH] or "file", path.suffix.lower()[:MAX_EXTENSION_LENGTH]
 
 
-def process_image(image: DecodedImage, *, content: bytes, stem: str) -> ProcessedFile:
-    if image.is_gif and not content.rstrip(PADDING_BYTES).endswith(GIF_TRAILER):
+def read_unpadded_end(file: "File[bytes]") -> bytes:
+    file.seek(max(0, file.size - MAX_PADDING_BYTES))
+    return bytes(file.read()).rstrip(PADDING_BYTES)
+
+
+def process_image(image: DecodedImage, *, content: "File[bytes]", stem: str) -> ProcessedFile:
+    if image.is_gif and not read_unpadded_end(content).endswith(GIF_TRAILER):
         raise create_damaged_file_error()
     return ProcessedFile(
         kind=FileKind.GIF if image.is_gif else FileKind.PHOTO,
         name=f"{stem}.gif" if image.is_gif else f"{stem}.jpg",
         content_type="image/gif" if image.is_gif else "image/jpeg",
-        content=content if image.is_gif else encode_jpeg(image.bitmap),
+        content=content if image.is_gif else ContentFile(encode_jpeg(image.bitmap)),
         thumbnail=encode_thumbnail(image.bitmap),
         width=image.bitmap.width,
         height=image.bitmap.height,
     )
 
 
-def is_pdf(content: bytes, *, extension: str) -> bool:
+def is_pdf(content: "File[bytes]", *, extension: str) -> bool:
+    content.seek(0)
+    start: bytes = content.read(PDF_MARKER_RANGE_BYTES)
     # An archive that holds a PDF can also have the signature near its start.
-    return content.startswith(PDF_SIGNATURE) or (
-        extension == ".pdf" and PDF_SIGNATURE in content[:PDF_MARKER_RANGE_BYTES]
-    )
+    return start.startswith(PDF_SIGNATURE) or (extension == ".pdf" and PDF_SIGNATURE in start)
 
 
-def process_pdf(content: bytes, *, stem: str) -> ProcessedFile:
-    if PDF_TRAILER not in content.rstrip(PADDING_BYTES)[-PDF_MARKER_RANGE_BYTES:]:
+def process_pdf(content: "File[bytes]", *, stem: str) -> ProcessedFile:
+    if PDF_TRAILER not in read_unpadded_end(content)[-PDF_MARKER_RANGE_BYTES:]:
         raise create_damaged_file_error()
     return ProcessedFile(
         kind=FileKind.PDF, name=f"{stem}.pdf", content_type="application/pdf", content=content
     )
 
 
-def process_file(content: bytes, *, name: str) -> ProcessedFile:
-    if not content:
+def process_file(content: "File[bytes]") -> ProcessedFile:
+    if not content.size:
         raise InvalidInputError("file_empty", "The file is empty")
-    stem, extension = split_file_name(name)
+    stem, extension = split_file_name(content.name or "")
     if image := decode_image(content):
         return process_image(image, content=content, stem=stem)
     if is_pdf(content, extension=extension):

@@ -19,25 +19,30 @@ def create_file_too_large_error() -> TooLargeError:
     return TooLargeError("file_too_large", f"The file exceeds {MAX_FILE_MEGABYTES} MB")
 
 
+def compute_sha256(file: "File[bytes]") -> str:
+    digest = hashlib.sha256()
+    for chunk in file.chunks():
+        digest.update(chunk)
+    return digest.hexdigest()
+
+
 def store_file(*, uploader: Employee, file: "File[bytes]") -> MediaFile:
     """Check and store `file`. Only `uploader` can read it until `attach_files` gives it a purpose."""
     if file.size > MAX_FILE_BYTES:
         raise create_file_too_large_error()
-    file.seek(0)
-    content = file.read()
-    processed_file = process_file(content, name=file.name or "")
+    processed_file = process_file(file)
     media_file = MediaFile(
         uploader=uploader,
         kind=processed_file.kind,
         name=processed_file.name,
         content_type=processed_file.content_type,
-        size_bytes=len(processed_file.content),
-        sha256=hashlib.sha256(content).hexdigest(),
+        size_bytes=processed_file.content.size,
+        sha256=compute_sha256(file),
         width=processed_file.width,
         height=processed_file.height,
     )
     # The storage path holds no user input.
-    media_file.content = ContentFile(processed_file.content, name=media_file.id.hex)
+    media_file.content = File(processed_file.content, name=media_file.id.hex)
     if processed_file.thumbnail:
         media_file.thumbnail = ContentFile(processed_file.thumbnail, name=media_file.id.hex)
     media_file.save()

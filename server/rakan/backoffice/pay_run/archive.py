@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from pathlib import PurePosixPath
 
 from django.core.files import File
+from django.core.files.base import ContentFile
 
 from rakan.backoffice.imports.tables import MEGABYTE
 from rakan.core.errors import InvalidInputError, TooLargeError
@@ -61,7 +62,7 @@ def read_pdf(archive: zipfile.ZipFile, member: zipfile.ZipInfo) -> tuple[str, by
         # The explicit size bounds the decompression when the ZIP understates it.
         content = member_file.read(MAX_PDF_SIZE + 1)
     try:
-        is_pdf = process_file(content, name=name).kind == FileKind.PDF
+        is_pdf = process_file(ContentFile(content, name=name)).kind == FileKind.PDF
     except InvalidInputError:
         is_pdf = False
     if not is_pdf:
