@@ -1,6 +1,8 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { sizes, useTheme } from '@/theme';
 
 import { Icon } from '../Icon';
@@ -44,4 +46,14 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       )}
     </View>
   );
+}
+
+type DebouncedSearchFieldProps = { label: string; onSearch: (text: string) => void };
+
+/** Holds its own text and reports it after a pause, so that a keystroke re-renders no list. */
+export function DebouncedSearchField({ label, onSearch }: DebouncedSearchFieldProps) {
+  const [text, setText] = useState('');
+  const searchText = useDebouncedValue(text.trim());
+  useEffect(() => onSearch(searchText), [onSearch, searchText]);
+  return <SearchField label={label} value={text} onChangeText={setText} />;
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardSegment } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { SearchField } from '@/components/form/SearchField';
+import { DebouncedSearchField } from '@/components/form/SearchField';
 import { PeriodSwitcher } from '@/components/PeriodSwitcher';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -31,9 +31,7 @@ import { TeamMemberRow } from './TeamMemberRow';
 const MIN_SEARCHABLE_MEMBER_COUNT = 12;
 
 function matchesSearch({ employee }: TeamMember, searchText: string): boolean {
-  return `${employee.name} ${employee.dept}`
-    .toLowerCase()
-    .includes(searchText.trim().toLowerCase());
+  return `${employee.name} ${employee.dept}`.toLowerCase().includes(searchText.toLowerCase());
 }
 
 export function TeamScreen() {
@@ -94,11 +92,7 @@ export function TeamScreen() {
         />
       )}
       {members.length >= MIN_SEARCHABLE_MEMBER_COUNT && (
-        <SearchField
-          label={t('attendance.team.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <DebouncedSearchField label={t('attendance.team.search')} onSearch={setSearchText} />
       )}
     </Column>
   );
