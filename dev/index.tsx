@@ -36,8 +36,14 @@ function exposeLocaleSwitch({ store }: AppServices): void {
   globalThis.switchLocale = (locale) => store.dispatch(updateSessionEmployee({ locale }));
 }
 
-// On a phone a multiline input starts at one line and grows with its text.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+// On a phone a multiline input grows with its text, and a switch keeps `thumbColor` while on.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  `<style>
+    textarea { field-sizing: content }
+    div:has(+ input[role='switch']) { background-color: white !important }
+  </style>`,
+);
 
 const styles = StyleSheet.create({
   phone: { flex: 1, width: '100%', maxWidth: 480, marginHorizontal: 'auto' },
