@@ -138,6 +138,27 @@ test('HR goes from an empty database to the month’s timesheet', async ({ page,
   });
 });
 
+test('a one-time password from a bulk action makes its owner choose a password', async ({
+  page,
+  openPhone,
+}) => {
+  await signInAsFirstAdmin(page);
+  await previewImport(page, 'Employees', [
+    'employee_number,name,email,dept',
+    '7,Kumar Raman,kumar@example.com,Warehouse',
+  ]);
+  await clickButton(page, 'Import 1 row');
+  await page.getByRole('row', { name: 'Kumar Raman' }).getByRole('checkbox').check();
+  await page.locator('select[name=action]').selectOption('Issue one-time passwords');
+  await clickButton(page, 'Run');
+  await clickButton(page, 'Issue passwords');
+  const password = await page.getByRole('code').innerText();
+
+  const phone = await openPhone({ email: 'kumar@example.com', password });
+
+  await expect(phone.getByLabel('New password', { exact: true })).toBeVisible();
+});
+
 test('a slow download shows progress until the file arrives', async ({ page }) => {
   await signInAsFirstAdmin(page);
   await openFromSidebar(page, 'Timesheet');
