@@ -37,7 +37,7 @@ class EmployeeHistory(HistoricalRecords):
     ) -> None:
         update_fields = kwargs.get("update_fields")
         if not update_fields or not update_fields.issubset(self.excluded_fields):
-            super().post_save(instance, created, using, **kwargs)
+            HistoricalRecords.post_save(self, instance, created, using, **kwargs)
 
 
 class EmployeeManager(BaseUserManager["Employee"]):
