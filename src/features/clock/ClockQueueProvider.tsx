@@ -8,7 +8,7 @@ import {
   getDailyLogQueryKey,
 } from '@/services/generated/@tanstack/react-query.gen';
 import type { ClockEvent, DailyLog, Home } from '@/services/generated/types.gen';
-import { invalidateTags } from '@/services/queryClient';
+import { hasTag, invalidateTags } from '@/services/queryClient';
 
 import { ClockQueue } from './ClockQueue';
 import { applyClockEvents } from './clockState';
@@ -40,6 +40,15 @@ function addEventToCache(queryClient: QueryClient, event: ClockEvent): void {
   );
 }
 
+async function refetchAttendance(queryClient: QueryClient): Promise<void> {
+  // Invalidation does not restart a query's first request, whose response may predate the event.
+  await queryClient.cancelQueries({
+    predicate: ({ queryKey, state }) =>
+      state.data === undefined && hasTag(queryKey, ATTENDANCE_TAGS),
+  });
+  await invalidateTags(queryClient, ATTENDANCE_TAGS);
+}
+
 /** Runs the signed-in employee's queue: at sign-in, on reconnect and in the foreground. */
 export function ClockQueueProvider({ children }: { children: ReactNode }) {
   const { store, flushStore, queryClient } = useServices();
@@ -55,9 +64,9 @@ export function ClockQueueProvider({ children }: { children: ReactNode }) {
         onStored(event) {
           addEventToCache(queryClient, event);
           setLastStoredEvent(event);
-          void invalidateTags(queryClient, ATTENDANCE_TAGS);
+          void refetchAttendance(queryClient);
         },
-        onRefused: () => void invalidateTags(queryClient, ATTENDANCE_TAGS),
+        onRefused: () => void refetchAttendance(queryClient),
       }),
   );
 

@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
 import type { ClockEvent } from '@/services/generated/types.gen';
+import { HOUR_MS } from '@/utils/dates';
 
 import { useClockQueue } from './ClockQueueProvider';
 import type { ClockFlow } from './useClockFlow';
 import { useLocalClockEvents } from './useLocalClockEvents';
+
+/** The app can stay in memory overnight, and yesterday's "Clocked in" would read as today's. */
+const RESULT_DURATION_MS = HOUR_MS;
 
 function StoredEventNotice({ event, onDismiss }: { event: ClockEvent; onDismiss: () => void }) {
   const { t } = useTranslation();
@@ -50,14 +55,17 @@ export function ClockResult({ flow }: { flow: ClockFlow }) {
   const { lastStoredEvent } = useClockQueue();
   const { queuedEvents } = useLocalClockEvents();
   const lastQueuedEvent = queuedEvents.at(-1);
+  const nowMs = useNow();
+  const { savedEvent } = flow;
+  const isRecent = savedEvent !== null && nowMs - savedEvent.tapTimeMs < RESULT_DURATION_MS;
 
-  if (lastStoredEvent && lastStoredEvent.id === flow.savedEvent?.id) {
+  if (isRecent && lastStoredEvent?.id === savedEvent.id) {
     return <StoredEventNotice event={lastStoredEvent} onDismiss={flow.dismissResult} />;
   }
   // While locating, the newest event's write to the phone is not confirmed yet.
   if (!lastQueuedEvent || flow.step?.name === 'locating') return null;
 
-  const isSending = flow.savedEvent?.isSending ?? false;
+  const isSending = savedEvent?.isSending ?? false;
   return (
     <Notice
       isAlert={!isSending}

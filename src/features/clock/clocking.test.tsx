@@ -1,9 +1,11 @@
 import type { DevSettings } from '@dev/controls';
+import { focusManager } from '@tanstack/react-query';
 import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { DAY_SHIFT, OPEN_WORK_SESSION, STORED_CLOCK_IN } from '@testing/clock';
-import { createAttendanceSummary } from '@testing/fixtures';
+import { createAttendanceSummary, createHome } from '@testing/fixtures';
+import { isRerenderedBy, pressButton } from '@testing/interactions';
 import { launchSignedInApp, restartApp } from '@testing/renderApp';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { AttendanceSummary, ClockEvent } from '@/services/generated/types.gen';
 
@@ -28,11 +30,6 @@ function mockClockEndpoint(overrides: Partial<ClockEvent> = {}) {
     id: (body as ClockEvent).id,
     ...overrides,
   }));
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -64,6 +61,18 @@ describe('the result banner', () => {
     ).toBeOnTheScreen();
   });
 
+  it('is gone when the app returns to the foreground the next day', async () => {
+    mockClockEndpoint();
+    await launchAt('16 08:56:00');
+    await pressButton('Clock In');
+    await screen.findByText('Clocked in at 08:56');
+
+    jest.setSystemTime(new Date('2027-03-17T08:50:00+08:00'));
+    await act(async () => focusManager.onFocus());
+
+    expect(screen.queryByText('Clocked in at 08:56')).toBeNull();
+  });
+
   it('names a refusal', async () => {
     mockEndpoint('post', '/clock-events', refuseWith(409, 'already_clocked_in'));
     await launchAt('16 08:56:00');
@@ -83,6 +92,39 @@ it('stays clocked in when the refresh after the event fails', async () => {
   await screen.findByText('Clocked in at 08:56');
 
   expect(screen.getByRole('button', { name: 'Clock Out' })).toBeOnTheScreen();
+});
+
+it('stays clocked in when the first GET /home is older than a queued event', async () => {
+  await launchAt('16 08:56:00', {}, { isOnline: false });
+  await pressButton('Clock In');
+  await screen.findByText('It will be sent when you have a connection.');
+  mockClockEndpoint();
+  let releaseFirstResponse = () => {};
+  const firstResponse = new Promise((resolve) => (releaseFirstResponse = () => resolve(null)));
+  let homeRequestCount = 0;
+  mockEndpoint('get', '/home', async () => {
+    homeRequestCount += 1;
+    if (homeRequestCount === 1) return firstResponse.then(() => createHome());
+    const attendance = createAttendanceSummary({ openWorkSession: OPEN_WORK_SESSION });
+    return createHome({ attendance });
+  });
+
+  const { services } = await restartApp();
+  await waitFor(() => expect(services.store.getState().clockQueue.events).toEqual([]));
+  releaseFirstResponse();
+
+  expect(await screen.findByText('Since 08:56 · On time')).toBeOnTheScreen();
+});
+
+it('re-renders only the timer each second', async () => {
+  await launchAt('16 09:00:00', { openWorkSession: OPEN_WORK_SESSION });
+  const advanceOneSecond = () => act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceOneSecond();
+
+  expect({
+    timer: await isRerenderedBy(/^0:04:/, advanceOneSecond),
+    caption: await isRerenderedBy(/^Since 08:56/, advanceOneSecond),
+  }).toEqual({ timer: true, caption: false });
 });
 
 describe('location', () => {

@@ -25,8 +25,10 @@ export type ClockPrompt =
 
 type ClockStep = { name: ClockPrompt | 'checking' | 'locating'; type: ClockType };
 
+type SavedEvent = { id: string; tapTimeMs: number; isSending: boolean };
+
 /** Resolves to null when there is no fix within FIX_TIMEOUT_MS. */
-function getFixInTime(location: LocationService): Promise<LocationFix | null> {
+function getFixWithTimeout(location: LocationService): Promise<LocationFix | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     void location
@@ -42,7 +44,7 @@ export function useClockFlow(state: ClockState) {
   const { getCompanyDate } = useFormatters();
   const { queue } = useClockQueue();
   const [step, setStep] = useState<ClockStep | null>(null);
-  const [savedEvent, setSavedEvent] = useState<{ id: string; isSending: boolean } | null>(null);
+  const [savedEvent, setSavedEvent] = useState<SavedEvent | null>(null);
 
   function getBusinessDate(type: ClockType, timeMs: number): string {
     const workPeriod =
@@ -59,7 +61,7 @@ export function useClockFlow(state: ClockState) {
     // Taken before the fix, so that a slow GPS makes nobody late.
     const tapTimeMs = Date.now();
     setStep({ name: 'locating', type });
-    const fix = await getFixInTime(location);
+    const fix = await getFixWithTimeout(location);
     if (!fix) return reportFailure('noFix', type);
 
     const id = system.createUuid();
@@ -75,9 +77,9 @@ export function useClockFlow(state: ClockState) {
 
     haptics.play('success');
     setStep(null);
-    setSavedEvent({ id, isSending: true });
+    setSavedEvent({ id, tapTimeMs, isSending: true });
     await queue.sync();
-    setSavedEvent((event) => (event?.id === id ? { id, isSending: false } : event));
+    setSavedEvent((event) => (event?.id === id ? { ...event, isSending: false } : event));
   }
 
   async function requestAccess(type: ClockType): Promise<void> {
