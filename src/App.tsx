@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -49,6 +49,8 @@ function AppProviders({ apiUrl, device, onLaunch }: AppProps) {
         <QueryClientProvider client={services.queryClient}>
           <PreferencesProvider>
             <ErrorBoundary
+              // A cached response that causes the crash would cause it again, also after a restart.
+              onReset={() => onlineManager.isOnline() && services.queryClient.removeQueries()}
               fallbackRender={({ resetErrorBoundary }) => (
                 <CrashScreen onRetry={resetErrorBoundary} />
               )}

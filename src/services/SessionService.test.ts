@@ -142,6 +142,16 @@ describe('signing out', () => {
     expect(await readAccountValue('draft')).toBeNull();
   });
 
+  it('finishes a failed cleanup at the next sign-in', async () => {
+    const { session, store, device } = await launchSignedIn();
+    jest.spyOn(device.files, 'clearAll').mockRejectedValueOnce(new Error('File in use'));
+    await catchError(session.signOut());
+
+    await session.signIn({ email: 'aisyah@example.com', password: 'password' });
+
+    expect(store.getState().session.status).toBe('signedIn');
+  });
+
   it('clears the biometric setting', async () => {
     const { session, store } = await launchSignedIn();
     store.dispatch(setBiometricsEnabled(true));

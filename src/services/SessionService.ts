@@ -56,7 +56,7 @@ export class SessionService {
   async signIn(body: CredentialsRequest): Promise<void> {
     const { store, flushStore, secureStorage } = this.options;
     const { employee, ...tokenPair } = (await signIn({ body, axios: this.anonymousHttp })).data;
-    await this.pendingCleanup;
+    await this.pendingCleanup.catch(() => this.clearStoredData());
     const lockedEmployee = store.getState().session.employee;
     if (lockedEmployee) await this.queueRevocation();
     if (lockedEmployee && lockedEmployee.id !== employee.id) await this.end({ hasExpired: false });

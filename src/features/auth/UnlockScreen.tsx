@@ -62,6 +62,7 @@ export function UnlockScreen() {
         <Button
           variant="secondary"
           label={t('auth.biometrics.usePassword')}
+          requiresNetwork
           onPress={requirePassword}
         />
       </ScrollContent>

@@ -1,5 +1,6 @@
 import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { createEmployee, createHome } from '@testing/fixtures';
+import { pressButton } from '@testing/interactions';
 import { launchApp, launchSignedInApp, restartApp } from '@testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -15,11 +16,6 @@ async function submitCredentials() {
   fireEvent.changeText(await screen.findByLabelText('Work e-mail'), 'aisyah@example.com');
   fireEvent.changeText(screen.getByLabelText('Password'), 'secret');
   await pressButton('Sign in');
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(() => fireEvent.press(button));
 }
 
 const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
@@ -101,6 +97,12 @@ describe('biometric unlock', () => {
     await screen.findByText('Not recognised. 2 tries left.');
 
     expect(services.session.credentials).toBeNull();
+  });
+
+  it('does not offer the password offline, where it cannot be checked', async () => {
+    await restartApp({ settings: { biometricResult: 'cancelled', isOnline: false } });
+
+    expect(await screen.findByRole('button', { name: 'Use password' })).toBeDisabled();
   });
 
   it('falls back to the password after 3 failures', async () => {
