@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -13,13 +14,17 @@ type ListRowProps = {
   leading?: ReactNode;
   /** Replaces the chevron of a row that has `onPress`. */
   trailing?: ReactNode;
+  /** A Chip, in place of `trailing`. In a narrow window it moves below the texts. */
+  status?: ReactNode;
   titleVariant?: 'body' | 'bodyStrong' | 'button';
   titleTone?: Tone;
   onPress?: () => void;
 };
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, leading, trailing, titleVariant = 'bodyStrong', onPress } = props;
+  const { title, subtitle, leading, status, titleVariant = 'bodyStrong', onPress } = props;
+  const isNarrow = useIsNarrowWindow();
+  const trailing = isNarrow ? props.trailing : (status ?? props.trailing);
   const content = (
     <>
       {leading}
@@ -32,6 +37,7 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </AppText>
         ) : null}
+        {isNarrow && status ? <View style={styles.status}>{status}</View> : null}
       </View>
       {trailing === undefined ? (
         onPress && <Icon name="chevron-forward" size={18} color="muted" />
@@ -74,6 +80,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
+  status: { alignItems: 'flex-start', paddingTop: spacing.xs },
   detailRow: { minHeight: 46, alignItems: 'flex-start' },
   detailLabel: { maxWidth: '55%' },
 });

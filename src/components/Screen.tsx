@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStyles, sizes, spacing } from '@/theme';
 
@@ -15,7 +16,7 @@ import { Column, Row } from './Stack';
 import { useRefreshControl } from './useRefreshControl';
 
 /** A title of this length no longer fits on one line between two buttons. */
-const LONG_TITLE_LENGTH = 18;
+const LONG_TITLE_LENGTHS = { regular: 18, narrow: 13 };
 
 export type ScreenProps = {
   /** A string is set as the heading. Without a title the screen has no header. */
@@ -42,6 +43,7 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const longTitleLength = LONG_TITLE_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
@@ -55,7 +57,7 @@ export function Screen(props: ScreenProps) {
                 role="heading"
                 variant="title"
                 numberOfLines={2}
-                style={title.length >= LONG_TITLE_LENGTH && styles.longTitle}
+                style={title.length >= longTitleLength && styles.longTitle}
               >
                 {title}
               </AppText>

@@ -7,8 +7,9 @@ import { useServices } from './useServices';
 /**
  * A JSON value that survives a restart and is removed at sign-out, such as a form's draft.
  * `value` is undefined until it has been read, and null when nothing is stored.
+ * Without `rerendersOnChange`, only the first read re-renders the caller.
  */
-export function useStoredState<Value>(name: string) {
+export function useStoredState<Value>(name: string, { rerendersOnChange = true } = {}) {
   const { session } = useServices();
   const queryClient = useQueryClient();
   const queryKey = [{ storedState: name }];
@@ -17,6 +18,7 @@ export function useStoredState<Value>(name: string) {
     queryFn: () => readAccountValue<Value>(name),
     networkMode: 'always',
     staleTime: 'static',
+    notifyOnChangeProps: rerendersOnChange ? undefined : ['status'],
     meta: { persist: false },
   });
 

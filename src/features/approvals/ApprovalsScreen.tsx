@@ -24,7 +24,7 @@ export function ApprovalsScreen({ route }: StaticScreenProps<{ tab?: Tab } | und
   };
 
   // The tab is fixed once the counts are current, so that it does not change under the user.
-  const [chosenTab, setChosenTab] = useState(route.params?.tab);
+  const [chosenTab, setChosenTab] = useState(TABS.find((name) => name === route.params?.tab));
   const tab = chosenTab ?? TABS.find((name) => waitingCounts[name] > 0) ?? 'leave';
   if (!chosenTab && home && !isFetching) setChosenTab(tab);
 

@@ -1,7 +1,8 @@
 import { createPage, failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { createEmployee } from '@testing/fixtures';
+import { isRerenderedBy, pressButton, pressControl, typeText } from '@testing/interactions';
 import { launchSignedInApp, restartApp } from '@testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import type { Claim, Company } from '@/services/generated/types.gen';
@@ -47,11 +48,6 @@ function createClaim(overrides: Partial<Claim> = {}): Claim {
   };
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(() => fireEvent.press(control));
-}
-
 describe('the claim form', () => {
   async function openMileageForm(draft = createClaim({ status: 'draft' })) {
     mockEndpoint('get', '/company', COMPANY);
@@ -60,8 +56,8 @@ describe('the claim form', () => {
     mockEndpoint('post', '/claims', () => HttpResponse.json(draft, { status: 201 }));
     mockEndpoint('patch', '/claims/:id', draft);
     await launchSignedInApp({ path: 'claims/new' });
-    await pressControl('Mileage', 'tab');
-    await pressControl('HQ → Seremban · 125 km');
+    await pressControl('tab', 'Mileage');
+    await pressButton('HQ → Seremban · 125 km');
   }
 
   it('fills in a recent trip with one tap', async () => {
@@ -71,11 +67,20 @@ describe('the claim form', () => {
     expect(await screen.findByText('75.00 MYR')).toBeOnTheScreen();
   });
 
+  it('re-renders no recent trip for a keystroke', async () => {
+    await openMileageForm();
+    await typeText('Purpose', 'Audi');
+
+    const typeNextLetter = () => typeText('Purpose', 'Audit');
+
+    expect(await isRerenderedBy('HQ → Seremban · 125 km', typeNextLetter)).toBe(false);
+  });
+
   it('says what an expense lacks', async () => {
     mockEndpoint('get', '/company', COMPANY);
     await launchSignedInApp({ path: 'claims/new' });
 
-    await pressControl('Submit');
+    await pressButton('Submit');
 
     expect(screen.getByText('Add at least one receipt.')).toBeOnTheScreen();
     expect(await screen.findByText('Choose a category.')).toBeOnTheScreen();
@@ -83,11 +88,11 @@ describe('the claim form', () => {
 
   it('clears an error when its field is edited', async () => {
     await openMileageForm();
-    fireEvent.changeText(screen.getByLabelText('Distance'), '2,000.01');
-    await pressControl('Submit');
+    await typeText('Distance', '2,000.01');
+    await pressButton('Submit');
     await screen.findByText('A trip can be at most 2,000 km.');
 
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Distance'), '2,000'));
+    await typeText('Distance', '2,000');
 
     expect(screen.queryByText('A trip can be at most 2,000 km.')).toBeNull();
   });
@@ -100,7 +105,7 @@ describe('the claim form', () => {
       refuseWith(400, 'invalid', { date: ['future_date'] }),
     );
 
-    await pressControl('Submit');
+    await pressButton('Submit');
 
     expect(await screen.findByText('Choose today or an earlier date.')).toBeOnTheScreen();
   });
@@ -110,8 +115,8 @@ describe('the claim form', () => {
     await openMileageForm(createClaim({ status: 'draft', duplicateWarnings }));
     const submissions = mockEndpoint('post', '/claims/:id/submit', createClaim());
 
-    await pressControl('Submit');
-    await pressControl('Submit anyway');
+    await pressButton('Submit');
+    await pressButton('Submit anyway');
 
     expect(await screen.findByText('Claim submitted')).toBeOnTheScreen();
     expect(submissions).toHaveLength(1);
@@ -120,10 +125,10 @@ describe('the claim form', () => {
   it('opens the claim when an earlier submission had arrived', async () => {
     await openMileageForm();
     mockEndpoint('post', '/claims/:id/submit', failWithNetworkError);
-    await pressControl('Submit');
+    await pressButton('Submit');
     mockEndpoint('patch', '/claims/:id', refuseWith(409, 'claim_status_changed'));
 
-    await pressControl('Submit');
+    await pressButton('Submit');
 
     expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
   });
@@ -138,7 +143,7 @@ describe('the claim form', () => {
 
   it('starts empty after a claim was saved', async () => {
     await openMileageForm();
-    await pressControl('Save draft');
+    await pressButton('Save draft');
     await screen.findByText('Draft saved');
 
     await restartApp({ path: 'claims/new' });
@@ -148,8 +153,8 @@ describe('the claim form', () => {
 
   it('starts empty after the input was discarded', async () => {
     await openMileageForm();
-    await pressControl('Back');
-    await pressControl('Discard');
+    await pressButton('Back');
+    await pressButton('Discard');
 
     await restartApp({ path: 'claims/new' });
 
@@ -170,7 +175,7 @@ describe('a claim', () => {
     mockEndpoint('get', '/claims/claim-1', draft);
     await launchSignedInApp({ path: 'claims/claim-1' });
 
-    await pressControl('Submit');
+    await pressButton('Submit');
 
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   });
@@ -193,20 +198,20 @@ describe('reviewing claims', () => {
   });
 
   it('opens the next claim after a decision', async () => {
-    await pressControl(/Seremban/);
+    await pressButton(/Seremban/);
 
-    await pressControl('Approve');
+    await pressButton('Approve');
 
     expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
   });
 
   it('shows the current status when someone else decided first', async () => {
-    await pressControl(/Seremban/);
+    await pressButton(/Seremban/);
     await screen.findByText('1 of 2');
     mockEndpoint('post', '/claims/:id/approve', refuseWith(409, 'claim_status_changed'));
     mockEndpoint('get', '/claims/claim-1', createClaim({ status: 'rejected' }));
 
-    await pressControl('Approve');
+    await pressButton('Approve');
 
     expect(await screen.findByText('Rejected')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next request' })).toBeOnTheScreen();
@@ -214,11 +219,11 @@ describe('reviewing claims', () => {
 
   it('keeps the comment of a rejection that could not be sent', async () => {
     mockEndpoint('post', '/claims/:id/reject', failWithNetworkError);
-    await pressControl(/Seremban/);
-    await pressControl('Reject');
-    fireEvent.changeText(screen.getByLabelText('Comment'), 'Wrong date');
+    await pressButton(/Seremban/);
+    await pressButton('Reject');
+    await typeText('Comment', 'Wrong date');
 
-    await pressControl('Reject request');
+    await pressButton('Reject request');
 
     await screen.findByText(/Can’t reach Rakan/);
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Wrong date');
@@ -226,22 +231,38 @@ describe('reviewing claims', () => {
 
   it('approves the rest of a selection when one was already decided', async () => {
     mockEndpoint('post', '/claims/claim-1/approve', refuseWith(409, 'claim_status_changed'));
-    await pressControl('Select');
-    await pressControl('Select all');
+    await pressButton('Select');
+    await pressButton('Select all');
 
-    await pressControl('Approve (2)');
+    await pressButton('Approve (2)');
 
     expect(await screen.findByText('1 of 2 approved')).toBeOnTheScreen();
   });
 
   it('keeps unsent approvals selected', async () => {
     mockEndpoint('post', '/claims/claim-2/approve', failWithNetworkError);
-    await pressControl('Select');
-    await pressControl('Select all');
+    await pressButton('Select');
+    await pressButton('Select all');
 
-    await pressControl('Approve (2)');
+    await pressButton('Approve (2)');
 
     await screen.findByText('1 of 2 approved');
     expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Klang/);
   });
+});
+
+it('approves a claim with 3 taps from Home while leave waits too', async () => {
+  const claim = createClaim({ availableAction: 'decide' });
+  mockEndpoint('get', '/approvals/claims', createPage([claim]));
+  mockEndpoint('get', '/claims/claim-1', claim);
+  mockEndpoint('post', '/claims/:id/approve', claim);
+  await launchSignedInApp({
+    home: { ...MANAGER_HOME, leave: { balances: [], pendingApprovalCount: 1 } },
+  });
+
+  await pressButton(/^2\sclaims$/);
+  await pressButton(/Seremban/);
+  await pressButton('Approve');
+
+  expect(await screen.findByText('Approved for Nur Aisyah Rahman')).toBeOnTheScreen();
 });

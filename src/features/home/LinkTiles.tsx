@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CountBadge } from '@/components/CountBadge';
@@ -8,12 +8,10 @@ import { IconTile } from '@/components/IconTile';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLabelWithCount } from '@/hooks/useLabelWithCount';
 import type { en } from '@/i18n/en';
 import { createStyles, radius, spacing, type Tone } from '@/theme';
-
-/** The narrowest window, in points of unscaled text, in which three labels fit side by side. */
-const MIN_THREE_COLUMN_WIDTH = 360;
 
 export type Link = {
   route: keyof typeof en.home.links;
@@ -26,8 +24,7 @@ function LinkTile({ link, onPress }: { link: Link; onPress: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`home.links.${link.route}`);
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '30%' : '45%';
+  const flexBasis = useIsNarrowWindow() ? '45%' : '30%';
   const badgeCount = link.badgeCount ?? 0;
   return (
     <Touchable

@@ -1,10 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { Pill } from '@/components/Pills';
+import { Row } from '@/components/Stack';
 import type { Home } from '@/services/generated/types.gen';
+import { spacing } from '@/theme';
+
+type WaitingKind = { kind: 'leave' | 'claims' | 'corrections'; count: number };
+
+function listWaitingKinds({ leave, claims, attendance }: Home): WaitingKind[] {
+  const kinds: WaitingKind[] = [
+    { kind: 'leave', count: leave.pendingApprovalCount },
+    { kind: 'claims', count: claims.waitingCount },
+    { kind: 'corrections', count: attendance.pendingCorrectionCount },
+  ];
+  return kinds.filter(({ count }) => count > 0);
+}
+
+/** With several kinds, each has a shortcut, so that any first approval takes three taps. */
+function WaitingApprovals({ kinds }: { kinds: WaitingKind[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [firstKind] = kinds;
+  if (!firstKind) return null;
+
+  const describeKind = ({ kind, count }: WaitingKind) => t(`home.waiting.${kind}`, { count });
+
+  function openKind({ kind }: WaitingKind) {
+    if (kind === 'corrections') navigation.navigate('TeamReview');
+    else navigation.navigate('Approvals', { tab: kind });
+  }
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="checkmark-done-outline" tone="warning" />}
+        title={t('home.waiting.title', { count: kinds.reduce((sum, { count }) => sum + count, 0) })}
+        subtitle={kinds.length === 1 ? describeKind(firstKind) : undefined}
+        onPress={() => openKind(firstKind)}
+      />
+      {kinds.length > 1 && (
+        <Row wrap style={styles.shortcuts}>
+          {kinds.map((kind) => (
+            <Pill key={kind.kind} label={describeKind(kind)} onPress={() => openKind(kind)} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
 
 /** What waits for a manager or an admin. Draws nothing when there is none. */
 export function WaitingWork({ home }: { home: Home }) {
@@ -12,31 +60,12 @@ export function WaitingWork({ home }: { home: Home }) {
   const navigation = useNavigation();
   const { toReimburseCount } = home.claims;
   const { unreviewedEventCount } = home.attendance;
-  const waitingKinds = (
-    [
-      { kind: 'leave', count: home.leave.pendingApprovalCount },
-      { kind: 'claims', count: home.claims.waitingCount },
-      { kind: 'corrections', count: home.attendance.pendingCorrectionCount },
-    ] as const
-  ).filter(({ count }) => count > 0);
-  const waitingCount = waitingKinds.reduce((sum, { count }) => sum + count, 0);
-  const hasOnlyCorrections = waitingKinds[0]?.kind === 'corrections';
-  if (waitingCount + toReimburseCount + unreviewedEventCount === 0) return null;
+  const waitingKinds = listWaitingKinds(home);
+  if (waitingKinds.length + toReimburseCount + unreviewedEventCount === 0) return null;
 
   return (
     <RowCard>
-      {waitingCount > 0 && (
-        <ListRow
-          leading={<IconTile icon="checkmark-done-outline" tone="warning" />}
-          title={t('home.waiting.title', { count: waitingCount })}
-          subtitle={waitingKinds
-            .map(({ kind, count }) => t(`home.waiting.${kind}`, { count }))
-            .join(' · ')}
-          onPress={() =>
-            hasOnlyCorrections ? navigation.navigate('Team') : navigation.navigate('Approvals')
-          }
-        />
-      )}
+      {waitingKinds.length > 0 && <WaitingApprovals kinds={waitingKinds} />}
       {unreviewedEventCount > 0 && (
         <ListRow
           leading={<IconTile icon="flag-outline" tone="danger" />}
@@ -54,3 +83,12 @@ export function WaitingWork({ home }: { home: Home }) {
     </RowCard>
   );
 }
+
+const styles = StyleSheet.create({
+  shortcuts: {
+    columnGap: 6,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});

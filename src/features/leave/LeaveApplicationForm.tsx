@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
-import { TextField } from '@/components/form/TextField';
+import { FormTextField } from '@/components/form/TextField';
 import { useAttachments } from '@/components/media/useAttachments';
 import { Notice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
@@ -29,7 +30,8 @@ export function LeaveApplicationForm({ leaveTypes, defaultType, defaultDate }: F
   const { getErrorMessage } = useErrorMessages('leave');
   const [chosenTypeId, setChosenTypeId] = useState(defaultType.id);
   const [chosenPeriod, setChosenPeriod] = useState<LeavePeriod>();
-  const [reason, setReason] = useState('');
+  const { control, getValues } = useForm({ defaultValues: { reason: '' } });
+  const { isDirty: hasReason } = useFormState({ control });
   const attachments = useAttachments();
   const hasAttachment = attachments.items.length > 0;
 
@@ -49,9 +51,7 @@ export function LeaveApplicationForm({ leaveTypes, defaultType, defaultDate }: F
   return (
     <FormScreen
       title={t('leave.apply.title')}
-      hasUnsavedChanges={
-        !isSending && (chosenPeriod !== undefined || reason !== '' || hasAttachment)
-      }
+      hasUnsavedChanges={!isSending && (chosenPeriod !== undefined || hasReason || hasAttachment)}
       error={
         submission.error && preview.isAcceptable ? getErrorMessage(submission.error) : undefined
       }
@@ -72,7 +72,7 @@ export function LeaveApplicationForm({ leaveTypes, defaultType, defaultDate }: F
             requiresNetwork
             isBusy={isSending}
             isDisabled={!preview.isAcceptable || lacksAttachment}
-            onPress={() => submission.mutate({ ...selection, reason })}
+            onPress={() => submission.mutate({ ...selection, ...getValues() })}
           />
         </Column>
       }
@@ -88,10 +88,10 @@ export function LeaveApplicationForm({ leaveTypes, defaultType, defaultDate }: F
         allowsHalfDay={leaveType.allowHalfDay}
         onChange={setChosenPeriod}
       />
-      <TextField
+      <FormTextField
+        control={control}
+        name="reason"
         label={t('leave.apply.reason')}
-        value={reason}
-        onChangeText={setReason}
         maxLength={MAX_REASON_LENGTH}
         returnKeyType="done"
       />

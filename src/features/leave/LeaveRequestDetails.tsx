@@ -106,7 +106,7 @@ function TeamAbsences({ absences }: { absences: readonly TeamAbsence[] }) {
             title={absence.employee.name}
             subtitle={formatPeriod(absence)}
             leading={<Avatar person={absence.employee} />}
-            trailing={<LeaveStatusChip status={absence.status} />}
+            status={<LeaveStatusChip status={absence.status} />}
           />
         ))}
       </RowCard>

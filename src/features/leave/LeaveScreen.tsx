@@ -78,7 +78,7 @@ function RequestRow({ request }: { request: OwnLeaveRequest }) {
       leading={
         <DateTile date={request.start} caption="month" tone={getTypeTone(request.leaveType)} />
       }
-      trailing={<LeaveStatusChip status={request.status} />}
+      status={<LeaveStatusChip status={request.status} />}
       onPress={() => navigation.navigate('LeaveRequest', { id: request.id })}
     />
   );

@@ -7,8 +7,9 @@ import {
   createLeaveType,
   MANAGER,
 } from '@testing/leaveFixtures';
+import { isRerenderedBy, pressButton, pressControl, typeText } from '@testing/interactions';
 import { launchSignedInApp } from '@testing/renderApp';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { LeavePreview } from '@/services/generated/types.gen';
 
@@ -19,11 +20,6 @@ const LEAVE_TYPES = [
   createLeaveType('Compassionate', { allowHalfDay: false }),
   createLeaveType('Unpaid'),
 ];
-
-async function press(role: 'button' | 'radio', name: string | RegExp) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(() => fireEvent.press(control));
-}
 
 async function openApplication(preview: Partial<LeavePreview> = {}) {
   mockEndpoint('get', '/leave-requests/preview', createLeavePreview(preview));
@@ -45,7 +41,7 @@ describe('balances', () => {
     await screen.findByText('Compassionate');
     expect(screen.queryByText('Unpaid')).toBeNull();
 
-    await press('button', 'Show 1 more type');
+    await pressButton('Show 1 more type');
 
     expect(screen.getByText('Unpaid')).toBeOnTheScreen();
   });
@@ -55,13 +51,23 @@ describe('balances', () => {
     await screen.findByText('Compassionate');
     mockEndpoint('get', '/leave-balances', [createLeaveBalance({ taken: 9.5, pending: 2 })]);
 
-    await press('button', 'Previous');
+    await pressButton('Previous');
 
     expect(await screen.findByText('9.5 taken · 2 pending')).toBeOnTheScreen();
   });
 });
 
 describe('applying', () => {
+  it('re-renders no leave type for a keystroke', async () => {
+    await openApplication();
+    await screen.findByText('14 now, 13 after');
+    await typeText('Reason (optional)', 'Weddin');
+
+    const typeNextLetter = () => typeText('Reason (optional)', 'Wedding');
+
+    expect(await isRerenderedBy('Medical · 14', typeNextLetter)).toBe(false);
+  });
+
   it('shows the skipped holiday, the balance and the approver', async () => {
     const names = { en: 'Deepavali', ms: 'Deepavali', zh: '屠妖节' };
     await openApplication({ skippedHolidays: [{ id: 'holiday-1', date: '2027-03-23', names }] });
@@ -93,7 +99,7 @@ describe('applying', () => {
   it('blocks the submission until a required attachment is added', async () => {
     await openApplication();
 
-    await press('radio', /^Medical/);
+    await pressControl('radio', /^Medical/);
 
     expect(await screen.findByText('Attachment needed')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
@@ -103,9 +109,9 @@ describe('applying', () => {
     const requests = mockEndpoint('post', '/leave-requests', createLeaveRequest());
     await openApplication();
     fireEvent(await screen.findByLabelText('Half day'), 'valueChange', true);
-    await press('radio', /^Compassionate/);
+    await pressControl('radio', /^Compassionate/);
 
-    await press('button', 'Submit');
+    await pressButton('Submit');
 
     await screen.findByText('Leave request sent');
     expect(requests).toMatchObject([{ body: { leaveTypeId: 'compassionate', halfDay: 'none' } }]);
@@ -115,10 +121,10 @@ describe('applying', () => {
     const requests = mockEndpoint('post', '/leave-requests', failWithNetworkError);
     await openApplication();
     fireEvent.changeText(await screen.findByLabelText('Reason (optional)'), 'Wedding');
-    await press('button', 'Submit');
+    await pressButton('Submit');
     await screen.findByText(/Can’t reach Rakan/);
 
-    await press('button', 'Submit');
+    await pressButton('Submit');
 
     await waitFor(() => expect(requests).toHaveLength(2));
     expect(requests[0]?.body).toMatchObject({ id: expect.any(String), reason: 'Wedding' });
@@ -145,10 +151,10 @@ describe('a request', () => {
     mockEndpoint('get', PATH, createLeaveRequest());
     mockEndpoint('post', `${PATH}/cancel`, refuseWith(409, 'invalid_status'));
     await launchSignedInApp({ path: 'leave/request-1' });
-    await press('button', 'Cancel request');
+    await pressButton('Cancel request');
     mockEndpoint('get', PATH, createLeaveRequest({ status: 'approved' }));
 
-    await press('button', 'Yes, cancel it');
+    await pressButton('Yes, cancel it');
 
     expect(await screen.findByText('Approved')).toBeOnTheScreen();
     expect(screen.getByText(/no longer waiting/)).toBeOnTheScreen();

@@ -18,6 +18,7 @@ import { ExpenseFields } from './ExpenseFields';
 import {
   type ClaimFormValues,
   findErrorCodes,
+  findReceiptError,
   MAX_RECEIPT_COUNT,
   type SaveIntent,
 } from './formValues';
@@ -48,10 +49,7 @@ export function ClaimForm(props: ClaimFormProps) {
   const [initialInput] = useState(restoredInput ?? savedInput);
   // With `onChange`, editing a field clears the error that was set on it.
   const form = useForm({ defaultValues: initialInput.values, mode: 'onChange' });
-  const values = useWatch({
-    control: form.control,
-    compute: (current: ClaimFormValues) => current,
-  });
+  const kind = useWatch({ control: form.control, name: 'kind' });
   const { errors } = useFormState({ control: form.control });
   const attachments = useAttachments({ initialItems: initialInput.receipts });
   // A new object for each press of a button, so that each press checks the fields again.
@@ -59,13 +57,14 @@ export function ClaimForm(props: ClaimFormProps) {
     showsErrors ? { intent: 'submit' } : null,
   );
 
-  const input = { claimId: initialInput.claimId, values, receipts: attachments.items };
-  const unsavedInput = useUnsavedInput({ input, savedInput, isSaved: isEditing });
+  const { claimId } = initialInput;
+  const receipts = attachments.items;
+  const unsavedInput = useUnsavedInput({ form, claimId, receipts, savedInput, isSaved: isEditing });
   const onError = useFormErrors(form, 'claims');
-  const saving = useSaveClaim({ input, attachments, unsavedInput, isEditing, onError });
+  const saving = useSaveClaim({ claimId, attachments, unsavedInput, isEditing, onError });
 
   const findCodes = (intent: SaveIntent) =>
-    findErrorCodes(values, { intent, receiptCount: attachments.items.length });
+    findErrorCodes(form.getValues(), { intent, receiptCount: receipts.length });
 
   const showFieldErrors = useEffectEvent(() => {
     const { receiptUrls, ...fieldCodes } = attempt ? findCodes(attempt.intent) : {};
@@ -83,13 +82,14 @@ export function ClaimForm(props: ClaimFormProps) {
     if (Object.keys(findCodes(intent)).length === 0) saving.saveClaim({ intent });
   }
 
-  function changeKind(kind: ClaimFormValues['kind']) {
+  function changeKind(newKind: ClaimFormValues['kind']) {
     setAttempt(null);
-    form.setValue('kind', kind);
+    form.setValue('kind', newKind);
   }
 
-  const isExpense = values.kind === 'expense';
-  const receiptCode = attempt ? findCodes(attempt.intent).receiptUrls : undefined;
+  const isExpense = kind === 'expense';
+  const receiptCode =
+    attempt?.intent === 'submit' ? findReceiptError(kind, receipts.length) : undefined;
 
   /** The footer's message, because an invalid field may be scrolled out of view. */
   function summarizeErrors(): string | undefined {
@@ -152,8 +152,8 @@ export function ClaimForm(props: ClaimFormProps) {
       )}
       <SegmentedControl
         label={t('claims.fields.kind')}
-        choices={KINDS.map((kind) => ({ value: kind, label: t(`claims.kinds.${kind}`) }))}
-        value={values.kind}
+        choices={KINDS.map((value) => ({ value, label: t(`claims.kinds.${value}`) }))}
+        value={kind}
         onChange={changeKind}
       />
       {isExpense && receiptField}

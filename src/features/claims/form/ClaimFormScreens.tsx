@@ -16,7 +16,8 @@ import { useStoredInput } from './useUnsavedInput';
 
 /** Opens the form once the input kept on the phone has been read. */
 function RestoredClaimForm(props: Omit<ClaimFormProps, 'restoredInput' | 'onStartOver'>) {
-  const stored = useStoredInput(props.isEditing ? props.savedInput.claimId : null);
+  const savedId = props.isEditing ? props.savedInput.claimId : null;
+  const stored = useStoredInput(savedId, { rerendersOnChange: false });
   const [resetCount, setResetCount] = useState(0);
   if (stored.value === undefined) return <Screen title={props.title}>{null}</Screen>;
   return (

@@ -75,6 +75,9 @@ function findNumberError(text: string, rule: typeof AMOUNT_RULE): string | undef
 
 export const findDistanceError = (text: string) => findNumberError(text, DISTANCE_RULE);
 
+export const findReceiptError = (kind: Claim['kind'], receiptCount: number) =>
+  kind === 'expense' && receiptCount === 0 ? 'receipt_required' : undefined;
+
 const findBlankError = (text: string) => (text.trim() === '' ? 'required' : undefined);
 
 /** Returns the error code of each invalid field, in the order of the form. */
@@ -85,7 +88,7 @@ export function findErrorCodes(
   const codes: ErrorCodes =
     values.kind === 'expense'
       ? {
-          receiptUrls: receiptCount === 0 ? 'receipt_required' : undefined,
+          receiptUrls: findReceiptError(values.kind, receiptCount),
           amount: findNumberError(values.amount, AMOUNT_RULE),
           description: findBlankError(values.description),
           category: values.category ? undefined : 'category_required',

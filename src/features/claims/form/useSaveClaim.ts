@@ -14,10 +14,10 @@ import type { Claim, DuplicateWarning, NewClaimRequest } from '@/services/genera
 
 import { CLAIM_TAGS, useClaimCacheUpdate } from '../queries';
 import { convertValuesToRequest, type SaveIntent } from './formValues';
-import type { ClaimInput, useUnsavedInput } from './useUnsavedInput';
+import type { useUnsavedInput } from './useUnsavedInput';
 
 type SaveOptions = {
-  input: ClaimInput;
+  claimId: string;
   attachments: Attachments;
   unsavedInput: ReturnType<typeof useUnsavedInput>;
   /** Whether the form was opened from the claim's own screen. */
@@ -38,7 +38,7 @@ async function saveDraft(id: string, body: NewClaimRequest, isSaved: boolean): P
 
 /** Uploads the receipts, saves the draft and submits it. Any step can be retried safely. */
 export function useSaveClaim({
-  input,
+  claimId: id,
   attachments,
   unsavedInput,
   isEditing,
@@ -50,10 +50,10 @@ export function useSaveClaim({
   const updateCache = useClaimCacheUpdate();
   const invalidateQueries = useInvalidateTags(CLAIM_TAGS);
   const [duplicateWarnings, setDuplicateWarnings] = useState<DuplicateWarning[]>([]);
-  const id = input.claimId;
 
   const saving = useMutation({
     async mutationFn({ intent, ignoresDuplicates }: SaveRequest) {
+      const input = unsavedInput.getInput();
       const files = await attachments.uploadAll();
       if (!files) return null;
       const body = {
