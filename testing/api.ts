@@ -9,11 +9,11 @@ export type RecordedRequest = { url: URL; body: unknown; authorization: string |
 type Reply = JsonBodyType | Response;
 type Responder = (request: RecordedRequest) => Reply | Promise<Reply>;
 
-export const apiServer = setupServer();
-
 // A request without a handler fails like a lost connection and never leaves the process.
+export const apiServer = setupServer(http.all('*', () => HttpResponse.error()));
+
 beforeAll(() => apiServer.listen({ onUnhandledRequest: 'error' }));
-afterEach(() => apiServer.resetHandlers(http.all('*', () => HttpResponse.error())));
+afterEach(() => apiServer.resetHandlers());
 afterAll(() => apiServer.close());
 
 /** Answers `path` with `reply` (null for 204), and returns the list that its requests are added to. */

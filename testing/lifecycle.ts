@@ -1,9 +1,13 @@
 import { memoryBlobStore } from '@dev/fakes/FakeFileService';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { Animated } from 'react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// A query notifies on a timer, which can fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(() => notify()));
 
 beforeEach(() => AsyncStorage.clear());
 beforeEach(() => memoryBlobStore.blobs.clear());

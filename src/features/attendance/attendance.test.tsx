@@ -2,6 +2,7 @@ import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { createDailyLog, createDay, createInstant } from '@testing/attendance';
 import { DAY_SHIFT, NIGHT_SHIFT, OPEN_WORK_SESSION, STORED_CLOCK_IN } from '@testing/clock';
 import { createAttendanceSummary } from '@testing/fixtures';
+import { pressButton, typeText } from '@testing/interactions';
 import { launchSignedInApp } from '@testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -49,11 +50,6 @@ async function launchAt(path: string, options: LaunchOptions = {}) {
   await act(async () =>
     localEvents.forEach((event) => services.store.dispatch(addClockEvent(event))),
   );
-}
-
-async function pressButton(name: string | RegExp) {
-  const [button] = await screen.findAllByRole('button', { name, disabled: false });
-  if (button) await act(async () => void fireEvent.press(button));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -195,7 +191,8 @@ describe('a correction of refused events', () => {
     mockEndpoint('get', '/attendance-corrections/preview', failWithNetworkError);
     await launchAt(LOG_PATH, { localEvents: [REFUSED_CLOCK_IN, REFUSED_CLOCK_OUT] });
     await screen.findByText('Shift 09:00 – 18:00');
-    await pressButton('Send a correction');
+    const [firstButton] = screen.getAllByRole('button', { name: 'Send a correction' });
+    await act(async () => firstButton && fireEvent.press(firstButton));
   }
 
   async function failToSend() {
@@ -249,7 +246,7 @@ describe('a correction of refused events', () => {
     await openForm();
     const { id } = await failToSend();
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'No signal at the site');
+    await typeText('Reason', 'No signal at the site');
 
     expect((await sendSuccessfully()).id).not.toBe(id);
   });
@@ -259,7 +256,7 @@ describe('a correction of refused events', () => {
     mockEndpoint('get', '/attendance-corrections/preview', refuseWith(409, 'correction_overlaps'));
 
     await pressButton('Left at: 18:06');
-    fireEvent.changeText(await screen.findByLabelText('HH:MM'), '19:00');
+    await typeText('HH:MM', '19:00');
 
     expect(
       await screen.findByText('A correction for these hours is already waiting.'),
@@ -269,7 +266,7 @@ describe('a correction of refused events', () => {
   it('needs a reason', async () => {
     await openForm();
 
-    fireEvent.changeText(await screen.findByLabelText('Reason'), '\u3000');
+    await typeText('Reason', '\u3000');
     await pressButton('Send request');
 
     expect(await screen.findByText('Say why the times need correcting.')).toBeOnTheScreen();

@@ -79,7 +79,7 @@ export function CalendarItemRow({ item, showsDate }: { item: CalendarItem; shows
             <IconTile icon={icon} tone={tone} />
           )
         }
-        trailing={
+        status={
           leave && (
             <Chip
               label={t(`leave.status.${leave.status}`)}

@@ -16,6 +16,7 @@ import { SkeletonRows } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useNow';
+import { useWeekRowMargin } from '@/hooks/useWeekRowMargin';
 import { getCalendarOptions } from '@/services/generated/@tanstack/react-query.gen';
 import { spacing } from '@/theme';
 import { addMonths, getMonth } from '@/utils/dates';
@@ -30,6 +31,8 @@ import {
 } from './calendarItems';
 import { HorizontalSwipe } from './HorizontalSwipe';
 import { MonthGrid } from './MonthGrid';
+
+const CARD_BORDER_WIDTH = 1;
 
 const getMonthOptions = (month: string) => getCalendarOptions({ query: { month } });
 
@@ -71,6 +74,7 @@ export function CalendarScreen() {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const marginHorizontal = useWeekRowMargin(CARD_BORDER_WIDTH);
   const [selectedDate, setSelectedDate] = useState(today);
   const month = getMonth(selectedDate);
   const query = useQuery(getMonthOptions(month));
@@ -105,7 +109,7 @@ export function CalendarScreen() {
       }
     >
       <ScrollContent onRefresh={query.refetch}>
-        <Card style={styles.monthCard}>
+        <Card style={[styles.monthCard, { marginHorizontal }]}>
           <PeriodSwitcher label={formatDate(month, 'monthYear')} onStep={stepMonth} />
           <HorizontalSwipe onStep={stepMonth}>
             <MonthGrid
@@ -138,6 +142,6 @@ export function CalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  monthCard: { padding: spacing.xs, paddingBottom: spacing.sm, overflow: 'hidden' },
+  monthCard: { padding: 0, paddingTop: spacing.xs, paddingBottom: spacing.sm, overflow: 'hidden' },
   legend: { gap: spacing.xs },
 });

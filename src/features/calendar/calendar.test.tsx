@@ -1,7 +1,8 @@
 import { failWithNetworkError, mockEndpoint } from '@testing/api';
 import { createLeaveRequest, MANAGER } from '@testing/leaveFixtures';
+import { pressButton, pressControl } from '@testing/interactions';
 import { launchSignedInApp } from '@testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { CalendarMonth } from '@/services/generated/types.gen';
 
@@ -21,11 +22,6 @@ function createMonth(month: string): CalendarMonth {
   };
 }
 
-async function press(role: 'button' | 'radio', name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(() => fireEvent.press(control));
-}
-
 beforeEach(() => {
   mockEndpoint('get', '/calendar', ({ url }) => createMonth(url.searchParams.get('month') ?? ''));
 });
@@ -41,9 +37,9 @@ it('names the kinds of a date for a screen reader', async () => {
 it('opens the request of a leave date', async () => {
   mockEndpoint('get', '/leave-requests/request-1', createLeaveRequest({ reason: 'Wedding' }));
   await launchSignedInApp({ path: 'calendar' });
-  await press('radio', / 20 .*My leave/);
+  await pressControl('radio', / 20 .*My leave/);
 
-  await press('button', /Annual/);
+  await pressButton(/Annual/);
 
   expect(await screen.findByText('Wedding')).toBeOnTheScreen();
 });
@@ -51,7 +47,7 @@ it('opens the request of a leave date', async () => {
 it('lists leave of several dates once among the later items', async () => {
   await launchSignedInApp({ path: 'calendar' });
 
-  await press('button', 'Next');
+  await pressButton('Next');
 
   expect(await screen.findAllByText('My leave · 2 days')).toHaveLength(1);
 });

@@ -17,11 +17,12 @@ function Side({ label, periods, day, isRequested = false }: SideProps) {
   const styles = useStyles();
   return (
     <Column accessible fill gap="sm" style={[styles.side, isRequested && styles.requestedSide]}>
-      <Column style={styles.periods}>
+      <Column align="flex-start" style={styles.periods}>
         <AppText variant="label" tone={isRequested ? 'accent' : 'neutral'}>
           {label}
         </AppText>
         <AppText variant="bodyStrong">{periods.join('\n') || t('attendance.log.empty')}</AppText>
+        <StatusChip status={day.status} />
       </Column>
       <Column>
         <AppText variant="small" color="muted">
@@ -29,9 +30,6 @@ function Side({ label, periods, day, isRequested = false }: SideProps) {
         </AppText>
         <AppText variant="heading">{formatDuration(day.workedMinutes)}</AppText>
       </Column>
-      <Row align="flex-start" style={styles.status}>
-        <StatusChip status={day.status} />
-      </Row>
     </Column>
   );
 }
@@ -72,5 +70,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   requestedSide: { borderColor: colors.accent },
   periods: { flexGrow: 1, gap: spacing.xs },
-  status: { minHeight: 24 },
 }));

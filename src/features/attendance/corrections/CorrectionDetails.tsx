@@ -50,8 +50,8 @@ export function CorrectionDetails({ correction, isOwn }: CorrectionDetailsProps)
     <>
       <Card style={{ gap: spacing.md }}>
         {!isOwn && <RequesterRow person={correction.employee} submittedAt={correction.createdAt} />}
-        <Column>
-          <Row wrap justify="space-between" style={{ columnGap: spacing.sm }}>
+        <Column gap="xs">
+          <Row wrap gap="xs" justify="space-between">
             <AppText variant="heading">{formatDate(correction.date, 'full')}</AppText>
             <CorrectionStatusChip status={correction.status} />
           </Row>

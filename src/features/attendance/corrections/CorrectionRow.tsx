@@ -29,7 +29,7 @@ export function CorrectionRow({ correction }: { correction: Correction }) {
       leading={<DateTile date={correction.date} />}
       title={formatPeriod(correction)}
       subtitle={correction.reason}
-      trailing={<CorrectionStatusChip status={correction.status} />}
+      status={<CorrectionStatusChip status={correction.status} />}
       onPress={() => navigation.navigate('Correction', { id: correction.id })}
     />
   );

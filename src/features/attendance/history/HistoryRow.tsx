@@ -45,7 +45,7 @@ export function HistoryRow({ day, onPress }: { day: AttendanceDay; onPress: () =
     <ListRow
       {...describeDay()}
       leading={<DateTile date={day.date} />}
-      trailing={<StatusChip status={status} />}
+      status={<StatusChip status={status} />}
       onPress={onPress}
     />
   );

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useNow';
+import { useWeekRowMargin } from '@/hooks/useWeekRowMargin';
 import { createStyles, radius, spacing } from '@/theme';
 import { getWeekStart, listDates } from '@/utils/dates';
 
@@ -20,9 +21,10 @@ export function WeekStrip({
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const marginHorizontal = Math.min(useWeekRowMargin(), -TILE_INSET);
 
   return (
-    <View role="radiogroup" style={styles.strip}>
+    <View role="radiogroup" style={[styles.strip, { marginHorizontal }]}>
       {listDates(getWeekStart(value), 7).map((date) => {
         const isSelected = date === value;
         const foreground = isSelected
@@ -55,7 +57,7 @@ export function WeekStrip({
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  strip: { flexDirection: 'row', marginHorizontal: -TILE_INSET },
+  strip: { flexDirection: 'row' },
   touchTarget: { flex: 1, paddingHorizontal: TILE_INSET },
   tile: {
     minHeight: 50,

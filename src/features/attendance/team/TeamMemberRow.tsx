@@ -54,7 +54,7 @@ export function TeamMemberRow({ member }: { member: TeamMember }) {
       leading={<Avatar person={employee} />}
       title={employee.name}
       subtitle={joinDetails(describeTimes(), describeAbsence())}
-      trailing={renderChip()}
+      status={renderChip()}
       onPress={() =>
         navigation.navigate('TeamMember', {
           employeeId: employee.id,
