@@ -1,8 +1,10 @@
 from datetime import timedelta
 
+from django.contrib.auth import authenticate
 from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from django.db import transaction
+from django.http import HttpRequest
 from django.utils import timezone
 
 from rakan.accounts.emails import queue_account_emails
@@ -40,13 +42,15 @@ def reset_password(*, employee: Employee, password: str) -> None:
     revoke_device_sessions(employee=employee)
 
 
-@transaction.atomic
 def change_password(
-    *, device_session: DeviceSession, current_password: str, new_password: str
+    request: HttpRequest, *, device_session: DeviceSession, current_password: str, new_password: str
 ) -> None:
     """Store `new_password` and revoke every session except `device_session`."""
-    employee = lock_employee(device_session.employee_id)
-    if not employee.check_password(current_password):
+    # django-axes counts a failure like a failed sign-in. A transaction would roll that count back.
+    employee = authenticate(
+        request, username=device_session.employee.email, password=current_password
+    )
+    if employee is None:
         raise InvalidFieldsError(current_password="incorrect_password")
     if new_password == current_password:
         raise InvalidFieldsError(new_password="password_unchanged")
@@ -54,5 +58,9 @@ def change_password(
         validate_password(new_password, employee)
     except ValidationError as error:
         raise InvalidFieldsError(new_password=str(error.error_list[0].code)) from None
-    store_password(employee, new_password)
-    employee.device_sessions.exclude(id=device_session.id).delete()
+    with transaction.atomic():
+        # A concurrent reset or one-time password wins over the password that it replaced.
+        if lock_employee(employee.id).password != employee.password:
+            raise InvalidFieldsError(current_password="incorrect_password")
+        store_password(employee, new_password)
+        employee.device_sessions.exclude(id=device_session.id).delete()

@@ -75,6 +75,7 @@ class PasswordChangeView(APIView):
     )
     def post(self, request: Request) -> Response:
         passwords.change_password(
+            request._request,
             device_session=get_device_session(request),
             **parse_body(serializers.PasswordChangeSerializer, request),
         )

@@ -155,3 +155,15 @@ def test_changing_a_one_time_password_opens_the_api(create_client):
     change_password(api_client)
 
     assert api_client.get("/home").status_code == 200
+
+
+def test_five_wrong_current_passwords_block_the_right_one(employee, create_client):
+    api_client = create_client(employee)
+    for _ in range(5):
+        change_password(api_client, current_password="wrong")
+
+    response = change_password(api_client)
+
+    assert (response.status_code, response.json()["code"]) == (429, "too_many_attempts")
+    employee.refresh_from_db()
+    assert employee.check_password(PASSWORD)
