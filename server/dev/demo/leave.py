@@ -9,7 +9,7 @@ from PIL import Image, ImageDraw, ImageFont
 
 from dev.demo.people import DemoCompany
 from rakan.accounts.models import Employee, Role
-from rakan.approvals.reminders import is_working_day
+from rakan.accounts.working_days import is_working_day
 from rakan.approvals.routing import list_approvers
 from rakan.company.selectors import HolidayCalendar, load_holiday_calendar
 from rakan.leave.balance_services import BalanceEntry, set_leave_balances

@@ -1,12 +1,13 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
 from rakan.accounts.models import Employee
+from rakan.accounts.working_days import is_working_day
 from rakan.approvals.routing import list_approvers
 from rakan.company.selectors import HolidayCalendar, load_holiday_calendar
 from rakan.core.localization import LocalizedText
@@ -28,13 +29,6 @@ class WaitingRequest:
     id: UUID
     owner: Employee
     submitted_at: datetime
-
-
-def is_working_day(day: date, *, employee: Employee, holidays: HolidayCalendar) -> bool:
-    return (
-        day.weekday() not in employee.weekend_days
-        and holidays.find_holiday(day, site_id=employee.site_id) is None
-    )
 
 
 def is_reminder_due(

@@ -17,6 +17,8 @@ MONTHS_PER_YEAR = 12
 BALANCE_QUERY = """
     SELECT leave_type.*,
            owner.id AS employee_id,
+           COALESCE(past.annual_days, leave_type.annual_days) AS year_annual_days,
+           COALESCE(past.is_prorated, leave_type.is_prorated) AS is_year_prorated,
            this_year.entitled AS stored_entitled,
            COALESCE(this_year.opening_taken, 0) AS opening_taken,
            COALESCE(this_year.carried_in, 0) AS carried_in,
@@ -32,6 +34,12 @@ BALANCE_QUERY = """
         ORDER BY position, name_en
         LIMIT %(type_count)s
     ) AS leave_type
+    LEFT JOIN LATERAL (
+        SELECT annual_days, is_prorated FROM leave_pastentitlement
+        WHERE leave_type_id = leave_type.id AND last_year >= %(year)s
+        ORDER BY last_year
+        LIMIT 1
+    ) AS past ON TRUE
     LEFT JOIN leave_leavebalance AS this_year
         ON (this_year.employee_id, this_year.leave_type_id, this_year.year)
             = (owner.id, leave_type.id, %(year)s)
@@ -93,23 +101,25 @@ def count_service_months(*, join_date: date | None, year: int) -> int:
 
 def derive_entitlement(
     *,
-    employee: Employee,
-    leave_type: LeaveType,
+    annual_days: Decimal,
+    join_date: date | None,
     year: int,
     earlier_year: int | None,
     earlier_entitled: Decimal | None,
 ) -> Decimal:
-    """Return the entitlement of a `year` for which HR has set none."""
+    """Return the entitlement of a `year` for which HR has set none.
+
+    `join_date` is None for a type that is not pro-rated.
+    """
 
     def count_months(entitlement_year: int) -> int:
-        join_date = employee.join_date if leave_type.is_prorated else None
         return count_service_months(join_date=join_date, year=entitlement_year)
 
     if earlier_year is None or earlier_entitled is None:
-        full_year_days: Decimal = leave_type.annual_days
+        full_year_days = annual_days
     elif count_months(earlier_year) < MONTHS_PER_YEAR:
         # A joiner's first figure covers part of a year, so it is only a lower bound.
-        full_year_days = max(earlier_entitled, leave_type.annual_days)
+        full_year_days = max(earlier_entitled, annual_days)
     else:
         full_year_days = earlier_entitled
 
@@ -123,8 +133,8 @@ def create_balance(row: Any, *, employee: Employee, year: int) -> Balance:
     base_entitled = row.stored_entitled
     if base_entitled is None:
         base_entitled = derive_entitlement(
-            employee=employee,
-            leave_type=row,
+            annual_days=row.year_annual_days,
+            join_date=employee.join_date if row.is_year_prorated else None,
             year=year,
             earlier_year=row.earlier_year,
             earlier_entitled=row.earlier_entitled,

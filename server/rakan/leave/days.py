@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import Literal
 
 from rakan.accounts.models import Employee
-from rakan.approvals.reminders import is_working_day
+from rakan.accounts.working_days import is_working_day
 from rakan.company.selectors import HolidayCalendar
 from rakan.leave.models import HALF_DAY, HalfDay, LeaveRequest, LeaveType
 

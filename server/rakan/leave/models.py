@@ -35,7 +35,8 @@ DAY_COUNT_OPTIONS: dict[str, Any] = {
 class LeaveType(Record, TranslatedName):
     annual_days = models.DecimalField(
         "days a year",
-        help_text="Applies to employees who have no entitlement of their own.",
+        help_text="Applies to employees who have no entitlement of their own. "
+        "A change applies from this year on.",
         **DAY_COUNT_OPTIONS,
     )
     is_prorated = models.BooleanField("pro-rated for joiners", default=False)
@@ -64,6 +65,27 @@ class LeaveType(Record, TranslatedName):
                 violation_error_message="A leave type with this name already exists.",
             ),
         )
+
+
+class PastEntitlement(models.Model):
+    """What a type granted up to `last_year`, back to the previous row's. Written when HR edits it."""
+
+    leave_type = models.ForeignKey(
+        LeaveType, models.CASCADE, related_name="past_entitlements", db_index=False
+    )
+    last_year = models.PositiveSmallIntegerField()
+    annual_days = models.DecimalField(**DAY_COUNT_OPTIONS)
+    is_prorated = models.BooleanField()
+
+    class Meta:
+        constraints = (
+            models.UniqueConstraint(
+                fields=("leave_type", "last_year"), name="unique_past_entitlement"
+            ),
+        )
+
+    def __str__(self) -> str:
+        return f"{self.leave_type} until {self.last_year}"
 
 
 class LeaveBalance(Record):

@@ -76,12 +76,20 @@ CANCELLED_BY_HR = Message(
         zh="{name} 取消了您的假期：{dates}。天数已退回。",
     ),
 )
-RECOUNTED = Message(
+RECOUNTED_FOR_HOLIDAY = Message(
     title=LocalizedText(en="Leave recounted", ms="Cuti dikira semula", zh="假期天数已重算"),
     body=LocalizedText(
         en="A public holiday changed the number of days in your leave: {dates}.",
         ms="Perubahan cuti umum mengubah bilangan hari cuti anda: {dates}.",
         zh="公共假期有变动，您的请假天数已更新：{dates}。",
+    ),
+)
+RECOUNTED_FOR_SETTINGS = Message(
+    title=RECOUNTED_FOR_HOLIDAY.title,
+    body=LocalizedText(
+        en="HR changed which days count in your leave: {dates}.",
+        ms="HR mengubah hari yang dikira dalam cuti anda: {dates}.",
+        zh="人事部调整了计假方式，您的请假天数已更新：{dates}。",
     ),
 )
 

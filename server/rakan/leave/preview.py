@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from rakan.accounts.models import Employee
-from rakan.approvals.reminders import is_working_day
+from rakan.accounts.working_days import is_working_day
 from rakan.approvals.routing import list_approvers
 from rakan.company.models import PublicHoliday
 from rakan.company.selectors import HolidayCalendar, load_holiday_calendar

@@ -5,6 +5,7 @@ from datetime import date
 from uuid import UUID, uuid4
 
 from django.db import transaction
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from rakan.accounts.models import Employee
@@ -21,10 +22,10 @@ from rakan.core.idempotency import find_replayed_record
 from rakan.leave import notifications
 from rakan.leave.days import LeavePeriod, count_days_by_year, get_request_days, set_request_days
 from rakan.leave.locks import acquire_exclusive_leave_lock, acquire_shared_leave_lock
-from rakan.leave.models import LeaveRequest, LeaveStatus, LeaveType
+from rakan.leave.models import CHARGED_STATUSES, LeaveRequest, LeaveStatus, LeaveType
 from rakan.leave.notifications import notify_about_request, publish_request_change
 from rakan.leave.preview import preview_leave
-from rakan.leave.selectors import get_active_leave_type, get_visible_request, list_charged_requests
+from rakan.leave.selectors import get_active_leave_type, get_visible_request
 from rakan.media.attachments import attach_files
 from rakan.media.models import FileKind, FilePurpose, MediaFile
 from rakan.notifications.services import mark_target_read
@@ -190,20 +191,12 @@ def cancel_approved_leave(*, actor: Employee, request_id: UUID, note: str) -> Le
     return leave_request
 
 
-@transaction.atomic
-def recount_leave(*, dates: Iterable[date]) -> int:
-    """Recount the requests that include one of `dates`, and return how many changed.
-
-    Call after the holidays of those dates were written, in the same transaction.
-    """
+def recount_requests(requests: QuerySet[LeaveRequest], *, message: notifications.Message) -> int:
+    """Recount the pending and approved ones among `requests`, and return how many changed."""
     acquire_exclusive_leave_lock()
-    leave_requests = {
-        leave_request
-        for day in set(dates)
-        for leave_request in list_charged_requests(start=day, end=day).select_related(
-            "employee", "leave_type"
-        )
-    }
+    leave_requests = list(
+        requests.filter(status__in=CHARGED_STATUSES).select_related("employee", "leave_type")
+    )
     if not leave_requests:
         return 0
     holidays = load_holiday_calendar(
@@ -222,9 +215,34 @@ def recount_leave(*, dates: Iterable[date]) -> int:
             continue
         set_request_days(leave_request, days_by_year)
         leave_request.save(update_fields=["days", "next_year_days"])
-        notify_about_request(
-            leave_request, notifications.RECOUNTED, recipients=[leave_request.employee]
-        )
+        notify_about_request(leave_request, message, recipients=[leave_request.employee])
         publish_request_change(leave_request)
         changed_count += 1
     return changed_count
+
+
+@transaction.atomic
+def recount_leave(*, dates: Iterable[date]) -> int:
+    """Recount the requests that include one of `dates`, and return how many changed.
+
+    Call after the holidays of those dates were written, in the same transaction.
+    """
+    includes_date = Q(pk__in=[])
+    for day in set(dates):
+        includes_date |= Q(start__lte=day, end__gte=day)
+    return recount_requests(
+        LeaveRequest.objects.filter(includes_date), message=notifications.RECOUNTED_FOR_HOLIDAY
+    )
+
+
+@transaction.atomic
+def recount_upcoming_leave(*, leave_requests: QuerySet[LeaveRequest]) -> None:
+    """Recount those of `leave_requests` that have not ended.
+
+    Call after their type, or their owner's weekend days or home site, was written in the same
+    transaction. Take the exclusive leave lock before writing an employee.
+    """
+    recount_requests(
+        leave_requests.filter(end__gte=timezone.localdate()),
+        message=notifications.RECOUNTED_FOR_SETTINGS,
+    )

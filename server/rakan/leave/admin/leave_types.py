@@ -1,13 +1,14 @@
+from typing import Any
+
 from django import forms
 from django.contrib import admin
-from django.db.models import Model
 from django.http import HttpRequest
 from unfold.decorators import display
 
 from rakan.core.admin import ModelAdmin
 from rakan.leave.days import format_days
 from rakan.leave.models import LeaveType
-from rakan.leave.notifications import publish_balance_change
+from rakan.leave.type_services import save_leave_type
 
 
 @admin.register(LeaveType)
@@ -40,6 +41,5 @@ class LeaveTypeAdmin(ModelAdmin):
         last_type = LeaveType.objects.last()
         return {"position": str(last_type.position + 1 if last_type else 1)}
 
-    def save_model(self, request: HttpRequest, obj: Model, form: forms.Form, change: bool) -> None:
-        obj.save()
-        publish_balance_change(employee_ids=None)
+    def save_model(self, request: HttpRequest, obj: Any, form: forms.Form, change: bool) -> None:
+        save_leave_type(leave_type=obj)
