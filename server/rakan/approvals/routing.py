@@ -61,6 +61,13 @@ def build_decidable_filter(*, actor: Employee) -> Q:
     return ~Q(employee=actor) if actor.is_admin else Q(employee__manager=actor)
 
 
+def build_scope_filter(*, approver: Employee, scope: str) -> Q:
+    """`scope` is that of ApprovalQuerySerializer."""
+    if scope == "all":
+        return build_decidable_filter(actor=approver)
+    return build_routed_filter(approver=approver)
+
+
 def build_visible_filter(*, viewer: Employee) -> Q:
     """Match the requests that `viewer` owns or can decide."""
     return Q() if viewer.is_admin else Q(employee=viewer) | Q(employee__manager=viewer)

@@ -2,7 +2,7 @@ from typing import Any
 
 from django.contrib import admin
 from django.db.models import QuerySet
-from django.http import Http404, HttpRequest, HttpResponseBase
+from django.http import HttpRequest, HttpResponseBase
 from django.utils.text import Truncator
 from unfold.contrib.filters.admin import RangeDateFilter
 from unfold.decorators import display
@@ -39,12 +39,6 @@ class ClaimRecordAdmin(ReadOnlyModelAdmin):
 
     change_list_template = "claims/change_list.html"
 
-    def get_record(self, request: HttpRequest, object_id: str) -> Any:
-        record = self.get_object(request, object_id)
-        if record is None:
-            raise Http404
-        return record
-
 
 @admin.register(Claim)
 class ClaimAdmin(ClaimRecordAdmin):
@@ -69,7 +63,7 @@ class ClaimAdmin(ClaimRecordAdmin):
         return Claim.objects.exclude(status=ClaimStatus.DRAFT)
 
     def change_view(self, request: HttpRequest, object_id: str, *args: Any, **kwargs: Any) -> Any:
-        return claim_pages.render_claim_page(request, self.get_record(request, object_id))
+        return claim_pages.render_claim_page(request, self.get_record_or_404(request, object_id))
 
     @display(description="Description")
     def get_title(self, claim: Claim) -> str:
@@ -118,7 +112,7 @@ class ReimbursementBatchAdmin(ClaimRecordAdmin):
     ordering = ("-id",)
 
     def change_view(self, request: HttpRequest, object_id: str, *args: Any, **kwargs: Any) -> Any:
-        return batch_pages.render_batch_page(request, self.get_record(request, object_id))
+        return batch_pages.render_batch_page(request, self.get_record_or_404(request, object_id))
 
     @display(description="Batch", ordering="id")
     def get_name(self, batch: ReimbursementBatch) -> str:

@@ -6,8 +6,7 @@ from django.db.models import Count, Q, QuerySet, Sum
 
 from rakan.accounts.models import Employee
 from rakan.approvals.routing import (
-    build_decidable_filter,
-    build_routed_filter,
+    build_scope_filter,
     build_visible_filter,
 )
 from rakan.claims.models import Claim, ClaimKind, ClaimStatus
@@ -59,11 +58,7 @@ def list_claims_for_approver(*, approver: Employee, state: str, scope: str) -> Q
         if state == "waiting"
         else Claim.objects.filter(decided_at__isnull=False)
     )
-    return claims.filter(
-        build_routed_filter(approver=approver)
-        if scope == "routed"
-        else build_decidable_filter(actor=approver)
-    )
+    return claims.filter(build_scope_filter(approver=approver, scope=scope))
 
 
 def list_approved_claims() -> QuerySet[Claim]:

@@ -1,4 +1,4 @@
-"""The life of a leave request."""
+"""Creates, decides, cancels and recounts leave requests."""
 
 from collections.abc import Iterable
 from datetime import date
@@ -170,7 +170,7 @@ def cancel_pending_leave(*, actor: Employee, request_id: UUID, note: str = "") -
 
 @transaction.atomic
 def cancel_approved_leave(*, actor: Employee, request_id: UUID, note: str) -> LeaveRequest:
-    """Return the days to the balance. An admin cannot refund their own leave."""
+    """Return the days to the balance. An admin cannot cancel their own leave."""
     require_admin(actor)
     leave_request = lock_request(viewer=actor, request_id=request_id)
     require_decision_permission(actor=actor, owner=leave_request.employee)

@@ -5,6 +5,7 @@ from typing import Any
 from django import forms
 from django.utils import timezone
 
+from rakan.accounts.form_fields import EmployeeChoiceField
 from rakan.accounts.models import Employee
 from rakan.core.admin_forms import MoneyFormField, PageForm
 from rakan.payslips.models import MAX_LABEL_LENGTH, MAX_TITLE_LENGTH, PayLine
@@ -48,11 +49,6 @@ class PeriodForm(PageForm):
             "title. Edit that one, or give this one another title."
         },
     )
-
-
-class EmployeeChoiceField(forms.ModelChoiceField[Employee]):
-    def label_from_instance(self, obj: Employee) -> str:
-        return f"{obj.name} ({obj.employee_number})"
 
 
 class PayslipForm(PeriodForm):

@@ -19,7 +19,7 @@ def sign_in(email, password=PASSWORD, address="127.0.0.1"):
     return APIClient().post("/auth/login", body, REMOTE_ADDR=address)
 
 
-def refresh(refresh_token):
+def refresh_tokens(refresh_token):
     return APIClient().post("/auth/refresh", {"refreshToken": refresh_token})
 
 
@@ -118,24 +118,26 @@ def test_a_refresh_token_is_not_an_access_token(tokens):
 
 
 def test_a_refresh_can_be_repeated_after_a_lost_response(tokens):
-    refresh(tokens["refreshToken"])
+    refresh_tokens(tokens["refreshToken"])
 
-    assert get_profile(refresh(tokens["refreshToken"]).json()["accessToken"]).status_code == 200
+    assert (
+        get_profile(refresh_tokens(tokens["refreshToken"]).json()["accessToken"]).status_code == 200
+    )
 
 
 def test_a_refresh_extends_the_session(tokens):
     with travel_forward(days=50):
-        refresh_token = refresh(tokens["refreshToken"]).json()["refreshToken"]
+        refresh_token = refresh_tokens(tokens["refreshToken"]).json()["refreshToken"]
 
     with travel_forward(days=100):
-        assert refresh(refresh_token).status_code == 200
+        assert refresh_tokens(refresh_token).status_code == 200
 
 
 def test_signing_out_revokes_both_tokens(tokens):
     APIClient().post("/auth/logout", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
 
     assert get_profile(tokens["accessToken"]).status_code == 401
-    assert refresh(tokens["refreshToken"]).status_code == 401
+    assert refresh_tokens(tokens["refreshToken"]).status_code == 401
 
 
 def test_signing_out_keeps_the_other_devices(employee, tokens, create_client):

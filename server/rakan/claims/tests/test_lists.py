@@ -140,7 +140,7 @@ def test_list_takes_one_query_after_authentication(
     ("role", "expected_counts", "query_count"),
     [("employee", (0, 0), 0), ("manager", (2, 0), 1), ("hr_admin", (1, 3), 1)],
 )
-def test_home_counts(
+def test_home_counts_waiting_and_payable_claims_for_each_role(
     request, django_assert_num_queries, employee, role, expected_counts, query_count
 ):
     MileageClaimFactory.create_batch(2, employee=employee)

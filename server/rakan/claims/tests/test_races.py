@@ -17,14 +17,14 @@ ROUND_COUNT = 10
 
 
 def run_race(*functions):
-    """Return "won" or the error's HTTP status for each of `functions`."""
+    """Return "success" or the error's HTTP status for each of `functions`."""
 
     def get_outcome(function):
         try:
             function()
         except DomainError as error:
             return error.status
-        return "won"
+        return "success"
 
     return run_concurrently(*(partial(get_outcome, function) for function in functions))
 
@@ -37,7 +37,10 @@ def test_approval_against_rejection_has_one_winner(employee, manager, hr_admin):
         )
 
         claim.refresh_from_db()
-        assert (outcomes, claim.status) in [(["won", 409], "approved"), ([409, "won"], "rejected")]
+        assert (outcomes, claim.status) in [
+            (["success", 409], "approved"),
+            ([409, "success"], "rejected"),
+        ]
 
 
 def test_invalidating_edit_against_submission_has_one_winner(employee):
@@ -49,8 +52,8 @@ def test_invalidating_edit_against_submission_has_one_winner(employee):
 
         claim.refresh_from_db()
         assert (outcomes, claim.status, claim.receipts.count()) in [
-            (["won", 400], "draft", 0),
-            ([409, "won"], "submitted", 1),
+            (["success", 400], "draft", 0),
+            ([409, "success"], "submitted", 1),
         ]
 
 
@@ -65,8 +68,8 @@ def test_batch_against_single_reimbursement_has_one_winner(employee, hr_admin):
 
         claim.refresh_from_db()
         assert (outcomes, claim.status, claim.batch is not None) in [
-            (["won", 409], "approved", True),
-            ([409, "won"], "reimbursed", False),
+            (["success", 409], "approved", True),
+            ([409, "success"], "reimbursed", False),
         ]
 
 
@@ -75,7 +78,7 @@ def test_two_batches_never_share_a_claim(employee, hr_admin):
     for _ in range(ROUND_COUNT):
         ClaimFactory(employee=employee, status="approved")
 
-        assert set(run_race(create_batch, create_batch)) == {"won", 409}
+        assert set(run_race(create_batch, create_batch)) == {"success", 409}
 
     assert ReimbursementBatch.objects.count() == ROUND_COUNT
 
@@ -91,8 +94,8 @@ def test_batch_payment_against_cancellation_has_one_winner(employee, hr_admin):
 
         claim.refresh_from_db()
         assert (outcomes, claim.status) in [
-            (["won", 409], "reimbursed"),
-            ([409, "won"], "approved"),
+            (["success", 409], "reimbursed"),
+            ([409, "success"], "approved"),
         ]
 
 

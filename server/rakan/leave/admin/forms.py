@@ -4,7 +4,7 @@ from django import forms
 from django.utils import timezone
 from unfold.widgets import UnfoldAdminSelect2Widget
 
-from rakan.accounts.models import Employee
+from rakan.accounts.form_fields import EmployeeChoiceField
 from rakan.accounts.selectors import list_active_employees
 from rakan.core.admin_forms import PageForm
 from rakan.core.serializers import SUPPORTED_YEARS
@@ -21,11 +21,6 @@ class SupportedDateField(forms.DateField):
         super().validate(value)
         if value and value.year not in SUPPORTED_YEARS:
             raise forms.ValidationError("Check the year.", code="out_of_range")
-
-
-class EmployeeChoiceField(forms.ModelChoiceField[Employee]):
-    def label_from_instance(self, obj: Employee) -> str:
-        return f"{obj.name} ({obj.employee_number})"
 
 
 class FileLeaveForm(PageForm):

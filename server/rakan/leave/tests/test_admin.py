@@ -18,13 +18,13 @@ REQUESTS_URL = "/admin/leave/leaverequest/"
 BALANCES_URL = "/admin/leave/leavebalance/"
 
 
-def confirm(client, url, **fields):
+def post_confirmation(client, url, **fields):
     return client.post(url, {"_confirmed": "1", **fields})
 
 
 def file_leave(client, employee, leave_type, **fields):
     values = {"start": "22/03/2027", "end": "23/03/2027", "half_day": "none", **fields}
-    return confirm(
+    return post_confirmation(
         client, f"{REQUESTS_URL}file/", employee=employee.id, leave_type=leave_type.id, **values
     )
 
@@ -81,7 +81,9 @@ def test_cancelling_approved_leave_returns_the_days_of_both_years(
         employee=employee, leave_type=leave_type, start=date(2027, 12, 30), end=date(2028, 1, 4)
     )
 
-    confirm(backoffice_client, f"{REQUESTS_URL}{request.id}/cancel/", note="Trip called off")
+    post_confirmation(
+        backoffice_client, f"{REQUESTS_URL}{request.id}/cancel/", note="Trip called off"
+    )
 
     assert [get_remaining(employee, leave_type, year) for year in (2027, 2028)] == [14, 14]
     assert employee.notifications.get().title == "Leave cancelled"
@@ -90,7 +92,7 @@ def test_cancelling_approved_leave_returns_the_days_of_both_years(
 def test_cancelling_approved_leave_needs_a_reason(backoffice_client, employee):
     request = ApprovedLeaveRequestFactory(employee=employee)
 
-    confirm(backoffice_client, f"{REQUESTS_URL}{request.id}/cancel/", note="\u3000")
+    post_confirmation(backoffice_client, f"{REQUESTS_URL}{request.id}/cancel/", note="\u3000")
 
     assert LeaveRequest.objects.get().status == "approved"
 
@@ -101,7 +103,9 @@ def test_cancelling_approved_leave_needs_a_reason(backoffice_client, employee):
 def test_hr_can_decide_in_the_back_office(backoffice_client, employee, action, expected_status):
     request = LeaveRequestFactory(employee=employee)
 
-    confirm(backoffice_client, f"{REQUESTS_URL}{request.id}/{action}/", note="Daniel is away")
+    post_confirmation(
+        backoffice_client, f"{REQUESTS_URL}{request.id}/{action}/", note="Daniel is away"
+    )
 
     assert LeaveRequest.objects.get().status == expected_status
 
@@ -144,7 +148,9 @@ def test_the_export_holds_the_filtered_balances(backoffice_client, employee, lea
 def test_changing_a_balance_is_audited(backoffice_client, hr_admin, employee, leave_type):
     url = f"{BALANCES_URL}{employee.id}/{leave_type.id}/2027/"
 
-    confirm(backoffice_client, url, entitled="18", opening_taken="1.5", change_reason="Promotion")
+    post_confirmation(
+        backoffice_client, url, entitled="18", opening_taken="1.5", change_reason="Promotion"
+    )
 
     entry = LeaveBalance.history.get()
     assert get_remaining(employee, leave_type) == 16.5
@@ -155,7 +161,7 @@ def test_changing_a_balance_is_audited(backoffice_client, hr_admin, employee, le
 def test_an_invalid_entitlement_is_refused(backoffice_client, employee, leave_type, entitled):
     url = f"{BALANCES_URL}{employee.id}/{leave_type.id}/2027/"
 
-    response = confirm(backoffice_client, url, entitled=entitled, opening_taken="0")
+    response = post_confirmation(backoffice_client, url, entitled=entitled, opening_taken="0")
 
     assert list(response.context["form"].errors) == ["entitled"]
 
@@ -172,7 +178,7 @@ def test_the_carry_forward_preview_changes_nothing(backoffice_client, employee):
 def test_confirming_the_preview_carries_the_days(backoffice_client, employee):
     leave_type = LeaveTypeFactory(carry_forward_cap=5)
 
-    confirm(backoffice_client, f"{BALANCES_URL}carry-forward/?year=2027")
+    post_confirmation(backoffice_client, f"{BALANCES_URL}carry-forward/?year=2027")
 
     assert get_remaining(employee, leave_type, 2028) == 19
 

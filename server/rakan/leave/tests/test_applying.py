@@ -1,6 +1,6 @@
 from calendar import FRIDAY, SATURDAY
 from datetime import date
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -151,7 +151,7 @@ def test_a_100_year_range_is_refused_before_any_date_is_counted(
         ({"halfDay": "evening"}, {"halfDay": ["invalid_choice"]}),
         ({"reason": "a\0"}, {"reason": ["null_characters_not_allowed"]}),
         ({"reason": "a" * 501}, {"reason": ["max_length"]}),
-        ({"leaveTypeId": str(uuid4())}, {"leaveTypeId": ["does_not_exist"]}),
+        ({"leaveTypeId": str(UUID(int=1))}, {"leaveTypeId": ["does_not_exist"]}),
     ],
 )
 def test_invalid_input_names_its_field(client, leave_type, fields, expected_errors):

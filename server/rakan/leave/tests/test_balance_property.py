@@ -27,12 +27,14 @@ ENTITLED_DAYS = 6
 dates = st.dates(date(2027, 12, 20), date(2028, 1, 10))
 indexes = st.integers(0, 20)
 applications = st.tuples(
-    st.just("apply"), dates, st.integers(1, 7), st.sampled_from(["none", "am", "pm"])
+    st.just("apply_for_leave"), dates, st.integers(1, 7), st.sampled_from(["none", "am", "pm"])
 )
 operations = st.lists(
     st.one_of(
         applications,
-        st.tuples(st.sampled_from(["approve", "reject", "cancel"]), indexes),
+        st.tuples(
+            st.sampled_from(["approve_request", "reject_request", "cancel_request"]), indexes
+        ),
         st.tuples(st.just("add_holiday"), dates),
         st.tuples(st.just("move_holiday"), indexes, dates),
         st.tuples(st.just("remove_holiday"), indexes),
@@ -55,7 +57,7 @@ class Scenario:
         self.requests = []
         self.holidays = []
 
-    def is_workday(self, day):
+    def is_working_day(self, day):
         return day.isoweekday() <= 5 and all(holiday.date != day for holiday in self.holidays)
 
     def count_days(self, requests, year, *statuses):
@@ -64,7 +66,7 @@ class Scenario:
             for request in requests
             if request.status in statuses
             for day, weight in request.weights.items()
-            if day.year == year and self.is_workday(day)
+            if day.year == year and self.is_working_day(day)
         )
 
     def is_acceptable(self, request):
@@ -72,7 +74,9 @@ class Scenario:
         open_requests = [item for item in self.requests if item.status in ("pending", "approved")]
         return (
             any(costs.values())
-            and all(weight == 1 or self.is_workday(day) for day, weight in request.weights.items())
+            and all(
+                weight == 1 or self.is_working_day(day) for day, weight in request.weights.items()
+            )
             and all(item.weights.keys().isdisjoint(request.weights) for item in open_requests)
             and all(
                 cost + self.count_days(self.requests, year, "pending", "approved") <= ENTITLED_DAYS
@@ -81,7 +85,7 @@ class Scenario:
             )
         )
 
-    def apply(self, start, date_count, half_day):
+    def apply_for_leave(self, start, date_count, half_day):
         days = [start + timedelta(offset) for offset in range(date_count)]
         halved_day = {"none": None, "pm": days[0], "am": days[-1]}[half_day]
         request = ExpectedRequest({day: 0.5 if day == halved_day else 1 for day in days})
@@ -103,17 +107,17 @@ class Scenario:
         candidates = [request for request in self.requests if request.status in statuses]
         return candidates[index % len(candidates)] if candidates else None
 
-    def approve(self, index):
+    def approve_request(self, index):
         if request := self.find_request(index, "pending"):
             decide_leave(actor=self.admin, request_id=request.id, is_approved=True)
             request.status = "approved"
 
-    def reject(self, index):
+    def reject_request(self, index):
         if request := self.find_request(index, "pending"):
             decide_leave(actor=self.admin, request_id=request.id, is_approved=False, note="No")
             request.status = "rejected"
 
-    def cancel(self, index):
+    def cancel_request(self, index):
         if request := self.find_request(index, "pending", "approved"):
             if request.status == "pending":
                 cancel_pending_leave(actor=self.employee, request_id=request.id)

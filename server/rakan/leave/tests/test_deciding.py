@@ -97,7 +97,9 @@ def test_a_decision_reaches_only_those_who_can_open_the_request(
         ("colleague", "cancel", 404),
     ],
 )
-def test_who_may_act(request, create_client, pending_request, actor, action, expected_status):
+def test_only_an_approver_decides_and_only_the_owner_cancels(
+    request, create_client, pending_request, actor, action, expected_status
+):
     client = create_client(request.getfixturevalue(actor))
 
     assert post_action(client, pending_request.id, action).status_code == expected_status
@@ -128,7 +130,7 @@ def test_the_owner_cannot_cancel_approved_leave(create_client, employee):
     assert get_refusal(response) == (409, "invalid_status")
 
 
-def test_an_admin_cannot_refund_their_own_approved_leave(hr_admin):
+def test_an_admin_cannot_cancel_their_own_approved_leave(hr_admin):
     request = ApprovedLeaveRequestFactory(employee=hr_admin)
 
     with pytest.raises(ForbiddenError):

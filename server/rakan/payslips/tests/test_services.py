@@ -103,6 +103,21 @@ def test_withdrawal_erases_the_amounts_pdf_and_notification(
     assert not employee.notifications.exists()
 
 
+def test_withdrawal_makes_only_the_owners_phone_reload(
+    employee, hr_admin, create_client, emitted_events, django_capture_on_commit_callbacks
+):
+    payslip = PayslipFactory(employee=employee)
+    create_client(employee)
+    create_client(hr_admin)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        withdraw_payslips(actor=hr_admin, payslip_ids=[payslip.id])
+
+    assert emitted_events == [
+        ("record:changed", {"targetType": "payslip", "targetId": None}, {employee.id})
+    ]
+
+
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_publications_notify_once(employee, hr_admin):
     draft = DraftPayslipFactory(employee=employee)
