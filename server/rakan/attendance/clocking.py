@@ -1,19 +1,18 @@
 """Records clock events and their review."""
 
 from dataclasses import dataclass, field
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from django.contrib.postgres.expressions import ArraySubquery
 from django.db import IntegrityError, transaction
 from django.db.models import QuerySet
-from django.db.models.functions import JSONObject
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from rakan.accounts.models import Employee
 from rakan.approvals.routing import build_visible_filter, require_decision_permission
 from rakan.attendance import messages
+from rakan.attendance.clocking_context import lock_clocking_context
 from rakan.attendance.company_time import ONE_DAY, format_local_time, get_local_date
 from rakan.attendance.geofence import compute_distance_m
 from rakan.attendance.models import ClockEvent, ClockFlag, ClockSource, ClockType
@@ -22,6 +21,7 @@ from rakan.attendance.schedule import Schedule, ShiftSite
 from rakan.attendance.selectors import (
     DatedClockEvent,
     describe_clock_event,
+    find_work_session,
     list_observer_ids,
     load_dated_clock_event,
 )
@@ -31,8 +31,6 @@ from rakan.core.compiled_queries import CompiledQuery
 from rakan.core.errors import ConflictError, DomainError, UnprocessableError
 from rakan.core.idempotency import find_replayed_record
 from rakan.core.localization import localize_date
-from rakan.leave.days import LeavePeriod, iterate_dates
-from rakan.leave.selectors import list_approved_requests
 from rakan.notifications.models import NotificationKind
 from rakan.notifications.services import mark_target_read, notify_employees
 from rakan.realtime.publishing import publish_record_change
@@ -138,13 +136,11 @@ def create_clock_event(
     )
 
 
-def notify_manager_of_flags(event: ClockEvent) -> None:
-    if event.employee.manager is None:
-        return
+def notify_of_flags(event: ClockEvent, *, approvers: list[Employee]) -> None:
     is_clock_in = event.type == ClockType.IN
     body = messages.FLAGGED_CLOCK_IN_BODY if is_clock_in else messages.FLAGGED_CLOCK_OUT_BODY
     notify_employees(
-        recipients=[event.employee.manager],
+        recipients=approvers,
         kind=NotificationKind.APPROVAL,
         title=messages.FLAGGED_EVENT_TITLE,
         body=body.format(
@@ -165,46 +161,6 @@ def publish_clock_event(event: ClockEvent) -> None:
     )
 
 
-def lock_clocking_employee(employee_id: UUID) -> tuple[Employee, list[LeavePeriod]]:
-    """Take the lock of accounts.lock_employee, and return the leave that can affect a new event.
-
-    One query also reads that leave and the manager, which keeps any clock-in within 8 queries.
-    """
-    today = timezone.localdate()
-    leave_rows = (
-        list_approved_requests(start=today - MAX_QUEUED_AGE - ONE_DAY, end=today + ONE_DAY)
-        .filter(employee_id=employee_id)
-        .values(row=JSONObject(start="start", end="end", half_day="half_day"))
-    )
-    employee = (
-        Employee.objects.select_for_update(no_key=True, of=("self",))
-        .select_related("manager")
-        .only("name", "manager__locale", "manager__is_active")
-        .annotate(leave_rows=ArraySubquery(leave_rows))
-        .get(id=employee_id)
-    )
-    return employee, [
-        LeavePeriod(
-            start=date.fromisoformat(row["start"]),
-            end=date.fromisoformat(row["end"]),
-            half_day=row["half_day"],
-        )
-        for row in employee.leave_rows
-    ]
-
-
-def load_clocking_schedule(
-    employee_id: UUID, *, since: datetime, until: datetime, leave_periods: list[LeavePeriod]
-) -> Schedule:
-    shifts = load_shifts([employee_id], start=get_local_date(since), end=get_local_date(until))
-    leave_portions = {
-        day: period.get_portion(day)
-        for period in leave_periods
-        for day in iterate_dates(period.start, period.end)
-    }
-    return Schedule(shifts[employee_id], leave_portions)
-
-
 @CompiledQuery
 def last_events_query(*, employee_id: UUID) -> QuerySet[ClockEvent]:
     return ClockEvent.objects.filter(employee_id=employee_id).order_by("-sequence")[:2]
@@ -218,15 +174,18 @@ def load_last_work_session_events(employee_id: UUID) -> list[ClockEvent]:
 
 @transaction.atomic
 def store_clock_event(*, employee_id: UUID, request: ClockRequest) -> DatedClockEvent:
-    employee, leave_periods = lock_clocking_employee(employee_id)
+    today = timezone.localdate()
+    context = lock_clocking_context(
+        employee_id, start=today - MAX_QUEUED_AGE - ONE_DAY, end=today + ONE_DAY
+    )
     now = timezone.now()
     events = load_last_work_session_events(employee_id)
     previous_event = events[-1] if events else None
     at = resolve_event_time(request, previous_event=previous_event, now=now)
     clock_in = previous_event if previous_event and previous_event.type == ClockType.IN else None
-    schedule = load_clocking_schedule(
-        employee.id, since=clock_in.at if clock_in else at, until=at, leave_periods=leave_periods
-    )
+    first_date = get_local_date(clock_in.at if clock_in else at)
+    shifts = load_shifts([employee_id], start=first_date, end=get_local_date(at))
+    schedule = Schedule(shifts[employee_id], context.leave_portions)
     new_events = []
     site: Site | ShiftSite | None
     if request.type == ClockType.OUT:
@@ -243,15 +202,20 @@ def store_clock_event(*, employee_id: UUID, request: ClockRequest) -> DatedClock
         site = shift.site if shift else None
 
     event = create_clock_event(
-        request, employee=employee, previous_event=previous_event, at=at, site=site, now=now
+        request, employee=context.employee, previous_event=previous_event, at=at, site=site, now=now
     )
     events = [*events, *ClockEvent.objects.bulk_create([*new_events, event])]
     if event.needs_review:
-        notify_manager_of_flags(event)
+        notify_of_flags(event, approvers=context.approvers)
     publish_clock_event(event)
 
-    periods = pair_clock_events(events)
-    session = build_work_sessions(schedule=schedule, clocked_periods=periods, now=now)[-1]
+    sessions = build_work_sessions(
+        schedule=schedule,
+        clocked_periods=pair_clock_events(events),
+        corrections=context.corrections,
+        now=now,
+    )
+    session = find_work_session(sessions, event)
     return describe_clock_event(event, session=session, site_name=site.name if site else None)
 
 

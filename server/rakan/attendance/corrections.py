@@ -73,6 +73,12 @@ def validate_correction_period(*, employee: Employee, start_at: datetime, end_at
     )
     if overlapping.exists():
         raise ConflictError("correction_overlaps", "The period overlaps a pending correction")
+    # The correction would replace the work session, including the hours that are yet to be worked.
+    day = compute_correction_effect(employee=employee, start_at=start_at, end_at=end_at).before
+    if any(item.is_running and item.overlaps(start_at, end_at) for item in day.work_sessions):
+        raise ConflictError(
+            "work_session_running", "The employee is still clocked in and must clock out first"
+        )
 
 
 def list_visible_corrections(viewer: Employee) -> QuerySet[AttendanceCorrection]:
