@@ -8,6 +8,7 @@ const RESULTS_BY_ERROR: Partial<
   user_cancel: 'cancelled',
   app_cancel: 'cancelled',
   system_cancel: 'cancelled',
+  timeout: 'cancelled',
   lockout: 'unavailable',
   not_available: 'unavailable',
   not_enrolled: 'unavailable',

@@ -1,38 +1,63 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { DatePickerProps, DatePickerService } from '../datePicker';
 
-// The picker runs in UTC, so the chosen date is the same in every phone time zone.
-const createUtcDate = (date: string, time: string) => new Date(`${date}T${time}:00Z`);
+/** Dates are in the phone's time zone, because Android reads the bounds in it whatever is passed. */
+function createOptions({ mode, value, minimumDate, maximumDate }: DatePickerProps) {
+  if (mode === 'time')
+    return { mode, timeZoneName: 'UTC', value: new Date(`2000-01-01T${value}Z`) };
+  return {
+    mode,
+    value: dayjs(value).hour(12).toDate(),
+    minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,
+    maximumDate: maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined,
+  };
+}
 
-function Picker(props: DatePickerProps) {
-  const { mode, value, minimumDate, maximumDate, onChange } = props;
-  const isDate = mode === 'date';
-  const iosDisplay = isDate ? 'inline' : 'spinner';
+function formatValue(mode: DatePickerProps['mode'], date: Date): string {
+  return mode === 'date' ? dayjs(date).format('YYYY-MM-DD') : date.toISOString().slice(11, 16);
+}
+
+function InlinePicker(props: DatePickerProps) {
+  const { mode, languageTag, colorScheme, accentColor, onChange } = props;
   return (
     <DateTimePicker
-      mode={mode}
-      display={Platform.OS === 'ios' ? iosDisplay : 'default'}
-      timeZoneName="UTC"
-      value={isDate ? createUtcDate(value, '12:00') : createUtcDate('2000-01-01', value)}
-      minimumDate={minimumDate ? createUtcDate(minimumDate, '00:00') : undefined}
-      maximumDate={maximumDate ? createUtcDate(maximumDate, '23:59') : undefined}
-      is24Hour
+      {...createOptions(props)}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       // iOS takes the hour cycle from the locale, and en-GB has a 24-hour clock.
-      locale={isDate ? props.languageTag : 'en-GB'}
-      themeVariant={props.colorScheme}
-      accentColor={props.accentColor}
-      // Android reopens its dialog when this function changes, so it must not depend on `props`.
-      onValueChange={(_event, date) =>
-        onChange(isDate ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16))
-      }
-      onDismiss={props.onDismiss}
+      locale={mode === 'date' ? languageTag : 'en-GB'}
+      themeVariant={colorScheme}
+      accentColor={accentColor}
+      onValueChange={(_event, date) => onChange(formatValue(mode, date))}
     />
   );
 }
 
-export const expoDatePicker: DatePickerService = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Picker,
-};
+/** The library's component would reset the user's selection whenever a callback prop changes. */
+function DialogPicker(props: DatePickerProps) {
+  const { mode, onChange, onDismiss } = props;
+  const getOptions = useEffectEvent(() => createOptions(props));
+  const handleChange = useEffectEvent(onChange);
+  const handleDismiss = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getOptions(),
+      is24Hour: true,
+      onValueChange: (_event, date) => handleChange(formatValue(mode, date)),
+      onDismiss: () => handleDismiss(),
+      onError: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}
+
+export const expoDatePicker: DatePickerService =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: DialogPicker }
+    : { presentation: 'inline', Picker: InlinePicker };

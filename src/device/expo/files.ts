@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { DownloadError, type FileService, type LocalFile, TEMPORARY_DIRECTORY } from '../files';
+import { hasErrorCode } from './errors';
 import { deleteIfExists, listRootDirectories, prepareFile, resolveFile } from './storagePaths';
 
 /** Where the picker, manipulator and print modules write, inside the cache directory. */
@@ -30,10 +31,6 @@ function sanitizeName(name: string): string {
   return Array.from(safeName).slice(-MAX_NAME_LENGTH).join('');
 }
 
-function isPickerCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PICKER_CANCELLED';
-}
-
 async function shareFile({ path, name, mimeType }: LocalFile): Promise<void> {
   // The receiving app shows the name of the file on disk.
   const namedCopy = prepareFile(`${TEMPORARY_DIRECTORY}/shared/${sanitizeName(name)}`);
@@ -48,7 +45,7 @@ async function saveToChosenDirectory({ path, name, mimeType }: LocalFile): Promi
     directory.createFile(sanitizeName(name), mimeType).write(content);
     return true;
   } catch (error) {
-    if (isPickerCancellation(error)) return false;
+    if (hasErrorCode(error, 'ERR_PICKER_CANCELLED')) return false;
     throw error;
   }
 }

@@ -31,8 +31,9 @@ export const expoLocation: LocationService = {
     return {
       lat: coords.latitude,
       lng: coords.longitude,
+      // Without an accuracy, Android reports 0 and iOS a negative value.
       accuracyM:
-        coords.accuracy === null || coords.accuracy < 0 ? UNKNOWN_ACCURACY_M : coords.accuracy,
+        coords.accuracy !== null && coords.accuracy > 0 ? coords.accuracy : UNKNOWN_ACCURACY_M,
       isMocked: mocked ?? false,
     };
   },
