@@ -1,6 +1,7 @@
 import { DevControls, type DevSettings } from '@dev/controls';
 import { createFakeDevice } from '@dev/fakes';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
@@ -34,6 +35,12 @@ export async function launchApp({ path, settings, languageCodes }: LaunchOptions
   const [services] = onLaunch.mock.lastCall as [AppServices];
   launchedServices.push(services);
   return { controls, device, services };
+}
+
+/** Waits until no query is fetching, and until the screen shows the last result. */
+export async function waitForQueries({ queryClient }: AppServices): Promise<void> {
+  await waitFor(() => expect(queryClient.isFetching() + queryClient.isMutating()).toBe(0));
+  await act(() => new Promise<void>((resolve) => notifyManager.schedule(resolve)));
 }
 
 export async function restartApp(options: LaunchOptions = {}) {

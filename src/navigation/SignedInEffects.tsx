@@ -2,6 +2,7 @@ import { BiometricsOffer } from '@/features/auth/BiometricsOffer';
 import { useAccountSync } from '@/features/auth/useAccountSync';
 import { useChatSync } from '@/features/chat/useChatSync';
 import { useNotifications } from '@/features/notifications/useNotifications';
+import { usePayslipSync } from '@/features/payslips/usePayslipSync';
 
 import { pathNavigator } from './notificationTargets';
 
@@ -9,6 +10,7 @@ import { pathNavigator } from './notificationTargets';
 export function SignedInEffects() {
   useAccountSync();
   useChatSync();
+  usePayslipSync();
   useNotifications(pathNavigator);
   return <BiometricsOffer />;
 }

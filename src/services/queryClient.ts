@@ -1,9 +1,19 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import { HttpStatusCode } from 'axios';
 
 import { SECOND_MS } from '@/utils/dates';
 
+import { getApiError } from './apiErrors';
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      // Errors are not persisted, so a deleted record would reappear after a restart.
+      onError(error, query) {
+        if (getApiError(error)?.status === HttpStatusCode.NotFound)
+          query.setState({ data: undefined });
+      },
+    }),
     defaultOptions: {
       // A failure shows Retry at once; a silent retry would double the 15 s timeout.
       // Data is never collected, because an unused query is what an offline screen shows.

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -12,7 +12,10 @@ import { Screen, ScreenFooter, ScrollContent } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getPayslipOptions } from '@/services/generated/@tanstack/react-query.gen';
+import {
+  getPayslipOptions,
+  listPayYearsOptions,
+} from '@/services/generated/@tanstack/react-query.gen';
 import type { PayLine, Payslip } from '@/services/generated/types.gen';
 
 import { NET_PAY_CARD_HEIGHT, NetPayCard } from './NetPayCard';
@@ -63,6 +66,8 @@ export function PayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const query = useQuery(getPayslipOptions({ path: { id: route.params.id } }));
+  // `usePayslipSync` detects a withdrawal from the year totals.
+  usePrefetchQuery(listPayYearsOptions());
   const payslip = getVisibleData(query);
   const { sharePdf, downloadPdf, isBusy } = usePayslipPdf();
 

@@ -1,6 +1,8 @@
-import { failWithNetworkError, mockEndpoint } from '@testing/api';
-import { launchSignedInApp, restartApp } from '@testing/renderApp';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
+import { pressButton } from '@testing/interactions';
+import { launchSignedInApp, restartApp, waitForQueries } from '@testing/renderApp';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Money, Payslip } from '@/services/generated/types.gen';
 
@@ -29,11 +31,39 @@ const PAYSLIP: Payslip = {
 
 function openPayslip(changes: Partial<Payslip> = {}) {
   mockEndpoint('get', '/payslips/payslip-1', { ...PAYSLIP, ...changes });
+  const { gross, totalDeductions, net } = PAYSLIP;
+  mockEndpoint('get', '/payslips/years', [{ year: 2027, gross, totalDeductions, net }]);
   return launchSignedInApp({ path: 'payslips/payslip-1' });
 }
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+describe('a withdrawn payslip', () => {
+  const readCache = () => AsyncStorage.getItem('account:queryCache');
+
+  async function cachePayslip() {
+    const { services } = await openPayslip();
+    await waitForQueries(services);
+    await waitFor(async () => expect(await readCache()).toMatch(/Basic salary/));
+    await waitFor(async () => expect(await readCache()).toMatch(/"year":2027/));
+  }
+
+  it('leaves the stored cache when opening it gives 404', async () => {
+    await cachePayslip();
+    mockEndpoint('get', '/payslips/payslip-1', refuseWith(404, 'not_found'));
+
+    await restartApp({ path: 'payslips/payslip-1' });
+
+    await waitFor(async () => expect(await readCache()).not.toMatch(/Basic salary/));
+  });
+
+  it('leaves the stored cache without being opened', async () => {
+    await cachePayslip();
+    mockEndpoint('get', '/payslips/years', []);
+
+    await restartApp();
+
+    await waitFor(async () => expect(await readCache()).not.toMatch(/Basic salary/));
+  });
+});
 
 describe('a payslip', () => {
   it('shows a minus sign on deductions and negative earnings', async () => {
