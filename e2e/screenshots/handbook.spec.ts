@@ -1,3 +1,4 @@
+import { waitForPdfPage } from '../support/media';
 import { setAirplaneMode, signIn } from '../support/phone';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
 import { createEmployee, getDemoAccount, seedDemoCompany } from '../support/server';
@@ -14,6 +15,7 @@ test('reading and searching the handbook', async ({ page }) => {
     await page.getByRole('button', { name: title }).click();
     await page.getByRole('heading', { name: title }).waitFor();
     await page.getByText('Available offline').filter({ visible: true }).last().waitFor();
+    if (name === 'document-pdf') await waitForPdfPage(page.getByRole('document', { name: title }));
     await captureScreen(page, name);
     await page.getByRole('button', { name: 'Back' }).click();
   }
@@ -33,4 +35,5 @@ test('handbook states', async ({ page }) => {
   await page.getByText('No documents yet').waitFor();
   await captureScreen(page, 'handbook-empty');
   await captureQueryStates(page, 'handbook', '/handbook');
+  await captureQueryStates(page, 'document', `/handbook/${crypto.randomUUID()}`);
 });

@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { API_URL, failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
+import { pressButton } from '@testing/interactions';
 import { createSignedInServices } from '@testing/signedInServices';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -36,11 +37,6 @@ async function renderSignedIn(children: ReactNode) {
     </ServicesContext>,
   );
   return { controls, device };
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(() => fireEvent.press(button));
 }
 
 afterEach(() => jest.restoreAllMocks());

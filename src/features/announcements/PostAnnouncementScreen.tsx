@@ -44,7 +44,7 @@ export function PostAnnouncementScreen() {
     onSuccess() {
       invalidateAnnouncements();
       showToast({ title: t('announcements.post.done') });
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
     onError(error) {
       setPreview(null);

@@ -1,21 +1,17 @@
 import { createPage, failWithNetworkError, mockEndpoint } from '@testing/api';
 import { createEmployee } from '@testing/fixtures';
+import { pressButton, typeText } from '@testing/interactions';
 import { launchSignedInApp } from '@testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 async function openForm() {
   const employee = createEmployee({ role: 'admin' });
   await launchSignedInApp({ path: 'post-announcement', home: { employee } });
 }
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(() => fireEvent.press(button));
-}
-
 async function previewAnnouncement(title: string) {
-  fireEvent.changeText(await screen.findByLabelText('Title'), title);
-  fireEvent.changeText(screen.getByLabelText('Message'), 'At **15:00**.');
+  await typeText('Title', title);
+  await typeText('Message', 'At **15:00**.');
   await pressButton('Preview');
 }
 

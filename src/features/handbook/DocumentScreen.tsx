@@ -2,11 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
 import { ArticleSkeleton } from '@/components/markdown/ArticleSkeleton';
 import { Markdown } from '@/components/markdown/Markdown';
 import { PdfView } from '@/components/media/PdfView';
-import { useShareFile } from '@/components/media/useShareFile';
+import { ShareButton } from '@/components/media/ShareButton';
 import { getVisibleData, QueryView } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { Row } from '@/components/Stack';
@@ -34,22 +33,11 @@ function DocumentFacts({ document: { version, updatedAt }, savedVersion }: Docum
 }
 
 function PdfDocument({ url, ...props }: DocumentProps & { url: string }) {
-  const { t } = useTranslation();
-  const share = useShareFile();
   const { title } = props.document;
   return (
     <Screen
       title={title}
-      actions={
-        <IconButton
-          icon="share-outline"
-          label={t('media.share')}
-          isDisabled={share.isPending}
-          onPress={() =>
-            share.mutate({ url, name: `${title}.pdf`, contentType: 'application/pdf' })
-          }
-        />
-      }
+      actions={<ShareButton file={{ url, name: `${title}.pdf`, contentType: 'application/pdf' }} />}
       toolbar={<DocumentFacts {...props} />}
     >
       <PdfView file={{ url }} label={title} isKeptOffline />

@@ -1,16 +1,14 @@
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowCard } from '@/components/Card';
+import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
-import { SearchField } from '@/components/form/SearchField';
+import { DebouncedSearchField } from '@/components/form/SearchField';
 import { Notice } from '@/components/Notice';
 import { PillGroup } from '@/components/Pills';
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
-import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton, SkeletonRows } from '@/components/Skeleton';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { DocumentListItem } from '@/services/generated/types.gen';
 
 import { DocumentRow } from './DocumentRow';
@@ -21,80 +19,82 @@ const listCategories = (items: DocumentListItem[]) => [
   ...new Set(items.map(({ category }) => category)),
 ];
 
-type DocumentSectionsProps = {
+type DocumentListProps = {
   documents: DocumentListItem[];
   search: string;
   category: string | null;
   onShowAll: () => void;
+  onRefresh: () => Promise<unknown>;
 };
 
-function DocumentSections({ documents, search, category, onShowAll }: DocumentSectionsProps) {
+function DocumentList({ documents, search, category, onShowAll, onRefresh }: DocumentListProps) {
   const { t } = useTranslation();
   const { savedDocuments } = useSavedDocuments();
   const { terms, matches, isTitlesOnly } = useDocumentSearch(search, documents);
-  if (!matches) {
-    return (
-      <Skeleton>
-        <SkeletonRows rowCount={3} />
-      </Skeleton>
+  const items =
+    matches &&
+    (category === null ? listCategories(matches) : [category]).flatMap((name) =>
+      matches.filter((item) => item.category === name),
     );
-  }
 
-  const items = matches.filter((item) => category === null || item.category === category);
   return (
-    <>
-      {isTitlesOnly && <Notice tone="neutral" title={t('handbook.titlesOnly')} />}
-      {items.length === 0 && (
-        <EmptyState
-          icon="search-outline"
-          tone="neutral"
-          title={t('handbook.noResults.title')}
-          message={t('handbook.noResults.message')}
-          action={{
-            variant: 'secondary',
-            label: t('handbook.noResults.action'),
-            onPress: onShowAll,
-          }}
+    <CardList
+      items={items}
+      getSectionLabel={(item) => item.category}
+      renderItem={(item) => (
+        <DocumentRow
+          item={item}
+          terms={terms}
+          savedVersion={savedDocuments?.find(({ id }) => id === item.id)?.version}
         />
       )}
-      {listCategories(items).map((name) => (
-        <Fragment key={name}>
-          <SectionLabel label={name} />
-          <RowCard>
-            {items
-              .filter((item) => item.category === name)
-              .map((item) => (
-                <DocumentRow
-                  key={item.id}
-                  item={item}
-                  terms={terms}
-                  savedVersion={savedDocuments?.find(({ id }) => id === item.id)?.version}
-                />
-              ))}
-          </RowCard>
-        </Fragment>
-      ))}
-    </>
+      header={isTitlesOnly && <Notice tone="neutral" title={t('handbook.titlesOnly')} />}
+      onRefresh={onRefresh}
+      ListEmptyComponent={
+        items ? (
+          <EmptyState
+            icon="search-outline"
+            tone="neutral"
+            title={t('handbook.noResults.title')}
+            message={t('handbook.noResults.message')}
+            action={{
+              variant: 'secondary',
+              label: t('handbook.noResults.action'),
+              onPress: onShowAll,
+            }}
+          />
+        ) : (
+          <Skeleton>
+            <SkeletonRows rowCount={3} />
+          </Skeleton>
+        )
+      }
+    />
   );
 }
 
 export function HandbookScreen() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const [search, setSearch] = useState('');
+  // A new key clears the text that the field holds.
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
   const [selectedCategory, setSelectedCategory] = useState<string | null>(null);
-  const search = useDebouncedValue(searchText);
   const query = useAllDocuments();
   const categories = listCategories(query.data ?? []);
   const category = categories.find((name) => name === selectedCategory) ?? null;
 
   function showAll() {
-    setSearchText('');
+    setSearchFieldKey(searchFieldKey + 1);
     setSelectedCategory(null);
   }
 
   const toolbar = categories.length > 0 && (
     <>
-      <SearchField label={t('handbook.search')} value={searchText} onChangeText={setSearchText} />
+      <DebouncedSearchField
+        key={searchFieldKey}
+        label={t('handbook.search')}
+        onSearch={setSearch}
+      />
       {categories.length > 1 && (
         <PillGroup
           label={t('handbook.category')}
@@ -111,27 +111,28 @@ export function HandbookScreen() {
 
   return (
     <Screen title={t('handbook.title')} toolbar={toolbar}>
-      <ScrollContent onRefresh={query.refetch}>
-        <QueryView query={query}>
-          {(documents) =>
-            documents.length > 0 ? (
-              <DocumentSections
-                documents={documents}
-                search={search}
-                category={category}
-                onShowAll={showAll}
-              />
-            ) : (
+      {query.data?.length ? (
+        <DocumentList
+          documents={query.data}
+          search={search}
+          category={category}
+          onShowAll={showAll}
+          onRefresh={query.refetch}
+        />
+      ) : (
+        <ScrollContent onRefresh={query.refetch}>
+          <QueryView query={query}>
+            {() => (
               <EmptyState
                 icon="book-outline"
                 tone="warning"
                 title={t('handbook.empty.title')}
                 message={t('handbook.empty.message')}
               />
-            )
-          }
-        </QueryView>
-      </ScrollContent>
+            )}
+          </QueryView>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
-import { launchSignedInApp, restartApp } from '@testing/renderApp';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { isRerenderedBy, pressButton, typeText } from '@testing/interactions';
+import { launchSignedInApp, restartApp, waitForQueries } from '@testing/renderApp';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Document } from '@/services/generated/types.gen';
 
@@ -80,16 +81,42 @@ describe('the saved copy of a document', () => {
   });
 });
 
-it('searches titles when the server cannot be reached', async () => {
-  const items = [DOCUMENT, { ...DOCUMENT, id: 'document-2', title: 'Dress code (2027)' }];
-  mockEndpoint('get', '/documents', ({ url }) =>
-    url.search ? failWithNetworkError() : items.map((item) => ({ ...item, snippet: '' })),
+describe('searching', () => {
+  const ITEMS = [DOCUMENT, { ...DOCUMENT, id: 'document-2', title: 'Dress code (2027)' }].map(
+    (item) => ({ ...item, snippet: '' }),
   );
-  await launchSignedInApp({ path: 'handbook' });
+  const typeSearch = (text: string) => typeText('Search the handbook', text);
 
-  fireEvent.changeText(await screen.findByLabelText('Search the handbook'), 'DRESS (');
+  async function openHandbook(respondToSearch: () => Response | never[]) {
+    mockEndpoint('get', '/documents', ({ url }) => (url.search ? respondToSearch() : ITEMS));
+    const { services } = await launchSignedInApp({ path: 'handbook' });
+    await screen.findByText('Annual leave');
+    await waitForQueries(services);
+  }
 
-  await screen.findByText('Without a connection, only titles are searched.');
-  expect(screen.getByText('Dress code (2027)')).toBeOnTheScreen();
-  expect(screen.queryByText('Annual leave')).toBeNull();
+  it('covers titles when the server cannot be reached', async () => {
+    await openHandbook(failWithNetworkError);
+
+    await typeSearch('DRESS (');
+
+    await screen.findByText('Without a connection, only titles are searched.');
+    expect(screen.getByText('Dress code (2027)')).toBeOnTheScreen();
+    expect(screen.queryByText('Annual leave')).toBeNull();
+  });
+
+  it('is cleared from the empty result', async () => {
+    await openHandbook(() => []);
+    await typeSearch('zebra');
+
+    await pressButton(/^Show all/);
+
+    expect(await screen.findByText('Annual leave')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search the handbook')).toHaveDisplayValue('');
+  });
+
+  it('re-renders no row on a keystroke', async () => {
+    await openHandbook(() => []);
+
+    expect(await isRerenderedBy('Annual leave', () => typeSearch('a'))).toBe(false);
+  });
 });

@@ -2,10 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { AppText } from '@/components/AppText';
 import { PdfView } from '@/components/media/PdfView';
+import { ShareButton } from '@/components/media/ShareButton';
 import { Screen } from '@/components/Screen';
 import type { NamedFile } from '@/services/mediaFiles';
-
-import { ShareButton } from './ShareButton';
 
 export function PdfReaderScreen({ route }: StaticScreenProps<{ file: NamedFile }>) {
   const { file } = route.params;

@@ -14,13 +14,12 @@ import {
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { MediaImage } from '@/components/media/MediaImage';
+import { ShareButton } from '@/components/media/ShareButton';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { NamedFile } from '@/services/mediaFiles';
 import { createTheme, spacing, ThemeContext } from '@/theme';
-
-import { ShareButton } from './ShareButton';
 
 const DISMISS_PULL_DISTANCE = 120;
 

@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { createPage, failWithNetworkError, mockEndpoint } from '@testing/api';
 import { createHome } from '@testing/fixtures';
+import { pressButton } from '@testing/interactions';
 import { launchSignedInApp, restartApp } from '@testing/renderApp';
 import { startSocketServer } from '@testing/socketServer';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { PushMessage } from '@/device/push';
 import type { Notification } from '@/services/generated/types.gen';
@@ -24,11 +25,6 @@ const NOTIFICATION: Notification = {
 const PUSH: PushMessage = { ...NOTIFICATION, isLocal: false };
 
 const findHeading = (name: string) => screen.findByRole('heading', { name });
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(() => fireEvent.press(button));
-}
 
 afterEach(() => jest.useRealTimers());
 

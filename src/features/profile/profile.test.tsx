@@ -1,5 +1,6 @@
 import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { createEmployee } from '@testing/fixtures';
+import { pressButton, typeText } from '@testing/interactions';
 import { launchSignedInApp } from '@testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -28,14 +29,9 @@ function openProfile(settings = {}) {
   return launchSignedInApp({ path: 'profile', settings });
 }
 
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(() => fireEvent.press(button));
-}
-
 async function savePhone(text: string) {
   await pressButton('Edit');
-  fireEvent.changeText(await screen.findByLabelText('Phone'), text);
+  await typeText('Phone', text);
   await pressButton('Save');
 }
 

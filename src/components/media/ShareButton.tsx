@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { useShareFile } from '@/components/media/useShareFile';
 import type { NamedFile } from '@/services/mediaFiles';
+
+import { IconButton } from '../IconButton';
+import { useShareFile } from './useShareFile';
 
 export function ShareButton({ file }: { file: NamedFile }) {
   const { t } = useTranslation();
