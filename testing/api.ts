@@ -1,4 +1,6 @@
 /** The in-memory API. A test declares responses; the server's business rules are not copied here. */
+import { setImmediate, setTimeout } from 'node:timers/promises';
+
 import { http, HttpResponse, type JsonBodyType } from 'msw';
 import { setupServer } from 'msw/native';
 
@@ -16,6 +18,13 @@ beforeAll(() => apiServer.listen({ onUnhandledRequest: 'error' }));
 afterEach(() => apiServer.resetHandlers());
 afterAll(() => apiServer.close());
 
+/** On a network, a write's response never arrives before React has rendered its pending state. */
+async function waitForPendingRender(): Promise<void> {
+  await setTimeout();
+  await setImmediate();
+  await setTimeout();
+}
+
 /** Answers `path` with `reply` (null for 204), and returns the list that its requests are added to. */
 export function mockEndpoint(
   method: Method,
@@ -32,6 +41,7 @@ export function mockEndpoint(
         authorization: request.headers.get('authorization'),
       };
       requests.push(recordedRequest);
+      if (method !== 'get') await waitForPendingRender();
       const result =
         typeof reply === 'function' ? await (reply as Responder)(recordedRequest) : reply;
       if (result instanceof Response) return result;

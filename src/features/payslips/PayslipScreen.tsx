@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -67,7 +67,7 @@ export function PayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { formatDate } = useFormatters();
   const query = useQuery(getPayslipOptions({ path: { id: route.params.id } }));
   // `usePayslipSync` detects a withdrawal from the year totals.
-  usePrefetchQuery(listPayYearsOptions());
+  useQuery(listPayYearsOptions());
   const payslip = getVisibleData(query);
   const { sharePdf, downloadPdf, isBusy } = usePayslipPdf();
 
