@@ -177,10 +177,10 @@ test('a long thread loads older pages on scroll and jumps back to the latest', a
   await expect(page.getByText('Note 120', { exact: true })).toBeInViewport();
 });
 
-test('a thread opens at its first unread message', async ({ page }) => {
+test('a thread opens at its first unread message, also on an older page', async ({ page }) => {
   const { manager, employee } = await createTeam();
   const group = await createGroup(manager, [employee]);
-  for (let index = 1; index <= 40; index += 1) await group.sendText(`Note ${index}`);
+  for (let index = 1; index <= 120; index += 1) await group.sendText(`Note ${index}`);
   await (
     await createApiClient(employee)
   )('POST', `/channels/${group.id}/read`, { sequence: 11 });

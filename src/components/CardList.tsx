@@ -17,6 +17,8 @@ export type CardListLayoutProps<Item> = {
   getSectionLabel?: (item: Item) => string;
   /** `rows` joins a section's items into one card; with `cards` each item draws its own. */
   layout?: 'rows' | 'cards';
+  /** Keeps the visible items still when earlier ones change. A new first item is then out of view. */
+  maintainsPosition?: boolean;
 };
 
 type CardListProps<Item> = CardListLayoutProps<Item> &
@@ -27,7 +29,7 @@ type CardListProps<Item> = CardListLayoutProps<Item> &
 
 /** A virtualised list with sections and pull to refresh. Place it directly in Screen. */
 export function CardList<Item extends { id: string }>(props: CardListProps<Item>) {
-  const { items, renderItem, header, getSectionLabel, layout, onRefresh, ...listProps } = props;
+  const { items, renderItem, header, getSectionLabel, layout, onRefresh } = props;
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
 
@@ -53,16 +55,17 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
 
   return (
     <FlashList
-      {...listProps}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderEntry}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Otherwise an item added at the top is inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={{ disabled: !props.maintainsPosition }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      onEndReached={props.onEndReached}
+      ListEmptyComponent={props.ListEmptyComponent}
+      ListFooterComponent={props.ListFooterComponent}
       ListHeaderComponent={
         header ? (
           <Column gap="md" style={styles.spaced}>

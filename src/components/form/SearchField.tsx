@@ -11,7 +11,7 @@ import { useFieldStyles } from './Field';
 
 type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useFieldStyles();

@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { EmptyStateProps } from '@/components/EmptyState';
-import { SearchField } from '@/components/form/SearchField';
+import { DebouncedSearchField } from '@/components/form/SearchField';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
@@ -45,7 +45,7 @@ export function ChatListScreen() {
       title={t('common.tabs.Chat')}
       hasBackButton={false}
       actions={<IconButton variant="primary" icon="create-outline" {...newChat} />}
-      toolbar={<SearchField label={t('chat.search')} {...search.fieldProps} />}
+      toolbar={<DebouncedSearchField label={t('chat.search')} onSearch={search.setTerm} />}
     >
       <PagedList
         query={query}

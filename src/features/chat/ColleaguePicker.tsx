@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { InputBarScreen } from '@/components/form/InputBar';
-import { SearchField } from '@/components/form/SearchField';
+import { DebouncedSearchField } from '@/components/form/SearchField';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
@@ -125,7 +125,7 @@ export function ColleaguePicker(props: ColleaguePickerProps) {
   return (
     <InputBarScreen
       title={title}
-      toolbar={<SearchField label={t('chat.picker.search')} {...search.fieldProps} />}
+      toolbar={<DebouncedSearchField label={t('chat.picker.search')} onSearch={search.setTerm} />}
       footer={footer}
     >
       <PagedList

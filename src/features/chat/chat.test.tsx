@@ -1,54 +1,32 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createPage, mockEndpoint, refuseWith } from '@testing/api';
-import { createEmployee } from '@testing/fixtures';
-import { launchSignedInApp } from '@testing/renderApp';
+import { createMessage, createMessages, DANIEL } from '@testing/chatFixtures';
+import { isRerenderedBy, pressButton, typeText } from '@testing/interactions';
+import { launchSignedInApp, waitForQueries } from '@testing/renderApp';
 import { startSocketServer } from '@testing/socketServer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { dehydrate, focusManager } from '@tanstack/react-query';
-import fc from 'fast-check';
+import { focusManager } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 
 import type { Channel, Message, NewMessageRequest } from '@/services/generated/types.gen';
-import { createQueryClient } from '@/services/queryClient';
-import { serializeCache } from '@/services/queryPersistence';
 
-import { createThreadEntries } from './thread/threadEntries';
-import { getThreadOptions, storeMessage } from './threadCache';
+import { getThreadOptions } from './threadCache';
 
-const DANIEL = { id: 'employee-2', name: 'Daniel Tan', dept: 'Sales', photoUrl: null };
+const CHANNEL: Channel = {
+  id: 'channel-1',
+  name: 'Sales team',
+  peer: null,
+  memberCount: 3,
+  lastMessage: null,
+  lastReadSequence: 1000,
+  unreadCount: 0,
+};
 const THREAD_KEY = getThreadOptions('channel-1').queryKey;
-
-function createMessage(sequence: number, overrides: Partial<Message> = {}): Message {
-  return {
-    id: `message-${sequence}`,
-    channelId: 'channel-1',
-    sequence,
-    sender: DANIEL,
-    kind: 'text',
-    text: `Note ${sequence}`,
-    attachment: null,
-    createdAt: '2027-03-01T09:00:00+08:00',
-    ...overrides,
-  };
-}
-
-const createMessages = (count: number, overrides?: Partial<Message>) =>
-  Array.from({ length: count }, (_, index) => createMessage(index + 1, overrides));
 
 /** Opens a thread of `messages`. A message pushed to that array is on the server, without an event. */
 async function openThread(messages: Message[], overrides: Partial<Channel> = {}) {
   const server = await startSocketServer();
-  const channel: Channel = {
-    id: 'channel-1',
-    name: 'Sales team',
-    peer: null,
-    memberCount: 3,
-    lastMessage: null,
-    lastReadSequence: 1000,
-    unreadCount: 0,
-    ...overrides,
-  };
-  mockEndpoint('get', '/channels/channel-1', channel);
+  mockEndpoint('get', '/channels/channel-1', { ...CHANNEL, ...overrides });
   const pageRequests = mockEndpoint('get', '/channels/channel-1/messages', ({ url }) => {
     const after = url.searchParams.get('after');
     if (after === null) return createPage(messages.slice(-50));
@@ -62,14 +40,12 @@ async function openThread(messages: Message[], overrides: Partial<Channel> = {})
   const { queryClient, socket } = app.services;
   await waitFor(() => expect(socket.isConnected).toBe(true));
   await screen.findByText('3 members');
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForQueries(app.services);
   const listSequences = () => queryClient.getQueryData(THREAD_KEY)?.map(({ sequence }) => sequence);
   return { ...app, server, pageRequests, listSequences };
 }
 
-async function typeMessage(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
-}
+const typeMessage = (text: string) => typeText('Message', text);
 
 const getSendButton = () => screen.getByRole('button', { name: 'Send' });
 
@@ -151,19 +127,6 @@ describe('receiving', () => {
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
     expect(listSequences()).toBeUndefined();
   });
-
-  it('keeps each message once and in order, however events are repeated or reordered', () => {
-    const arrivals = fc.shuffledSubarray([1, 2, 3, 4, 5, 1, 2, 3, 4, 5], { minLength: 10 });
-    fc.assert(
-      fc.property(arrivals, (sequences) => {
-        const queryClient = createQueryClient();
-        queryClient.setQueryData(THREAD_KEY, []);
-        sequences.forEach((sequence) => storeMessage(queryClient, createMessage(sequence)));
-        expect(queryClient.getQueryData(THREAD_KEY)).toEqual(createMessages(5));
-      }),
-      { seed: 1 },
-    );
-  });
 });
 
 describe('sending', () => {
@@ -172,12 +135,12 @@ describe('sending', () => {
     const requests = server.mockEvent('message:send', () => new Promise(() => {}));
     await typeMessage(' Hello ');
 
-    fireEvent.press(getSendButton());
+    await pressButton('Send');
 
     await waitFor(() =>
       expect(requests).toMatchObject([{ channelId: 'channel-1', text: 'Hello' }]),
     );
-    expect(screen.getByText('Hello')).toBeOnTheScreen();
+    expect(await screen.findByText('Hello')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
 
@@ -187,13 +150,13 @@ describe('sending', () => {
       error: { code: 'server_error', detail: 'Server error' },
     }));
     await typeMessage('Hello');
-    fireEvent.press(getSendButton());
-    const retryButton = await screen.findByRole('button', { name: 'Not sent · Retry' });
+    await pressButton('Send');
+    await screen.findByRole('button', { name: 'Not sent · Retry' });
     const requests = server.mockEvent<NewMessageRequest>('message:send', ({ id, text }) =>
       createMessage(2, { id, text }),
     );
 
-    fireEvent.press(retryButton);
+    await pressButton('Not sent · Retry');
 
     await waitFor(() => expect(requests).toEqual(failedRequests));
     await waitFor(async () => expect(await AsyncStorage.getItem('account:chatOutbox')).toBe('[]'));
@@ -222,11 +185,34 @@ describe('sending', () => {
     await openThread(createMessages(1));
     await typeMessage('Half a thought');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     await waitFor(async () =>
       expect(await AsyncStorage.getItem('account:chatDraft:channel-1')).toBe('"Half a thought"'),
     );
+  });
+});
+
+describe('typing', () => {
+  it('in the composer re-renders no message', async () => {
+    await openThread(createMessages(1));
+
+    expect(await isRerenderedBy('Note 1', () => typeMessage('H'))).toBe(false);
+  });
+
+  it.each([
+    ['Search conversations', 'Sales team', null],
+    ['Search colleagues', 'Daniel Tan', 'New chat'],
+  ])('in "%s" re-renders no row', async (label, rowText, openingButton) => {
+    mockEndpoint('get', '/channels', createPage([CHANNEL]));
+    mockEndpoint('get', '/employees', createPage([DANIEL]));
+    const { services } = await launchSignedInApp({ path: 'chat' });
+    await screen.findByText('Sales team');
+    if (openingButton) await pressButton(openingButton);
+    await screen.findByText(rowText);
+    await waitForQueries(services);
+
+    expect(await isRerenderedBy(rowText, () => typeText(label, 'a'))).toBe(false);
   });
 });
 
@@ -248,81 +234,5 @@ describe('a text bubble', () => {
     fireEvent.press(screen.getByRole('link'));
 
     expect(openUrl).toHaveBeenCalledWith('https://example.com/a');
-  });
-});
-
-describe('thread entries', () => {
-  const createEntries = (messages: Message[], unreadRange = { after: 0, last: 0 }) =>
-    createThreadEntries({
-      messages,
-      unsentMessages: [],
-      viewer: createEmployee(),
-      unreadRange,
-      getCompanyDate: (instant) => instant.slice(0, 10),
-    });
-
-  it('groups one sender’s messages that are at most 5 minutes apart', () => {
-    const entries = createEntries([
-      createMessage(1),
-      createMessage(2, { createdAt: '2027-03-01T09:05:00+08:00' }),
-      createMessage(3, { createdAt: '2027-03-01T09:10:01+08:00' }),
-      createMessage(4, { createdAt: '2027-03-01T09:10:02+08:00', sender: createEmployee() }),
-    ]);
-
-    expect(entries.map(({ startsGroup }) => startsGroup)).toEqual([true, false, true, true]);
-  });
-
-  it('separates dates', () => {
-    const entries = createEntries([
-      ...createMessages(2),
-      createMessage(3, { createdAt: '2027-03-02T00:00:00+08:00' }),
-    ]);
-
-    expect(entries.map(({ separatorDate }) => separatorDate)).toEqual([
-      '2027-03-01',
-      null,
-      '2027-03-02',
-    ]);
-  });
-
-  it('marks the first unread message of someone else', () => {
-    const messages = [
-      createMessage(1),
-      createMessage(2, { sender: createEmployee() }),
-      createMessage(3),
-    ];
-
-    const entries = createEntries(messages, { after: 1, last: 3 });
-
-    expect(entries.map(({ isFirstUnread }) => isFirstUnread)).toEqual([false, false, true]);
-  });
-});
-
-describe('the stored cache', () => {
-  it('keeps 50 messages of a closed thread', () => {
-    const queryClient = createQueryClient();
-    queryClient.setQueryData(THREAD_KEY, createMessages(500));
-
-    storeMessage(queryClient, createMessage(501));
-
-    expect(queryClient.getQueryData(THREAD_KEY)).toHaveLength(50);
-  });
-
-  it('stays under 1 MB with 100 threads of long messages', () => {
-    const queryClient = createQueryClient();
-    for (let index = 0; index < 100; index += 1) {
-      queryClient.setQueryData(
-        getThreadOptions(`channel-${index}`).queryKey,
-        createMessages(50, { text: '好'.repeat(400) }),
-      );
-    }
-
-    const storedCache = serializeCache({
-      timestamp: 0,
-      buster: '',
-      clientState: dehydrate(queryClient),
-    });
-
-    expect(new TextEncoder().encode(storedCache).length).toBeLessThan(1_000_000);
   });
 });

@@ -15,6 +15,8 @@ export function useCreateChannel() {
       socket.emitWithAck<Channel>('channel:create', request),
     onSuccess(channel) {
       storeChannel(queryClient, channel);
+      // The form can have been closed during the request.
+      if (!navigation.isFocused()) return;
       navigation.dispatch(StackActions.popToTop());
       navigation.navigate('Thread', { id: channel.id });
     },

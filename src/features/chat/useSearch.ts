@@ -1,17 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { CURSOR_PAGING } from '@/services/queryClient';
 
-/** The state of a SearchField, and the request and query options of the list that it filters. */
+/** The search term, and the request and query options of the list that it filters. */
 export function useSearch() {
   const isOnline = useIsOnline();
-  const [text, setText] = useState('');
-  const term = useDebouncedValue(text.trim());
+  const [term, setTerm] = useState('');
   return {
-    fieldProps: { value: text, onChangeText: setText },
+    setTerm,
     request: term === '' ? undefined : { query: { search: term } },
     queryOptions: {
       ...CURSOR_PAGING,

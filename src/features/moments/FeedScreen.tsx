@@ -35,6 +35,7 @@ export function FeedScreen() {
         query={feed.query}
         onRefresh={feed.refresh}
         layout="cards"
+        maintainsPosition
         renderItem={(post) => <PostCard post={post} isInFeed />}
         skeleton={
           <>

@@ -16,6 +16,8 @@ import { useEmployee } from '@/hooks/useEmployee';
 import { useErrorMessages } from '@/hooks/useErrorMessages';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useDevice } from '@/hooks/useServices';
+import { useStoredState } from '@/hooks/useStoredState';
+import type { Attachment } from '@/services/AttachmentList';
 import { createPost } from '@/services/generated/sdk.gen';
 import type { Post } from '@/services/generated/types.gen';
 import { countCharacters } from '@/utils/text';
@@ -41,16 +43,25 @@ function Author() {
   );
 }
 
-export function NewPostScreen() {
+type Draft = { id: string; text: string; photos: Attachment[] };
+type PostFormProps = {
+  initialDraft: Draft | null;
+  saveDraft: (draft: Draft | null) => Promise<void>;
+};
+
+function PostForm({ initialDraft, saveDraft }: PostFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { system } = useDevice();
   const { formatNumber } = useFormatters();
   const { getErrorMessage } = useErrorMessages('moments');
-  const attachments = useAttachments();
-  const [id] = useState(() => system.createUuid());
-  const [text, setText] = useState('');
+  const [id] = useState(() => initialDraft?.id ?? system.createUuid());
+  const [text, setText] = useState(initialDraft?.text ?? '');
+  const attachments = useAttachments({
+    initialItems: initialDraft?.photos,
+    onChange: (photos) => void saveDraft({ id, text, photos }),
+  });
   const characterCount = countCharacters(text);
   const photoCount = attachments.items.length;
   const isEmpty = characterCount === 0 && photoCount === 0;
@@ -68,17 +79,24 @@ export function NewPostScreen() {
     },
     onSuccess(post) {
       if (!post) return;
+      void saveDraft(null);
       storePost(queryClient, post);
       showToast({ title: t('moments.composer.posted') });
       if (navigation.isFocused()) navigation.goBack();
     },
   });
 
+  function changeText(newText: string) {
+    setText(newText);
+    void saveDraft({ id, text: newText, photos: attachments.items });
+  }
+
   return (
     <FormScreen
       title={t('moments.newPost')}
       error={creation.error ? getErrorMessage(creation.error) : undefined}
       hasUnsavedChanges={!isEmpty && !creation.isPending && !creation.data}
+      onDiscard={() => void saveDraft(null)}
       buttons={
         <Button
           label={t('moments.composer.submit')}
@@ -96,7 +114,7 @@ export function NewPostScreen() {
           multiline
           label={t('moments.composer.text')}
           value={text}
-          onChangeText={setText}
+          onChangeText={changeText}
           error={isTooLong ? t('moments.composer.tooLong', { limit: MAX_POST_LENGTH }) : undefined}
           style={{ minHeight: 140, maxHeight: 260 }}
         />
@@ -119,4 +137,9 @@ export function NewPostScreen() {
       />
     </FormScreen>
   );
+}
+
+export function NewPostScreen() {
+  const { value: draft, setValue: saveDraft } = useStoredState<Draft>('postDraft');
+  return draft === undefined ? null : <PostForm initialDraft={draft} saveDraft={saveDraft} />;
 }

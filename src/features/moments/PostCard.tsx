@@ -41,7 +41,7 @@ export function PostCard({ post, isInFeed = false }: { post: Post; isInFeed?: bo
   const isShortened = isInFeed && isLongText(text);
 
   function handleDeleted() {
-    if (!isInFeed) navigation.goBack();
+    if (!isInFeed && navigation.isFocused()) navigation.goBack();
     removePost(queryClient, id);
   }
 

@@ -1,8 +1,9 @@
 import { createPage, failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { createEmployee } from '@testing/fixtures';
-import { launchSignedInApp } from '@testing/renderApp';
+import { isRerenderedBy, pressButton, typeText } from '@testing/interactions';
+import { launchSignedInApp, restartApp, waitForQueries } from '@testing/renderApp';
 import { startSocketServer } from '@testing/socketServer';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Post } from '@/services/generated/types.gen';
 
@@ -35,7 +36,7 @@ async function openLiveFeed() {
   const server = await startSocketServer();
   const { services, feedRequests } = await openFeed();
   await waitFor(() => expect(services.socket.isConnected).toBe(true));
-  await waitFor(() => expect(services.queryClient.isFetching()).toBe(0));
+  await waitForQueries(services);
   feedRequests.length = 0;
   const reportChange = (targetId: string) =>
     server.emitEvent('record:changed', { targetType: 'post', targetId });
@@ -43,10 +44,6 @@ async function openLiveFeed() {
 }
 
 const findButton = (name: string) => screen.findByRole('button', { name });
-
-async function pressButton(name: string) {
-  fireEvent.press(await findButton(name));
-}
 
 describe('liking', () => {
   it('counts the like before the server answers', async () => {
@@ -116,13 +113,25 @@ it.each([
   },
 );
 
+it('re-renders no comment while one is typed', async () => {
+  const { author, createdAt } = createPost();
+  const comment = { id: 'comment-1', postId: 'post-1', author, text: 'Well done', createdAt };
+  mockEndpoint('get', '/posts/post-1', createPost());
+  mockEndpoint('get', '/posts/post-1/comments', createPage([comment]));
+  const { services } = await launchSignedInApp({ path: 'moments/post-1' });
+  await screen.findByText('Well done');
+  await waitForQueries(services);
+
+  expect(await isRerenderedBy('Well done', () => typeText('Write a comment', 'T'))).toBe(false);
+});
+
 describe('the composer', () => {
-  const findInput = () => screen.findByLabelText('What would you like to share?');
+  const INPUT_LABEL = 'What would you like to share?';
 
   async function composePost(text: string) {
     await openFeed();
     await pressButton('New post');
-    fireEvent.changeText(await findInput(), text);
+    await typeText(INPUT_LABEL, text);
   }
 
   it('allows 2,000 code points', async () => {
@@ -137,7 +146,26 @@ describe('the composer', () => {
 
     expect(screen.getByText('A post can have up to 2,000 characters.')).toBeOnTheScreen();
     expect(await findButton('Post')).toBeDisabled();
-    expect(await findInput()).toHaveDisplayValue('🎉'.repeat(2001));
+    expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('🎉'.repeat(2001));
+  });
+
+  it('keeps its text after a restart', async () => {
+    await composePost('Half a thought');
+
+    await restartApp({ path: 'moments' });
+    await pressButton('New post');
+
+    expect(await screen.findByLabelText(INPUT_LABEL)).toHaveDisplayValue('Half a thought');
+  });
+
+  it('is empty after posting', async () => {
+    mockEndpoint('post', '/posts', createPost({ id: 'post-2' }));
+    await composePost('Hello');
+    await pressButton('Post');
+
+    await pressButton('New post');
+
+    expect(await screen.findByLabelText(INPUT_LABEL)).toHaveDisplayValue('');
   });
 
   it('retries a failed post with the same id and text', async () => {

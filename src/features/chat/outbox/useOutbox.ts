@@ -1,5 +1,5 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useState, useSyncExternalStore } from 'react';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { useCallback, useState, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/hooks/useServices';
 import { readAccountValue, writeAccountValue } from '@/services/accountStorage';
@@ -61,6 +61,11 @@ export function useOutbox(): Outbox {
 
 export function useUnsentMessages(channelId: string): UnsentMessage[] {
   const outbox = useOutbox();
-  const messages = useSyncExternalStore(outbox.subscribe, outbox.getSnapshot);
+  // Scheduled like the thread's query, so that a confirmed message is never missing for a frame.
+  const subscribe = useCallback(
+    (listener: () => void) => outbox.subscribe(notifyManager.batchCalls(listener)),
+    [outbox],
+  );
+  const messages = useSyncExternalStore(subscribe, outbox.getSnapshot);
   return messages.filter((message) => message.channelId === channelId);
 }

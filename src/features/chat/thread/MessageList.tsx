@@ -63,8 +63,8 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
   const list = useRef<FlashListRef<ThreadEntry>>(null);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const unsentMessages = useUnsentMessages(channel.id);
-  const older = useOlderMessages(channel.id, messages);
   const unreadRange = useReadPosition({ channel, messages, isFetching });
+  const older = useOlderMessages(channel.id, messages, unreadRange);
   const entries = createThreadEntries({
     messages,
     unsentMessages,
@@ -74,7 +74,7 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
   });
   const files = entries.flatMap(({ file }) => file ?? []);
 
-  const startIndex = useStartIndex(entries, unreadRange !== null);
+  const startIndex = useStartIndex(entries, unreadRange !== null && !older.isLoadingUnread);
 
   const lastUnsent = unsentMessages.at(-1);
   const sendingId = lastUnsent?.errorCode === null ? lastUnsent.id : null;
