@@ -177,6 +177,19 @@ test('a long thread loads older pages on scroll and jumps back to the latest', a
   await expect(page.getByText('Note 120', { exact: true })).toBeInViewport();
 });
 
+test('the latest message stays visible when a keyboard halves the thread', async ({ page }) => {
+  const { manager, employee } = await createTeam();
+  const group = await createGroup(manager, [employee]);
+  for (let index = 1; index <= 30; index += 1) await group.sendText(`Note ${index}`);
+  await signIn(page, manager, group.path);
+  const latestMessage = page.getByText('Note 30', { exact: true });
+  await expect(latestMessage).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(latestMessage).toBeInViewport();
+});
+
 test('a thread opens at its first unread message, also on an older page', async ({ page }) => {
   const { manager, employee } = await createTeam();
   const group = await createGroup(manager, [employee]);

@@ -18,7 +18,15 @@ beforeAll(() => apiServer.listen({ onUnhandledRequest: 'error' }));
 afterEach(() => apiServer.resetHandlers());
 afterAll(() => apiServer.close());
 
+let areWritesDelayed = false;
+afterEach(() => void (areWritesDelayed = false));
+
 /** On a network, a write's response never arrives before React has rendered its pending state. */
+export function delayWrites(): void {
+  areWritesDelayed = true;
+}
+
+/** TanStack Query notifies on a timer, and `act` renders on the next immediate. */
 async function waitForPendingRender(): Promise<void> {
   await setTimeout();
   await setImmediate();
@@ -41,7 +49,7 @@ export function mockEndpoint(
         authorization: request.headers.get('authorization'),
       };
       requests.push(recordedRequest);
-      if (method !== 'get') await waitForPendingRender();
+      if (areWritesDelayed && method !== 'get') await waitForPendingRender();
       const result =
         typeof reply === 'function' ? await (reply as Responder)(recordedRequest) : reply;
       if (result instanceof Response) return result;

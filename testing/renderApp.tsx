@@ -8,7 +8,7 @@ import { App } from '@/App';
 import { type AppServices, createAppServices } from '@/services/appServices';
 import type { Home } from '@/services/generated/types.gen';
 
-import { API_URL, mockEndpoint } from './api';
+import { API_URL, delayWrites, mockEndpoint } from './api';
 import { createHome } from './fixtures';
 
 type LaunchOptions = { path?: string; settings?: Partial<DevSettings>; languageCodes?: string[] };
@@ -30,6 +30,7 @@ export async function launchApp({ path, settings, languageCodes }: LaunchOptions
   const device = createFakeDevice(controls, languageCodes);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `rakan://${path}` : null);
   const onLaunch = jest.fn<void, [AppServices]>();
+  delayWrites();
   render(<App apiUrl={API_URL} device={device} onLaunch={onLaunch} />);
   await waitFor(() => expect(onLaunch).toHaveBeenCalled());
   const [services] = onLaunch.mock.lastCall as [AppServices];

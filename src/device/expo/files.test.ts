@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { expoClipboard } from './clipboard';
 import { expoFiles as files } from './files';
 import { expoPrinter } from './printer';
-import { contents, Directory, File, resetFileSystem } from '@testing/mockFileSystem';
+import { contents, Directory, File, Paths, resetFileSystem } from '@testing/mockFileSystem';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
@@ -47,7 +47,7 @@ test('text is read back from the document directory', async () => {
 test('a temporary file is in the cache directory', async () => {
   await files.writeText('temporary/note', '');
 
-  expect(await files.findUri('temporary/note')).toBe('file:///cache/account/temporary/note');
+  expect(await files.findUri('temporary/note')).toBe(`${Paths.cache.uri}/account/temporary/note`);
 });
 
 test('a missing file reads as null and can be deleted', async () => {

@@ -1,7 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { TextButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -61,6 +67,7 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
   const { getCompanyDate } = useFormatters();
   const viewer = useEmployee();
   const list = useRef<FlashListRef<ThreadEntry>>(null);
+  const frameHeight = useRef(0);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
   const unsentMessages = useUnsentMessages(channel.id);
   const unreadRange = useReadPosition({ channel, messages, isFetching });
@@ -82,6 +89,14 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
     if (sendingId) list.current?.scrollToEnd({ animated: false });
   }, [sendingId]);
 
+  /** FlashList does not always follow its end when the keyboard or a banner reduces its height. */
+  function keepEndVisible({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < frameHeight.current && !isScrolledAway) {
+      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+    frameHeight.current = layout.height;
+  }
+
   if (entries.length === 0) {
     return (
       <ScrollContent>
@@ -94,7 +109,7 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
     );
   }
   return (
-    <View style={[styles.frame, { borderTopColor: colors.border }]}>
+    <View onLayout={keepEndVisible} style={[styles.frame, { borderTopColor: colors.border }]}>
       <FlashList
         // The list's own scrolling to the end would override a later scrollToIndex().
         key={startIndex}
