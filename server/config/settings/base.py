@@ -75,12 +75,14 @@ TEMPLATES = [
 
 REQUEST_THREAD_COUNT = env.int("REQUEST_THREAD_COUNT", default=4)
 
-DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES = {"default": env.db("DATABASE_URL", engine="config.database")}
 # One connection for each request thread and as many again for socket handlers.
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": 2 * REQUEST_THREAD_COUNT,
     "timeout": 10,
+    # By default the delay between attempts keeps doubling, and so outlasts an outage by minutes.
+    "reconnect_timeout": 5,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -23,7 +23,7 @@ def verify_logs(installation: Installation, tokens: Iterable[str] = ()) -> None:
             expect_equal(f"First character of {line!r} in {name}", line[:1], "{")
             json.loads(line)
     private_values = [JWT_PREFIX, PASSWORD, PRIVATE_TEXT, str(LATITUDE), str(LONGITUDE), *tokens]
-    # The delimiters keep a timestamp or an id with the same digits from matching.
+    # The leading space keeps a timestamp or an id with the same digits from matching.
     private_values += [f" {AMOUNT_MINOR_UNITS}", f"{AMOUNT_MINOR_UNITS / 100:,.2f}"]
     for name, text in logs.items():
         leaked_values = [value for value in private_values if value in text]
