@@ -53,6 +53,8 @@ export function Button(props: ButtonProps) {
       <AppText
         variant={variant === 'hero' ? 'heading' : 'button'}
         align="center"
+        // Larger labels no longer fit side by side in a footer.
+        maxFontSizeMultiplier={1.4}
         style={styles.label}
         {...foreground}
       >

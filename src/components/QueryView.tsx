@@ -5,8 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessages } from '@/hooks/useErrorMessages';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getApiError } from '@/services/apiErrors';
+import type { Tone } from '@/theme';
 
-import { EmptyState } from './EmptyState';
+import { TextButton } from './Button';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Notice } from './Notice';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
 export type QueryState<Data> = {
@@ -24,55 +27,62 @@ export function getVisibleData<Data>(query: QueryState<Data>): Data | undefined 
   return isRecordMissing(query) ? undefined : query.data;
 }
 
-type QueryFallbackProps = { query: QueryState<unknown>; skeleton?: ReactNode };
+type Failure = EmptyStateProps & { tone: Tone };
 
-/** What stands in for a query without visible data: missing, offline, failed or loading. */
-export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
+/** Returns why `query` has no data, or null while it is loading. */
+function useFailure(query: QueryState<unknown>): Failure | null {
   const { t } = useTranslation();
   const { getErrorMessage } = useErrorMessages();
   const isOnline = useIsOnline();
 
   if (isRecordMissing(query)) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        tone="neutral"
-        title={t('common.missing.title')}
-        message={t('common.missing.message')}
-      />
-    );
+    return {
+      icon: 'search-outline',
+      tone: 'neutral',
+      title: t('common.missing.title'),
+      message: t('common.missing.message'),
+    };
   }
   if (!isOnline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title={t('common.offline.title')}
-        message={t('common.offline.message')}
-      />
-    );
+    return {
+      icon: 'cloud-offline-outline',
+      tone: 'neutral',
+      title: t('common.offline.title'),
+      message: t('common.offline.message'),
+    };
   }
-  if (query.error && !query.isFetching) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('common.loadFailed')}
-        message={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: query.refetch }}
-      />
-    );
-  }
-  return <Skeleton>{skeleton ?? <SkeletonRows />}</Skeleton>;
+  if (!query.error || query.isFetching) return null;
+  return {
+    icon: 'alert-circle-outline',
+    tone: 'danger',
+    title: t('common.loadFailed'),
+    message: getErrorMessage(query.error),
+    action: { label: t('common.retry'), icon: 'refresh', onPress: query.refetch },
+  };
 }
 
-type QueryViewProps<Data> = {
-  query: QueryState<Data>;
+type QueryFallbackProps = {
+  query: QueryState<unknown>;
   skeleton?: ReactNode;
+  /** Shows a failure as a Notice, for a place below tall content. */
+  isCompact?: boolean;
+};
+
+/** What stands in for a query without visible data: missing, offline, failed or loading. */
+export function QueryFallback({ query, skeleton, isCompact }: QueryFallbackProps) {
+  const failure = useFailure(query);
+  if (!failure) return <Skeleton>{skeleton ?? <SkeletonRows />}</Skeleton>;
+  if (!isCompact) return <EmptyState {...failure} />;
+  const { action, ...notice } = failure;
+  return <Notice {...notice} trailing={action && <TextButton {...action} />} />;
+}
+
+type QueryViewProps<Data> = QueryFallbackProps & {
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 };
 
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
-  const data = getVisibleData(query);
-  return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
+export function QueryView<Data>({ children, ...props }: QueryViewProps<Data>) {
+  const data = getVisibleData(props.query);
+  return data === undefined ? <QueryFallback {...props} /> : children(data);
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useEmployee } from '@/hooks/useEmployee';
 import type { Colleague } from '@/services/generated/types.gen';
+import { listItems } from '@/services/pagedData';
 import type { Page } from '@/services/queryClient';
 
 import { Avatar } from '../Avatar';
@@ -14,12 +14,10 @@ import { ListRow } from '../ListRow';
 import { PagedList } from '../PagedList';
 import { PillGroup } from '../Pills';
 import { ScreenFooter } from '../Screen';
-import { SectionLabel } from '../SectionLabel';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
+import { type ReviewScope, ScopeSwitch } from './ScopeSwitch';
 import { type BulkApprovalOptions, useBulkApproval } from './useBulkApproval';
-
-export type ReviewScope = 'routed' | 'all';
 
 /** The query parameters of every GET /approvals/… list. */
 export type ReviewFilter = { state: 'waiting' | 'decided'; scope: ReviewScope };
@@ -65,13 +63,10 @@ function SelectableRow({ person, isSelected, onToggle, ...rowProps }: Selectable
 export function ReviewList<Item extends { id: string }>(props: ReviewListProps<Item>) {
   const { query, filter, summarizeRequest, onOpen } = props;
   const { t } = useTranslation();
-  const isAdmin = useEmployee().role === 'admin';
   const isWaiting = filter.state === 'waiting';
-  const items = query.data?.pages.flatMap((page) => page.results) ?? [];
-  const waitingIds = isWaiting ? items.map(({ id }) => id) : [];
+  const waitingIds = isWaiting ? listItems(query.data).map(({ id }) => id) : [];
   const bulk = useBulkApproval(waitingIds, props);
   const isAllSelected = bulk.selectedIds.length === waitingIds.length;
-  const otherScope = filter.scope === 'routed' ? 'all' : 'routed';
 
   function changeFilter(changes: Partial<ReviewFilter>) {
     bulk.setSelection(null);
@@ -117,15 +112,7 @@ export function ReviewList<Item extends { id: string }>(props: ReviewListProps<I
           <TextButton label={t('approvals.bulk.select')} onPress={() => bulk.setSelection([])} />
         )}
       </Row>
-      {isAdmin && (
-        <SectionLabel
-          label={t(`approvals.scopes.${filter.scope}`)}
-          action={{
-            label: t(`approvals.showScope.${otherScope}`),
-            onPress: () => changeFilter({ scope: otherScope }),
-          }}
-        />
-      )}
+      <ScopeSwitch value={filter.scope} onChange={(scope) => changeFilter({ scope })} />
     </>
   );
 

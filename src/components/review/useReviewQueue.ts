@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { InfiniteData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Page } from '@/services/queryClient';
+import { listItems, type PagedData } from '@/services/pagedData';
 
 import { showToast } from '../Toast';
 import type { Decision } from './CommentSheet';
@@ -11,7 +10,7 @@ import type { Decision } from './CommentSheet';
 type ReviewQueueOptions = {
   requestId: string;
   /** The data of the same infinite query that the waiting list shows. */
-  waitingPages: InfiniteData<Page<{ id: string }>> | undefined;
+  waitingPages: PagedData<{ id: string }> | undefined;
   /** Shows another request on this screen, usually with `navigation.setParams({ id })`. */
   openRequest: (requestId: string) => void;
 };
@@ -28,8 +27,8 @@ export function useReviewQueue({ requestId, waitingPages, openRequest }: ReviewQ
   const [previousResult, setPreviousResult] = useState<DecisionResult>();
 
   // The list is refetched after each decision; until then it still holds the finished requests.
-  const remainingIds = (waitingPages?.pages ?? [])
-    .flatMap((page) => page.results.map(({ id }) => id))
+  const remainingIds = listItems(waitingPages)
+    .map(({ id }) => id)
     .filter((id) => !finishedIds.includes(id));
   const index = remainingIds.indexOf(requestId);
   const nextId = remainingIds[index + 1] ?? remainingIds.find((id) => id !== requestId);

@@ -134,7 +134,7 @@ export function CalendarScreen() {
         {items ? (
           <Agenda items={items} date={selectedDate} />
         ) : (
-          <QueryFallback query={query} skeleton={<SkeletonRows rowCount={3} />} />
+          <QueryFallback isCompact query={query} skeleton={<SkeletonRows rowCount={3} />} />
         )}
       </ScrollContent>
     </Screen>

@@ -29,7 +29,7 @@ export function HomeScreen() {
       <ScrollContent onRefresh={homeQuery.refetch}>
         {!isFirstLoad && <ClockCard />}
         <ClockFollowUps />
-        <QueryView query={homeQuery} skeleton={skeleton}>
+        <QueryView isCompact query={homeQuery} skeleton={skeleton}>
           {(home) => (
             <>
               <WaitingWork home={home} />

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { DEFAULT_REVIEW_FILTER, ReviewList } from '@/components/review/ReviewList';
-import { listLeaveApprovalsInfiniteOptions } from '@/services/generated/@tanstack/react-query.gen';
 import { approveLeaveRequest } from '@/services/generated/sdk.gen';
-import { CURSOR_PAGING } from '@/services/queryClient';
 
 import { LeaveStatusChip } from './LeaveStatusChip';
 import { LEAVE_TAGS } from './queryTags';
+import { useLeaveApprovals } from './useLeaveApprovals';
 import { useLeaveTexts } from './useLeaveTexts';
 
 /** The Leave tab of Approvals. */
@@ -16,10 +14,7 @@ export function LeaveApprovalList() {
   const navigation = useNavigation();
   const { formatPeriod, formatTypeAndDays } = useLeaveTexts();
   const [filter, setFilter] = useState(DEFAULT_REVIEW_FILTER);
-  const query = useInfiniteQuery({
-    ...listLeaveApprovalsInfiniteOptions({ query: filter }),
-    ...CURSOR_PAGING,
-  });
+  const query = useLeaveApprovals(filter);
 
   return (
     <ReviewList

@@ -1,29 +1,26 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, QueryFallback } from '@/components/QueryView';
 import { CancellationFooter } from '@/components/review/CancellationFooter';
 import { DecisionFooter } from '@/components/review/DecisionFooter';
 import { QueuePosition } from '@/components/review/QueuePosition';
-import { DEFAULT_REVIEW_FILTER, type ReviewScope } from '@/components/review/ReviewList';
+import type { ReviewScope } from '@/components/review/ScopeSwitch';
 import { useReviewQueue } from '@/components/review/useReviewQueue';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { SkeletonBlock } from '@/components/Skeleton';
 import { useEmployee } from '@/hooks/useEmployee';
-import {
-  getLeaveRequestOptions,
-  listLeaveApprovalsInfiniteOptions,
-} from '@/services/generated/@tanstack/react-query.gen';
+import { getLeaveRequestOptions } from '@/services/generated/@tanstack/react-query.gen';
 import {
   approveLeaveRequest,
   cancelLeaveRequest,
   rejectLeaveRequest,
 } from '@/services/generated/sdk.gen';
-import { CURSOR_PAGING } from '@/services/queryClient';
 
 import { LeaveRequestDetails } from './LeaveRequestDetails';
 import { LEAVE_TAGS } from './queryTags';
+import { useLeaveApprovals } from './useLeaveApprovals';
 
 const DECISION_REQUESTS = { approve: approveLeaveRequest, reject: rejectLeaveRequest };
 
@@ -39,18 +36,17 @@ const SKELETON = (
 export function LeaveRequestScreen({
   route,
 }: StaticScreenProps<{ id: string; scope?: ReviewScope }>) {
-  const { id, scope = DEFAULT_REVIEW_FILTER.scope } = route.params;
+  const { id, scope = 'routed' } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useEmployee();
   const query = useQuery(getLeaveRequestOptions({ path: { id } }));
   const request = getVisibleData(query);
   const isOwner = request?.employeeId === viewer.id;
-  const waitingQuery = useInfiniteQuery({
-    ...listLeaveApprovalsInfiniteOptions({ query: { state: 'waiting', scope } }),
-    ...CURSOR_PAGING,
-    enabled: request !== undefined && !isOwner,
-  });
+  const waitingQuery = useLeaveApprovals(
+    { state: 'waiting', scope },
+    { enabled: request !== undefined && !isOwner },
+  );
   const queue = useReviewQueue({
     requestId: id,
     waitingPages: waitingQuery.data,

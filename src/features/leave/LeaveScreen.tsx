@@ -116,7 +116,7 @@ export function LeaveScreen() {
           />
         </View>
       </Row>
-      <QueryView query={balances} skeleton={balanceSkeleton}>
+      <QueryView isCompact query={balances} skeleton={balanceSkeleton}>
         {(data) => <Balances balances={data} />}
       </QueryView>
       <SectionLabel label={t('leave.myRequests')} />

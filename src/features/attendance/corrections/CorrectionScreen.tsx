@@ -6,7 +6,7 @@ import { getVisibleData, QueryView } from '@/components/QueryView';
 import { CancellationFooter } from '@/components/review/CancellationFooter';
 import { DecisionFooter } from '@/components/review/DecisionFooter';
 import { QueuePosition } from '@/components/review/QueuePosition';
-import type { ReviewScope } from '@/components/review/ReviewList';
+import type { ReviewScope } from '@/components/review/ScopeSwitch';
 import { useReviewQueue } from '@/components/review/useReviewQueue';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { SkeletonBlock } from '@/components/Skeleton';

@@ -6,9 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
-import type { ReviewScope } from '@/components/review/ReviewList';
-import { SectionLabel } from '@/components/SectionLabel';
-import { useEmployee } from '@/hooks/useEmployee';
+import { type ReviewScope, ScopeSwitch } from '@/components/review/ScopeSwitch';
 import { listFlaggedClockEventsInfiniteOptions } from '@/services/generated/@tanstack/react-query.gen';
 import type { FlaggedClockEvent } from '@/services/generated/types.gen';
 import { CURSOR_PAGING } from '@/services/queryClient';
@@ -41,25 +39,13 @@ export function FlaggedEventRow({ event }: { event: FlaggedClockEvent }) {
 
 export function FlaggedEventList() {
   const { t } = useTranslation();
-  const isAdmin = useEmployee().role === 'admin';
   const [scope, setScope] = useState<ReviewScope>('routed');
   const query = useFlaggedEvents(scope);
-  const otherScope = scope === 'routed' ? 'all' : 'routed';
 
   return (
     <PagedList
       query={query}
-      header={
-        isAdmin && (
-          <SectionLabel
-            label={t(`approvals.scopes.${scope}`)}
-            action={{
-              label: t(`approvals.showScope.${otherScope}`),
-              onPress: () => setScope(otherScope),
-            }}
-          />
-        )
-      }
+      header={<ScopeSwitch value={scope} onChange={setScope} />}
       renderItem={(event) => <FlaggedEventRow event={event} />}
       empty={{
         icon: 'checkmark-done-outline',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getVisibleData, QueryView } from '@/components/QueryView';
 import { DecisionFooter } from '@/components/review/DecisionFooter';
 import { QueuePosition } from '@/components/review/QueuePosition';
-import type { ReviewScope } from '@/components/review/ReviewList';
+import type { ReviewScope } from '@/components/review/ScopeSwitch';
 import { useReviewQueue } from '@/components/review/useReviewQueue';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';

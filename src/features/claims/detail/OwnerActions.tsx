@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { DeleteButton } from '@/components/DeleteButton';
 import { ScreenFooter } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useInvalidateTags } from '@/hooks/useInvalidateTags';
+import { useDevice } from '@/hooks/useServices';
 import {
   copyClaimMutation,
   deleteClaimMutation,
@@ -94,8 +94,9 @@ export function CopyFooter({ claimId, onCopied }: CopyFooterProps) {
   const { t } = useTranslation();
   const { reportFailure } = useClaimFeedback();
   const updateCache = useClaimCacheUpdate();
+  const { system } = useDevice();
   // One id for every attempt, so that a retry after a lost response creates no second draft.
-  const [draftId] = useState(randomUUID);
+  const [draftId] = useState(() => system.createUuid());
   const copying = useMutation({
     ...copyClaimMutation(),
     onError: reportFailure,

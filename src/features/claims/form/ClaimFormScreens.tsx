@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getVisibleData, QueryFallback } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { useToday } from '@/hooks/useNow';
+import { useDevice } from '@/hooks/useServices';
 import { createAttachment } from '@/services/AttachmentList';
 import { getClaimOptions } from '@/services/generated/@tanstack/react-query.gen';
 
@@ -32,7 +32,8 @@ function RestoredClaimForm(props: Omit<ClaimFormProps, 'restoredInput' | 'onStar
 
 export function NewClaimScreen() {
   const { t } = useTranslation();
-  const [claimId] = useState(randomUUID);
+  const { system } = useDevice();
+  const [claimId] = useState(() => system.createUuid());
   const values = createEmptyValues(useToday());
   return (
     <RestoredClaimForm
