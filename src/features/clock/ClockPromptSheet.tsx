@@ -28,6 +28,11 @@ export function ClockPromptSheet({ flow }: { flow: ClockFlow }) {
   });
 
   const contents: Record<ClockPrompt, PromptContent> = {
+    confirmEarlyIn: {
+      icon: 'timer-outline',
+      tone: 'warning',
+      confirm: createProceedButton(t('clock.confirmClockIn')),
+    },
     confirmEarlyOut: {
       icon: 'timer-outline',
       tone: 'warning',

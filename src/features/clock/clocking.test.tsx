@@ -255,6 +255,16 @@ it('asks before clocking out within a minute of clocking in', async () => {
   expect(await screen.findByText('Clock out already?')).toBeOnTheScreen();
 });
 
+it('asks before clocking in within a minute of clocking out', async () => {
+  const { controls } = await launchAt('16 18:00:00', { openWorkSession: OPEN_WORK_SESSION });
+  await act(async () => controls.updateSettings({ isOnline: false }));
+  await pressButton('Clock Out');
+
+  await pressButton('Clock In');
+
+  expect(await screen.findByText('Clock in again?')).toBeOnTheScreen();
+});
+
 describe('after a forgotten clock-out', () => {
   const yesterdaysWorkSession = {
     ...OPEN_WORK_SESSION,

@@ -15,6 +15,7 @@ export type ClockType = ClockEvent['type'];
 
 /** The steps at which the flow waits for the user, each with its own sheet. */
 export type ClockPrompt =
+  | 'confirmEarlyIn'
   | 'confirmEarlyOut'
   | 'introduction'
   | 'denied'
@@ -92,9 +93,10 @@ export function useClockFlow(state: ClockState) {
   async function startClocking(type: ClockType): Promise<void> {
     setSavedEvent(null);
     setStep({ name: 'checking', type });
-    const clockInAt = type === 'out' ? state.openWorkSession?.startAt : undefined;
-    if (clockInAt && Date.now() - Date.parse(clockInAt) < MINUTE_MS)
-      setStep({ name: 'confirmEarlyOut', type });
+    // The opposite button appears under the finger, where a double tap would undo the event.
+    const previousAt = type === 'out' ? state.openWorkSession?.startAt : state.currentDay.lastOutAt;
+    if (previousAt && Math.abs(Date.now() - Date.parse(previousAt)) < MINUTE_MS)
+      setStep({ name: type === 'out' ? 'confirmEarlyOut' : 'confirmEarlyIn', type });
     else if (await location.isPermissionUndetermined().catch(() => false))
       setStep({ name: 'introduction', type });
     else await requestAccess(type);

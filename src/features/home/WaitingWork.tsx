@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pills';
-import { Row } from '@/components/Stack';
 import type { Home } from '@/services/generated/types.gen';
 import { spacing } from '@/theme';
 
@@ -44,11 +43,15 @@ function WaitingApprovals({ kinds }: { kinds: WaitingKind[] }) {
         onPress={() => openKind(firstKind)}
       />
       {kinds.length > 1 && (
-        <Row wrap style={styles.shortcuts}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.shortcuts}
+        >
           {kinds.map((kind) => (
             <Pill key={kind.kind} label={describeKind(kind)} onPress={() => openKind(kind)} />
           ))}
-        </Row>
+        </ScrollView>
       )}
     </>
   );
@@ -87,8 +90,7 @@ export function WaitingWork({ home }: { home: Home }) {
 const styles = StyleSheet.create({
   shortcuts: {
     columnGap: 6,
-    marginTop: -spacing.xs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,
   },
 });
