@@ -38,7 +38,7 @@ const useStyles = createStyles(({ colors, scheme }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radius.input - 3,
   },
   selectedSegment: {
