@@ -1,8 +1,13 @@
+import gc
+
 import django_stubs_ext
 
 from config.settings.environment import SERVER_DIRECTORY, env
 
 django_stubs_ext.monkeypatch()
+
+# At the default of 700 allocations, garbage collection takes a third of a timesheet's CPU time.
+gc.set_threshold(20_000)
 
 INSTALLED_APPS = [
     # Listed first so that its templates override those of unfold.
