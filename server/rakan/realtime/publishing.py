@@ -9,6 +9,8 @@ from uuid import UUID
 import socketio
 from django.conf import settings
 from django.db import transaction
+from django.db.models import TextField
+from django.db.models.functions import Cast
 
 from rakan.accounts.models import DeviceSession
 from rakan.core.renderers import CamelCaseJSONRenderer
@@ -36,7 +38,8 @@ def emit_event(
     sessions = DeviceSession.objects.filter_live()
     if employee_ids is not None:
         sessions = sessions.filter(employee_id__in=employee_ids)
-    rooms = [str(session_id) for session_id in sessions.values_list("id", flat=True)]
+    # PostgreSQL formats the ids, because a company-wide event has one for every phone.
+    rooms = list(sessions.values_list(Cast("id", TextField()), flat=True))
     # python-socketio broadcasts to every client when the room list is empty.
     if rooms:
         get_publisher().emit(event, encode_payload(payload), room=rooms)
