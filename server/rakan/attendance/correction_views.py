@@ -10,7 +10,7 @@ from rest_framework.views import APIView
 
 from rakan.accounts.authentication import get_employee
 from rakan.accounts.models import Employee
-from rakan.approvals.routing import can_decide, list_approvers
+from rakan.approvals.routing import build_scope_filter, can_decide, list_approvers
 from rakan.approvals.serializers import ApprovalQuerySerializer, DecisionSerializer
 from rakan.attendance.corrections import (
     CorrectionEffect,
@@ -22,7 +22,6 @@ from rakan.attendance.corrections import (
     validate_correction_period,
 )
 from rakan.attendance.models import AttendanceCorrection, CorrectionStatus
-from rakan.attendance.selectors import build_scope_filter
 from rakan.attendance.serializers import (
     CorrectionCreateSerializer,
     CorrectionDetailSerializer,

@@ -6,7 +6,10 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from rakan.accounts.models import Employee, Role
-from rakan.approvals.routing import build_decidable_filter, build_routed_filter, can_decide
+from rakan.approvals.routing import (
+    build_scope_filter,
+    can_decide,
+)
 from rakan.attendance.company_time import ONE_DAY, get_local_date
 from rakan.attendance.days import AttendanceDay
 from rakan.attendance.models import AttendanceCorrection, ClockEvent, ClockType, CorrectionStatus
@@ -75,12 +78,6 @@ def get_visible_employee(*, viewer: Employee, employee_id: UUID | None) -> Emplo
     if not can_decide(actor=viewer, owner=employee):
         raise NotFoundError
     return employee
-
-
-def build_scope_filter(*, approver: Employee, scope: str) -> Q:
-    if scope == "all":
-        return build_decidable_filter(actor=approver)
-    return build_routed_filter(approver=approver)
 
 
 def list_unreviewed_events(*, approver: Employee, scope: str) -> QuerySet[ClockEvent]:
