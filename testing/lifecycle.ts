@@ -12,8 +12,9 @@ notifyManager.setNotifyFunction((notify) => act(() => notify()));
 beforeEach(() => AsyncStorage.clear());
 beforeEach(() => memoryBlobStore.blobs.clear());
 
-// The tab navigator sets state 32 ms after its transition ends, outside `act`, so none is started.
+// The tab transition and the toast's spring set state outside `act`, so neither is started.
 beforeEach(() => {
   const animation = { start: () => {}, stop: () => {}, reset: () => {} };
   jest.spyOn(Animated, 'parallel').mockReturnValue(animation);
+  jest.spyOn(Animated, 'spring').mockReturnValue(animation);
 });
