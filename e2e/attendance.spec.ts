@@ -71,7 +71,7 @@ test('a forgotten clock-out costs one short form, and its approval gives 9 hours
 
   const managerPhone = await openPhone(manager);
   await getButton(managerPhone, /1 correction/).click();
-  await getButton(managerPhone, /Correction ·/).click();
+  await getButton(managerPhone, /Nur Aisyah Rahman/).click();
   await expect(managerPhone.getByText(`${start} – ?`)).toBeVisible();
   await getButton(managerPhone, 'Approve').click();
   await expect(managerPhone.getByText('Approved for Nur Aisyah Rahman')).toBeVisible();
