@@ -22,8 +22,8 @@ logger = logging.getLogger(__name__)
 FIRST_RETRY_DELAY = timedelta(minutes=1)
 # With the delay doubling, the last attempt is about 8.5 hours after the first.
 MAX_ATTEMPT_COUNT = 10
-# From this attempt on, about 15 minutes in, a push that still fails gives way to the e-mail.
-EMAIL_FALLBACK_ATTEMPT = 5
+# A notification of this age whose push still fails is e-mailed instead.
+EMAIL_FALLBACK_AGE = timedelta(minutes=15)
 
 # The ids of the notifications to retry, each with the least delay that its gateway asked for.
 RetryDelays = dict[UUID, timedelta]
@@ -72,7 +72,7 @@ def attempt_pushes(entry: OutboxEntry, pushes: list[Push]) -> RetryDelays:
 
 
 def attempt_delivery(entry: OutboxEntry) -> RetryDelays:
-    # A notification that was read or replaced in the meantime is no longer news.
+    # A notification that was read or replaced since it was queued is skipped.
     notifications = list(
         Notification.objects.filter(
             id__in=entry.notification_ids, read=False, employee__is_active=True
@@ -86,9 +86,8 @@ def attempt_delivery(entry: OutboxEntry) -> RetryDelays:
     pushed_ids = {push.notification.id for push in pushes if push.key in entry.accepted_pushes}
 
     for notification in notifications:
-        awaits_push = (
-            notification.id in retry_delays and entry.attempt_count < EMAIL_FALLBACK_ATTEMPT
-        )
+        age = timezone.now() - notification.created_at
+        awaits_push = notification.id in retry_delays and age < EMAIL_FALLBACK_AGE
         if not notification.has_email_fallback or notification.id in pushed_ids or awaits_push:
             continue
         if send_notification_email(notification):
@@ -115,7 +114,7 @@ def deliver_entry(entry: OutboxEntry) -> None:
         with transaction.atomic():
             retry_delays = attempt_delivery(entry)
     except Exception:
-        # One entry that always fails, as with a malformed key, must not block those behind it.
+        # An entry that always raises must not block the later entries.
         logger.exception("Delivery of outbox entry %s failed", entry.pk)
         retry_delays = dict.fromkeys(entry.notification_ids, timedelta(0))
     schedule_retry(entry, retry_delays)

@@ -5,6 +5,7 @@ from functools import partial
 from http import HTTPStatus
 
 import httpx
+from google.auth.credentials import TokenState
 from google.auth.exceptions import GoogleAuthError
 from google.auth.transport.requests import Request
 from google.oauth2.service_account import Credentials
@@ -15,7 +16,7 @@ from rakan.notifications.push.gateway import (
     PushMessage,
     PushOutcome,
     PushResult,
-    classify_response,
+    classify_error_response,
     parse_error_body,
     post_json,
 )
@@ -44,7 +45,7 @@ class FcmGateway:
 
     def get_access_token(self) -> str:
         with self.token_lock:
-            if not self.credentials.valid:
+            if self.credentials.token_state != TokenState.FRESH:
                 try:
                     self.credentials.refresh(partial(Request(), timeout=REQUEST_TIMEOUT_SECONDS))
                 except GoogleAuthError as error:
@@ -57,6 +58,8 @@ class FcmGateway:
             "body": message.body,
             "channel_id": CHANNEL_ID,
             "tag": message.collapse_key,
+            # Android 7 has no channels and is silent without this.
+            "default_sound": True,
         }
         response = post_json(
             self.send_url,
@@ -70,12 +73,13 @@ class FcmGateway:
             },
         )
         if response.is_success:
-            return classify_response(response)
+            return PushResult(PushOutcome.ACCEPTED)
         error_codes = list_error_codes(response)
         if "UNREGISTERED" in error_codes:
             return PushResult(PushOutcome.UNREGISTERED)
         logger.warning("FCM answered %s %s", response.status_code, error_codes)
         if response.status_code == HTTPStatus.UNAUTHORIZED:
-            self.credentials.token = None
+            with self.token_lock:
+                self.credentials.token = None
             return PushResult(PushOutcome.RETRY)
-        return classify_response(response)
+        return classify_error_response(response)

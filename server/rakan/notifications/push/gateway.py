@@ -1,6 +1,7 @@
 """What the APNs and FCM senders have in common."""
 
 import threading
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import Enum, auto
@@ -26,7 +27,7 @@ thread_state = threading.local()
 class PushOutcome(Enum):
     ACCEPTED = auto()
     UNREGISTERED = auto()
-    # Refused for good. The cause can be our own configuration, so the token is kept.
+    # Not retried. The cause can be the server's configuration, so the token is kept.
     REJECTED = auto()
     RETRY = auto()
 
@@ -86,8 +87,13 @@ def get_http_client() -> httpx.Client:
 
 
 def post_json(url: str, *, headers: dict[str, str], payload: dict[str, Any]) -> httpx.Response:
+    client = get_http_client()
     try:
-        return get_http_client().post(url, headers=headers, json=payload)
+        # httpx finds that a gateway has closed an idle HTTP/2 connection only by using it. The
+        # second request opens a new one, and the collapse key hides a duplicate.
+        with suppress(httpx.ReadError, httpx.WriteError, httpx.ProtocolError):
+            return client.post(url, headers=headers, json=payload)
+        return client.post(url, headers=headers, json=payload)
     except httpx.RequestError as error:
         # The original message can contain the URL, and with it a device token.
         raise GatewayUnreachableError(type(error).__name__) from None
@@ -101,10 +107,8 @@ def parse_error_body(response: httpx.Response) -> dict[str, Any]:
     return body if isinstance(body, dict) else {}
 
 
-def classify_response(response: httpx.Response) -> PushResult:
+def classify_error_response(response: httpx.Response) -> PushResult:
     """Classify by the statuses that mean the same at both gateways."""
-    if response.is_success:
-        return PushResult(PushOutcome.ACCEPTED)
     if response.status_code == HTTPStatus.TOO_MANY_REQUESTS or response.is_server_error:
         header = response.headers.get("Retry-After", "")
         seconds = min(float(header), MAX_RETRY_AFTER.total_seconds()) if header.isdecimal() else 0

@@ -1,10 +1,11 @@
 import logging
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from functools import cache
 
 from django.conf import settings
+from jwt import PyJWTError
 
 from rakan.notifications.models import DeviceToken, Notification, Platform
 from rakan.notifications.push.apns import ApnsGateway
@@ -50,6 +51,17 @@ def get_gateway(platform: str) -> PushGateway:
     )
 
 
+def load_gateways(platforms: Iterable[str]) -> dict[str, PushGateway]:
+    """Omit a platform whose key is malformed, so that its recipients still get the e-mail."""
+    gateways = {}
+    for platform in platforms:
+        try:
+            gateways[platform] = get_gateway(platform)
+        except (PyJWTError, ValueError) as error:
+            logger.error("Push key for %s is malformed: %s", platform, type(error).__name__)
+    return gateways
+
+
 @cache
 def get_executor() -> ThreadPoolExecutor:
     """The threads, and so their connections, last as long as the worker process."""
@@ -58,8 +70,7 @@ def get_executor() -> ThreadPoolExecutor:
 
 def send_pushes(pushes: Sequence[Push]) -> list[PushResult]:
     """Return one result for each of `pushes`, in order."""
-    platforms = {push.device_token.platform for push in pushes}
-    gateways = {platform: get_gateway(platform) for platform in platforms}
+    gateways = load_gateways({push.device_token.platform for push in pushes})
 
     def send_push(push: Push) -> PushResult:
         platform = push.device_token.platform

@@ -1,6 +1,7 @@
 """Loopback stand-ins for APNs, FCM and Google's OAuth endpoint."""
 
 import json
+import socket
 import threading
 from collections import deque, namedtuple
 from contextlib import contextmanager, suppress
@@ -23,6 +24,11 @@ class LoopbackServer(ThreadingTCPServer):
         self.url = f"http://127.0.0.1:{self.server_address[1]}"
         self.requests = []
         self.responses = deque()
+        self.connections = []
+
+    def close_connections(self):
+        for connection in self.connections:
+            connection.shutdown(socket.SHUT_RDWR)
 
     def queue_response(self, status, body=None, headers=()):
         """Requests beyond the queued responses get 200."""
@@ -33,6 +39,7 @@ class PushGatewayHandler(BaseRequestHandler):
     """Speaks only HTTP/2, as APNs does."""
 
     def handle(self):
+        self.server.connections.append(self.request)
         connection = H2Connection(H2Configuration(client_side=False, header_encoding="utf-8"))
         connection.initiate_connection()
         with suppress(ConnectionError):

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import Mock
 from uuid import uuid4
 
 import pytest
@@ -9,9 +10,10 @@ from rakan.accounts.models import Employee
 from rakan.accounts.sessions import create_device_session
 from rakan.accounts.tests.factories import EmployeeFactory
 from rakan.core.tests.concurrency import run_concurrently
+from rakan.notifications import delivery
 from rakan.notifications.models import Notification, OutboxEntry
 from rakan.notifications.tasks import deliver_pending_notifications
-from rakan.notifications.tests.notifying import create_text, notify_of_decision, register_phone
+from rakan.notifications.tests.helpers import create_text, notify_of_decision, register_phone
 
 pytestmark = pytest.mark.usefixtures("emitted_events")
 
@@ -197,3 +199,16 @@ def test_concurrent_workers_deliver_once(employee, mailoutbox, monkeypatch):
     run_concurrently(*[deliver_pending_notifications.run] * 4)
 
     assert len(mailoutbox) == 1
+
+
+def test_entry_that_raises_does_not_block_later_entries(
+    employee, colleague, monkeypatch, emitted_events
+):
+    monkeypatch.setattr(delivery, "send_notification_email", Mock(side_effect=ValueError))
+    create_device_session(employee=colleague)
+    notify_of_decision(employee, has_email_fallback=True)
+    notify_of_decision(colleague)
+
+    deliver_pending_notifications()
+
+    assert [event.employee_ids for event in emitted_events] == [{colleague.id}]
