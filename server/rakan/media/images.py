@@ -34,16 +34,21 @@ def create_image_too_large_error() -> InvalidInputError:
     return InvalidInputError("image_too_large", f"The image exceeds {MAX_MEGAPIXELS} megapixels")
 
 
+def shrink_image(image: Image.Image, *, edge_pixels: int) -> Image.Image:
+    """Unlike Image.thumbnail(), never round the short edge of a thin image down to 0 pixels."""
+    scale = min(1, edge_pixels / max(image.size))
+    width, height = (max(1, round(length * scale)) for length in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS, reducing_gap=2)
+
+
 def convert_to_bitmap(image: Image.Image) -> Image.Image:
-    size_limit = (PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS)
     # Lets the JPEG decoder scale down while it reads, which saves most of the memory and time.
-    image.draft("RGB", size_limit)
+    image.draft("RGB", (PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS))
     ImageOps.exif_transpose(image, in_place=True)
     if image.mode == "I;16":
         # convert() clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
-    image = image.convert("RGBA")
-    image.thumbnail(size_limit, Image.Resampling.LANCZOS)
+    image = shrink_image(image.convert("RGBA"), edge_pixels=PHOTO_EDGE_PIXELS)
     # A new image has none of the source's EXIF, XMP or comments.
     bitmap = Image.new("RGB", image.size, "white")
     bitmap.paste(image, mask=image)
@@ -72,6 +77,4 @@ def encode_jpeg(bitmap: Image.Image) -> bytes:
 
 
 def encode_thumbnail(bitmap: Image.Image) -> bytes:
-    thumbnail = bitmap.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS), Image.Resampling.LANCZOS)
-    return encode_jpeg(thumbnail)
+    return encode_jpeg(shrink_image(bitmap, edge_pixels=THUMBNAIL_EDGE_PIXELS))
