@@ -2,7 +2,7 @@ from django.db.models import Q, QuerySet
 
 from rakan.accounts.models import Employee
 from rakan.handbook.models import Document
-from rakan.handbook.search import extract_snippet, split_search_terms
+from rakan.handbook.search import extract_snippet, normalize_text, split_search_terms
 from rakan.media.models import MediaFile
 
 
@@ -17,9 +17,15 @@ def search_documents(*, search: str, category: str = "") -> list[tuple[Document,
     documents = list_documents(category=category)
     if not terms:
         return [(document, "") for document in documents]
-    for term in terms:
+    for typed_term in search.split():
+        # Only plain_text is stored normalized, so the other columns also match the typed form.
+        term = normalize_text(typed_term)
         documents = documents.filter(
-            Q(title__icontains=term) | Q(category__icontains=term) | Q(plain_text__icontains=term)
+            Q(plain_text__icontains=term)
+            | Q(title__icontains=term)
+            | Q(title__icontains=typed_term)
+            | Q(category__icontains=term)
+            | Q(category__icontains=typed_term)
         )
     ranked_documents = sorted(
         documents.defer(None).defer("body_md"),

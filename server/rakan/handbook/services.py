@@ -11,11 +11,10 @@ from rakan.core.errors import InvalidFieldsError
 from rakan.handbook.models import Document
 from rakan.handbook.pdf_text import extract_pdf_text
 from rakan.handbook.search import normalize_text
-from rakan.handbook.selectors import list_categories
-from rakan.media.attachments import attach_files
+from rakan.handbook.selectors import list_documents
 from rakan.media.markdown import attach_markdown_images, convert_to_plain_text
-from rakan.media.models import FileKind, FilePurpose
-from rakan.media.services import store_file
+from rakan.media.models import FilePurpose
+from rakan.media.services import store_pdf
 from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
@@ -28,9 +27,10 @@ def publish_change(document_id: UUID) -> None:
     publish_record_change(target_type=TargetType.DOCUMENT, target_id=document_id, employee_ids=None)
 
 
-def resolve_category(category: str) -> str:
-    """Reuse the spelling of an existing category, so that "leave" does not split "Leave"."""
-    return next((name for name in list_categories() if name.lower() == category.lower()), category)
+def resolve_category(category: str, *, document: Document) -> str:
+    """Reuse another document's spelling of `category`, so that "leave" does not split "Leave"."""
+    other_document = list_documents(category=category).exclude(id=document.id).first()
+    return other_document.category if other_document else category
 
 
 def get_versioned_values(document: Document) -> tuple[object, ...]:
@@ -44,13 +44,7 @@ def set_content(
     if body_md and pdf_file:
         raise InvalidFieldsError(pdf="text_and_pdf")
     if pdf_file:
-        [document.file] = attach_files(
-            uploader=actor,
-            file_ids=[store_file(uploader=actor, file=pdf_file).id],
-            purpose=FilePurpose.HANDBOOK,
-            field_name="pdf",
-            allowed_kinds=[FileKind.PDF],
-        )
+        document.file = store_pdf(uploader=actor, file=pdf_file, purpose=FilePurpose.HANDBOOK)
         document.plain_text = normalize_text(extract_pdf_text(pdf_file))
     elif body_md:
         document.file = None
@@ -75,7 +69,7 @@ def save_document(
     document = lock_document(document_id) if document_id else Document(version=0)
     previous_values = get_versioned_values(document)
     document.title = title
-    document.category = resolve_category(category)
+    document.category = resolve_category(category, document=document)
     set_content(document, actor=actor, body_md=body_md, pdf_file=pdf_file)
     if get_versioned_values(document) == previous_values:
         return document

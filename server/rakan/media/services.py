@@ -7,8 +7,8 @@ from django.core.files.base import ContentFile
 from django.db import transaction
 
 from rakan.accounts.models import Employee
-from rakan.core.errors import TooLargeError
-from rakan.media.models import MediaFile
+from rakan.core.errors import InvalidFieldsError, TooLargeError
+from rakan.media.models import FileKind, FilePurpose, MediaFile
 from rakan.media.processing import process_file
 
 MAX_FILE_MEGABYTES = 25
@@ -26,8 +26,8 @@ def compute_sha256(file: "File[bytes]") -> str:
     return digest.hexdigest()
 
 
-def store_file(*, uploader: Employee, file: "File[bytes]") -> MediaFile:
-    """Check and store `file`. Only `uploader` can read it until `attach_files` gives it a purpose."""
+def build_media_file(*, uploader: Employee, file: "File[bytes]") -> MediaFile:
+    """Check and process `file`. Nothing is written until the result is saved."""
     if file.size > MAX_FILE_BYTES:
         raise create_file_too_large_error()
     processed_file = process_file(file)
@@ -45,6 +45,25 @@ def store_file(*, uploader: Employee, file: "File[bytes]") -> MediaFile:
     media_file.content = File(processed_file.content, name=media_file.id.hex)
     if processed_file.thumbnail:
         media_file.thumbnail = ContentFile(processed_file.thumbnail, name=media_file.id.hex)
+    return media_file
+
+
+def store_file(*, uploader: Employee, file: "File[bytes]") -> MediaFile:
+    """Only `uploader` can read the file until `attach_files` gives it a purpose."""
+    media_file = build_media_file(uploader=uploader, file=file)
+    media_file.save()
+    return media_file
+
+
+def store_pdf(*, uploader: Employee, file: "File[bytes]", purpose: FilePurpose) -> MediaFile:
+    """Store the `pdf` field of a back-office form.
+
+    Another type is refused before it is written, because a rollback would leave it in storage.
+    """
+    media_file = build_media_file(uploader=uploader, file=file)
+    if media_file.kind != FileKind.PDF:
+        raise InvalidFieldsError(pdf="file_type_not_allowed")
+    media_file.purpose = purpose
     media_file.save()
     return media_file
 

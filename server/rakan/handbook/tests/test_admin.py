@@ -77,3 +77,16 @@ def test_text_of_an_uploaded_pdf_is_searchable(backoffice_client):
     submit_form(backoffice_client, pdf=pdf)
 
     assert Document.objects.get().plain_text == "Footwear No slippers."
+
+
+def test_only_document_of_a_category_can_respell_it(backoffice_client):
+    submit_form(backoffice_client, DocumentFactory(category="conduct"), body_md="Text")
+
+    assert Document.objects.get().category == "Conduct"
+
+
+def test_file_that_is_not_a_pdf_is_refused_and_not_stored(backoffice_client, settings):
+    response = submit_form(backoffice_client, pdf=SimpleUploadedFile("code.docx", b"PK"))
+
+    assert "Choose a PDF file." in response.text
+    assert not settings.MEDIA_ROOT.exists()

@@ -48,6 +48,12 @@ def test_search_matches_every_term_anywhere_in_the_words(search_documents, searc
     assert get_titles(search_documents(search=search)) == expected_titles
 
 
+def test_search_matches_a_title_with_full_width_punctuation(search_documents):
+    DocumentFactory(title="请假（病假）")
+
+    assert get_titles(search_documents(search="请假（病假）")) == ["请假（病假）"]
+
+
 def test_title_match_precedes_text_match(search_documents):
     DocumentFactory(title="Allowances", body_md="Parking is paid monthly.")
     DocumentFactory(title="Parking")
