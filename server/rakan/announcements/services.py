@@ -12,8 +12,12 @@ from rakan.core.idempotency import find_replayed_record
 from rakan.core.localization import LocalizedText
 from rakan.media.markdown import attach_markdown_images, convert_to_plain_text
 from rakan.media.models import FilePurpose
-from rakan.notifications.models import Notification, NotificationKind
-from rakan.notifications.services import mark_target_read, notify_employees
+from rakan.notifications.models import NotificationKind
+from rakan.notifications.services import (
+    delete_target_notifications,
+    mark_target_read,
+    notify_employees,
+)
 from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
@@ -90,9 +94,7 @@ def update_announcement(
 def delete_announcement(*, actor: Employee, announcement_id: UUID) -> None:
     require_admin(actor)
     lock_announcement(announcement_id).delete()
-    Notification.objects.filter(
-        target_type=TargetType.ANNOUNCEMENT, target_id=announcement_id
-    ).delete()
+    delete_target_notifications(target_type=TargetType.ANNOUNCEMENT, target_id=announcement_id)
     publish_change(announcement_id)
 
 

@@ -14,7 +14,7 @@ from rakan.media.models import FileKind, FilePurpose
 from rakan.moments.models import Comment, Post, PostPhoto
 from rakan.moments.selectors import lock_post
 from rakan.notifications.models import NotificationKind
-from rakan.notifications.services import notify_employees
+from rakan.notifications.services import delete_target_notifications, notify_employees
 from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
@@ -80,6 +80,7 @@ def delete_post(*, employee: Employee, post_id: UUID) -> None:
     post = lock_post(post_id)
     require_author_or_admin(employee=employee, author_id=post.author_id)
     post.delete()
+    delete_target_notifications(target_type=TargetType.POST, target_id=post_id)
     publish_post_change(post_id)
 
 

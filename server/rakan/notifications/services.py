@@ -82,6 +82,10 @@ def notify_employees(
     queue_delivery(notifications)
 
 
+def delete_target_notifications(*, target_type: TargetType, target_id: UUID) -> None:
+    Notification.objects.filter(target_type=target_type, target_id=target_id).delete()
+
+
 def mark_target_read(*, employee: Employee, target_type: TargetType, target_id: UUID) -> None:
     employee.notifications.filter(target_type=target_type, target_id=target_id, read=False).update(
         read=True

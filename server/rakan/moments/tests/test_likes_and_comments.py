@@ -110,3 +110,11 @@ def test_a_missing_post_is_not_found(reader_client, method, suffix):
     response = getattr(reader_client, method)(f"/posts/{uuid4()}/{suffix}", {"text": "Nice"})
 
     assert response.status_code == 404
+
+
+def test_deleting_a_post_removes_its_comment_notification(author_client, post, employee, colleague):
+    create_comment(author=colleague, post_id=post.id, text="Nice")
+
+    author_client.delete(f"/posts/{post.id}")
+
+    assert not employee.notifications.exists()
