@@ -10,10 +10,10 @@ from rakan.core.admin_forms import PageForm
 from rakan.leave.admin.forms import SupportedDateField, YearField
 
 
-def create_sites_field() -> "forms.ModelMultipleChoiceField[Site]":
+def create_sites_field(label: str) -> "forms.ModelMultipleChoiceField[Site]":
     return forms.ModelMultipleChoiceField(
         Site.objects.all(),
-        label="Only for these sites",
+        label=label,
         required=False,
         widget=UnfoldAdminCheckboxSelectMultipleWidget,
         help_text="Matched on each employee's home site. Tick none for the whole company.",
@@ -22,7 +22,7 @@ def create_sites_field() -> "forms.ModelMultipleChoiceField[Site]":
 
 class HolidayForm(forms.ModelForm[PublicHoliday]):
     date = SupportedDateField(widget=UnfoldAdminDateWidget)
-    sites = create_sites_field()
+    sites = create_sites_field("Only for these sites")
 
     class Meta:
         model = PublicHoliday
@@ -45,7 +45,7 @@ class HolidaySelectionForm(PageForm):
         widget=forms.CheckboxSelectMultiple,
         error_messages={"required": "Tick at least one holiday."},
     )
-    sites = create_sites_field()
+    sites = create_sites_field("State holidays only for these sites")
 
     def __init__(self, *args: Any, suggestions: list[HolidaySuggestion], **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)

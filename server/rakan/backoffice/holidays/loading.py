@@ -10,7 +10,7 @@ from holidays import country_holidays
 from rakan.backoffice.holidays.names import translate_holiday_name
 from rakan.backoffice.holidays.services import apply_holiday_change
 from rakan.calendar.models import COUNTRY_CODE, LoadedHoliday
-from rakan.company.models import PublicHoliday, Site
+from rakan.company.models import PublicHoliday, Site, State
 from rakan.core.localization import LocalizedText
 from rakan.leave.locks import acquire_exclusive_leave_lock
 
@@ -44,6 +44,15 @@ def list_holiday_suggestions(*, year: int, state: str) -> list[HolidaySuggestion
         for day in sorted(package_holidays)
         for package_name in package_holidays.get_list(day)
     ]
+
+
+def list_nationwide_keys(year: int) -> set[str]:
+    """Return the keys of the suggestions that every state has."""
+    keys_by_state = [
+        {suggestion.key for suggestion in list_holiday_suggestions(year=year, state=state)}
+        for state in State.values
+    ]
+    return set.intersection(*keys_by_state)
 
 
 def extend_holiday_sites(holiday: PublicHoliday, sites: Collection[Site]) -> None:
@@ -82,13 +91,20 @@ def store_suggestion(
 def load_holidays(
     *, year: int, state: str, sites: Collection[Site], keys: Collection[str] | None = None
 ) -> list[PublicHoliday]:
-    """Load the suggestions named by `keys` (by default all) that were not loaded before."""
+    """Load the suggestions named by `keys` (by default all) that were not loaded before.
+
+    `sites` limits only state holidays. A nationwide one also covers later sites and employees
+    without a home site.
+    """
+    nationwide_keys = list_nationwide_keys(year) if sites else set()
     acquire_exclusive_leave_lock()
     loaded_holidays = []
     for suggestion in list_holiday_suggestions(year=year, state=state):
         if suggestion.is_loaded or (keys is not None and suggestion.key not in keys):
             continue
-        holiday = store_suggestion(suggestion, sites=sites)
+        holiday = store_suggestion(
+            suggestion, sites=[] if suggestion.key in nationwide_keys else sites
+        )
         LoadedHoliday.objects.create(
             state=state,
             package_date=suggestion.date,
