@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Iterable
 from datetime import date, time, timedelta
 
 from django.utils import timezone
@@ -45,6 +46,7 @@ MONTH_PATTERNS = [
         FULL_YEAR + r"(?P<month>\d{2})",
     )
 ]
+NUMERIC_DATE = re.compile(r"\d{1,2}" + SEPARATOR + r"\d{1,2}" + SEPARATOR + YEAR + r"\b")
 WEEKDAY_PREFIX = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? ")
 MIDNIGHT_SUFFIX = re.compile(r"[ t](0?0:00(:00(\.0+)?)?|12:00(:00)? ?am)$")
 TIME_PATTERN = re.compile(
@@ -100,6 +102,20 @@ def parse_date(text: str) -> date:
             text, "is not a date. Put the day first (31/08/2027), or write 2027-08-31"
         )
     return value
+
+
+def describe_ambiguous_date(texts: Iterable[str]) -> str | None:
+    """Describe one of `texts`, unless a day past the 12th proves that they are day first."""
+    dates = {
+        text: value for text in texts if NUMERIC_DATE.match(text) and (value := find_date(text))
+    }
+    if any(value.day > 12 for value in dates.values()):
+        return None
+    for text, value in dates.items():
+        if value.day != value.month:
+            swapped = date(value.year, value.day, value.month)
+            return f"“{text}” is read as {value.day} {value:%B %Y}, not {swapped.day} {swapped:%B}"
+    return None
 
 
 def parse_month(text: str) -> date:

@@ -50,6 +50,7 @@ class ImportReport:
     changes: list[RowChange] = field(default_factory=list)
     unchanged_count: int = 0
     ignored_headings: list[str] = field(default_factory=list)
+    warnings: list[str] = field(default_factory=list)
 
     @property
     def created_count(self) -> int:

@@ -2,11 +2,13 @@
 
 import re
 from collections.abc import Sequence
+from datetime import date
 from typing import Any
 
 from django.core.exceptions import ValidationError
 
 from rakan.backoffice.imports.cells import create_cell_error
+from rakan.backoffice.imports.dates import describe_ambiguous_date
 from rakan.backoffice.imports.importer import Column, ImportReport, ParsedRow, RowError
 from rakan.backoffice.imports.tables import Table, TableRow, normalize_label
 from rakan.core.errors import InvalidInputError
@@ -79,6 +81,18 @@ def parse_row(
     return parsed_row, errors
 
 
+def list_date_warnings(
+    table: Table, columns_by_index: dict[int, Column], parsed_rows: list[ParsedRow]
+) -> list[str]:
+    return [
+        f"In the column {table.header[index]}, {description}. "
+        "If the file puts the month first, write its dates as 2027-08-31 instead."
+        for index, column in columns_by_index.items()
+        if any(isinstance(row.values.get(column.name), date) for row in parsed_rows)
+        and (description := describe_ambiguous_date(row.cells[index] for row in table.rows))
+    ]
+
+
 def parse_table(table: Table, columns: Sequence[Column], report: ImportReport) -> list[ParsedRow]:
     """Return the rows whose cells all parsed; add the other rows' errors to `report`."""
     columns_by_index = match_columns(table.header, columns)
@@ -95,4 +109,5 @@ def parse_table(table: Table, columns: Sequence[Column], report: ImportReport) -
         report.errors.extend(errors)
         if not errors:
             parsed_rows.append(parsed_row)
+    report.warnings = list_date_warnings(table, columns_by_index, parsed_rows)
     return parsed_rows

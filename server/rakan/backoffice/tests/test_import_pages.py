@@ -75,6 +75,21 @@ def test_unreadable_file_is_explained_beside_the_field(backoffice_client):
     ]
 
 
+def test_preview_warns_when_every_date_could_be_month_first(backoffice_client):
+    content = "date,name\n01/01/2027,New Year\n05/01/2027,Labour Day\n2027-08-31,National Day"
+
+    response = upload_content(backoffice_client, "holidays", content)
+
+    assert "In the column date, “05/01/2027” is read as 5 January 2027, not 1 May." in response.text
+
+
+@pytest.mark.parametrize("dates", [("05/01/2027", "31/08/2027"), ("01/01/2027", "1 May 2027")])
+def test_preview_does_not_warn_about_unambiguous_dates(backoffice_client, dates):
+    content = "date,name\n{},First\n{},Second".format(*dates)
+
+    assert upload_content(backoffice_client, "holidays", content).context["report"].warnings == []
+
+
 def test_markup_in_a_cell_stays_text(backoffice_client):
     response = upload_content(backoffice_client, "sites", "name,lat,lng\n<b>HQ</b>,3,101")
 

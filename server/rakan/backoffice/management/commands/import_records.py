@@ -46,6 +46,8 @@ class Command(BaseCommand):
             raise CommandError(f"{error}. Nothing was imported.") from error
         for heading in report.ignored_headings:
             self.stderr.write(f"Ignored the column “{heading}”.")
+        for warning in report.warnings:
+            self.stderr.write(warning)
         for row_number, column, message in report.errors:
             self.stderr.write(f"Row {row_number}{column and f', column {column}'}: {message}")
         if report.errors:

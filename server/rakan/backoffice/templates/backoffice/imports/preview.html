@@ -27,6 +27,7 @@
     <p class="rk-notice rk-warning">Not recognised, so not imported: {{ report.ignored_headings|join:", " }}.</p>
   {% endif %}
 
+  {% for warning in report.warnings %}<p class="rk-notice rk-warning">{{ warning }}</p>{% endfor %}
   {% if shown_changes %}
     <div class="rk-table-frame">
       <table class="rk-table">
