@@ -58,7 +58,8 @@ document.addEventListener('submit', (event) => {
     const url = new URL(form.getAttribute('action') ?? '', window.location.href);
     url.search = new URLSearchParams(new FormData(form, event.submitter)).toString();
     void downloadFile(form, url);
-  } else if ('busy' in form.dataset) {
+  } else if (form.matches('[data-busy], .warn-unsaved-form')) {
+    // The class marks Django's add and change forms, where a second submit adds a second record.
     showProgress(form, form.dataset.busy || 'Working…');
   }
 });
