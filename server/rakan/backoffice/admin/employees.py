@@ -66,8 +66,13 @@ class EmployeeAdmin(ModelAdmin):
     search_help_text = "Name, number or e-mail"
     ordering = ("-is_active", "name")
     actions = ("invite_selected", "issue_selected_passwords", "export_selected")
-    actions_list = ("import_file", "invite_new")
-    actions_detail = ("invite_one", "issue_password", "deactivate_one", "reactivate_one")
+    actions_list = ("import_file", "invite_new_staff")
+    actions_detail = (
+        "send_invitation",
+        "issue_password",
+        "deactivate_account",
+        "reactivate_account",
+    )
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Employee]:
         return Employee.objects.annotate(account_state=build_account_state()).order_by(
@@ -99,7 +104,7 @@ class EmployeeAdmin(ModelAdmin):
         return redirect("import", "employees")
 
     @action(description="Invite new staff", icon="forward_to_inbox", url_path="invite")
-    def invite_new(self, request: HttpRequest) -> HttpResponseBase:
+    def invite_new_staff(self, request: HttpRequest) -> HttpResponseBase:
         employees = filter_by_account_state(Employee.objects.all(), AccountState.NOT_INVITED)
         return access_pages.confirm_invitations(
             request, employees, return_url=self.get_changelist_url()
@@ -139,7 +144,7 @@ class EmployeeAdmin(ModelAdmin):
         url_path="invite",
         permissions=["invite"],
     )
-    def invite_one(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
+    def send_invitation(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
         employee = self.get_record_or_404(request, object_id)
         return access_pages.confirm_invitations(
             request,
@@ -165,7 +170,7 @@ class EmployeeAdmin(ModelAdmin):
         url_path="deactivate",
         permissions=["active_employee"],
     )
-    def deactivate_one(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
+    def deactivate_account(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
         employee = self.get_record_or_404(request, object_id)
         return deactivation_pages.confirm_deactivation(
             request, employee, return_url=self.get_change_url(employee)
@@ -177,7 +182,7 @@ class EmployeeAdmin(ModelAdmin):
         url_path="reactivate",
         permissions=["inactive_employee"],
     )
-    def reactivate_one(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
+    def reactivate_account(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
         employee = self.get_record_or_404(request, object_id)
         return deactivation_pages.confirm_reactivation(
             request, employee, return_url=self.get_change_url(employee)

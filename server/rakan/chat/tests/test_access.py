@@ -5,7 +5,7 @@ from rakan.media.tests.factories import MediaFileFactory
 
 
 @pytest.fixture
-def request_everything(group, employee, manager):
+def get_group_statuses(group, employee, manager):
     """Return a function that reports the statuses of every read and write of the group."""
     file = MediaFileFactory(uploader=employee)
     send_message(sender=employee, channel_id=group.id, attachment_id=file.id)
@@ -35,22 +35,22 @@ def request_everything(group, employee, manager):
     return get_statuses
 
 
-def test_a_member_can_read_and_write(request_everything, colleague_client):
-    assert request_everything(colleague_client) == {200, 201, 204}
+def test_a_member_can_read_and_write(get_group_statuses, colleague_client):
+    assert get_group_statuses(colleague_client) == {200, 201, 204}
 
 
-def test_a_non_member_finds_nothing_even_as_an_admin(request_everything, create_client, hr_admin):
-    assert request_everything(create_client(hr_admin)) == {404}
+def test_a_non_member_finds_nothing_even_as_an_admin(get_group_statuses, create_client, hr_admin):
+    assert get_group_statuses(create_client(hr_admin)) == {404}
 
 
-def test_a_member_who_left_finds_nothing(request_everything, colleague_client, group):
+def test_a_member_who_left_finds_nothing(get_group_statuses, colleague_client, group):
     colleague_client.post(f"/channels/{group.id}/leave")
 
-    assert request_everything(colleague_client) == {404}
+    assert get_group_statuses(colleague_client) == {404}
 
 
-def test_a_deactivated_member_is_unauthorized(request_everything, colleague_client, colleague):
+def test_a_deactivated_member_is_unauthorized(get_group_statuses, colleague_client, colleague):
     colleague.is_active = False
     colleague.save()
 
-    assert request_everything(colleague_client) == {401}
+    assert get_group_statuses(colleague_client) == {401}

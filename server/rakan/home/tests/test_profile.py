@@ -6,21 +6,21 @@ from rakan.media.tests.factories import MediaFileFactory
 
 
 @pytest.fixture
-def api(create_client, employee):
+def employee_client(create_client, employee):
     return create_client(employee)
 
 
-def test_profile_has_the_work_details(api):
-    profile = api.get("/me").json()
+def test_profile_has_the_work_details(employee_client):
+    profile = employee_client.get("/me").json()
 
     assert (profile["name"], profile["dept"]) == ("Nur Aisyah Rahman", "Sales")
     assert (profile["manager"]["name"], profile["siteName"]) == ("Daniel Tan", None)
 
 
-def test_patch_cannot_change_what_hr_maintains(api, employee, colleague):
+def test_patch_cannot_change_what_hr_maintains(employee_client, employee, colleague):
     stored_values = Employee.objects.values().get(id=employee.id)
 
-    response = api.patch(
+    response = employee_client.patch(
         "/me",
         {
             "role": "admin",
@@ -49,21 +49,21 @@ def test_patch_cannot_change_what_hr_maintains(api, employee, colleague):
         ("６０１２３４５６７８９", "+60123456789"),
     ],
 )
-def test_phone_number_is_stored_as_e164(api, field_name, text, expected_number):
-    api.patch("/me", {field_name: text})
+def test_phone_number_is_stored_as_e164(employee_client, field_name, text, expected_number):
+    employee_client.patch("/me", {field_name: text})
 
-    assert api.get("/me").json()[field_name] == expected_number
+    assert employee_client.get("/me").json()[field_name] == expected_number
 
 
-def test_phone_number_is_formatted_for_display(api):
-    profile = api.patch("/me", {"phone": "0123456789"}).json()
+def test_phone_number_is_formatted_for_display(employee_client):
+    profile = employee_client.patch("/me", {"phone": "0123456789"}).json()
 
     assert profile["formattedPhone"] == "+60 12-345 6789"
     assert profile["formattedEmergencyContactPhone"] == ""
 
 
-def test_each_invalid_phone_number_is_reported_and_nothing_is_saved(api):
-    response = api.patch(
+def test_each_invalid_phone_number_is_reported_and_nothing_is_saved(employee_client):
+    response = employee_client.patch(
         "/me", {"preferredName": "Aisyah", "phone": "12345", "emergencyContactPhone": "mother"}
     )
 
@@ -71,20 +71,20 @@ def test_each_invalid_phone_number_is_reported_and_nothing_is_saved(api):
         "phone": ["invalid_phone"],
         "emergencyContactPhone": ["invalid_phone"],
     }
-    assert api.get("/me").json()["preferredName"] == ""
+    assert employee_client.get("/me").json()["preferredName"] == ""
 
 
 @pytest.mark.parametrize("field_name", ["phone", "emergencyContactName", "emergencyContactPhone"])
-def test_contact_detail_can_be_cleared(api, field_name):
-    api.patch("/me", {field_name: "0123456789"})
+def test_contact_detail_can_be_cleared(employee_client, field_name):
+    employee_client.patch("/me", {field_name: "0123456789"})
 
-    assert api.patch("/me", {field_name: ""}).json()[field_name] == ""
+    assert employee_client.patch("/me", {field_name: ""}).json()[field_name] == ""
 
 
-def test_preferences_are_saved(api):
-    api.patch("/me", {"locale": "ms", "theme": "dark", "biometricEnabled": True})
+def test_preferences_are_saved(employee_client):
+    employee_client.patch("/me", {"locale": "ms", "theme": "dark", "biometricEnabled": True})
 
-    profile = api.get("/me").json()
+    profile = employee_client.get("/me").json()
     assert (profile["locale"], profile["theme"], profile["biometricEnabled"]) == (
         "ms",
         "dark",
@@ -92,30 +92,34 @@ def test_preferences_are_saved(api):
     )
 
 
-def test_profile_photo_is_visible_to_colleagues(api, create_client, employee, colleague):
+def test_profile_photo_is_visible_to_colleagues(
+    employee_client, create_client, employee, colleague
+):
     photo = MediaFileFactory(uploader=employee)
 
-    assert api.patch("/me", {"photoUrl": photo.url}).json()["photoUrl"] == photo.url
+    assert employee_client.patch("/me", {"photoUrl": photo.url}).json()["photoUrl"] == photo.url
     assert create_client(colleague).get(photo.url).status_code == 200
 
 
-def test_removed_profile_photo_is_no_longer_served(api, create_client, employee, colleague):
+def test_removed_profile_photo_is_no_longer_served(
+    employee_client, create_client, employee, colleague
+):
     photo = MediaFileFactory(uploader=employee)
-    api.patch("/me", {"photoUrl": photo.url})
+    employee_client.patch("/me", {"photoUrl": photo.url})
 
-    assert api.patch("/me", {"photoUrl": None}).json()["photoUrl"] is None
+    assert employee_client.patch("/me", {"photoUrl": None}).json()["photoUrl"] is None
     assert create_client(colleague).get(photo.url).status_code == 404
 
 
-def test_profile_photo_must_be_an_own_upload(api, colleague):
-    response = api.patch("/me", {"photoUrl": MediaFileFactory(uploader=colleague).url})
+def test_profile_photo_must_be_an_own_upload(employee_client, colleague):
+    response = employee_client.patch("/me", {"photoUrl": MediaFileFactory(uploader=colleague).url})
 
     assert response.json()["fields"] == {"photoUrl": ["file_not_found"]}
 
 
-def test_profile_photo_cannot_be_a_pdf(api, employee):
+def test_profile_photo_cannot_be_a_pdf(employee_client, employee):
     pdf = MediaFileFactory(uploader=employee, kind=FileKind.PDF)
 
-    response = api.patch("/me", {"photoUrl": pdf.url})
+    response = employee_client.patch("/me", {"photoUrl": pdf.url})
 
     assert response.json()["fields"] == {"photoUrl": ["file_type_not_allowed"]}

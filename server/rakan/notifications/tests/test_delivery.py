@@ -79,13 +79,13 @@ def test_replaced_notification_is_not_delivered(employee, emitted_events):
 def test_commit_delivers_the_inbox_row_to_its_recipient_only(
     create_client, employee, colleague, emitted_events, django_capture_on_commit_callbacks
 ):
-    api = create_client(employee)
+    employee_client = create_client(employee)
     create_device_session(employee=colleague)
 
     with django_capture_on_commit_callbacks(execute=True):
         notify_of_decision(employee)
 
-    [inbox_row] = api.get("/notifications").json()["results"]
+    [inbox_row] = employee_client.get("/notifications").json()["results"]
     assert emitted_events == [("notification:new", inbox_row, {employee.id})]
 
 

@@ -20,7 +20,7 @@ SAVED_BY_EXCEL_FILE = (
 
 
 @pytest.fixture(autouse=True)
-def aisyah(db):
+def employee(db):
     return EmployeeFactory(employee_number="00123")
 
 
@@ -62,8 +62,8 @@ def test_row_that_does_not_add_up_is_refused_with_the_difference():
     assert not Payslip.objects.exists()
 
 
-def test_row_for_a_published_month_becomes_a_draft_and_reveals_no_stored_amount(aisyah):
-    PayslipFactory(employee=aisyah)
+def test_row_for_a_published_month_becomes_a_draft_and_reveals_no_stored_amount(employee):
+    PayslipFactory(employee=employee)
 
     report = import_payslips(CLEAN_FILE)
 
