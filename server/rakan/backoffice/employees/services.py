@@ -8,6 +8,9 @@ from rakan.backoffice.employees.access import revoke_changed_access
 from rakan.backoffice.employees.rules import find_violations, get_manager_ids, load_directory
 from rakan.company.selectors import lock_company
 from rakan.core.errors import ConflictError
+from rakan.leave.locks import acquire_exclusive_leave_lock
+from rakan.leave.models import LeaveRequest
+from rakan.leave.services import recount_upcoming_leave
 from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
@@ -37,6 +40,7 @@ def save_employees(
 ) -> None:
     """Create or update `employees`. A new employee has no password until HR invites them."""
     lock_company()
+    acquire_exclusive_leave_lock()
     stored = load_directory()
     for employee in employees:
         employee.email = employee.email.lower()
@@ -56,6 +60,9 @@ def save_employees(
         employees, field_names=HR_FIELD_NAMES, actor=actor, change_reason=change_reason
     )
     revoke_changed_access(employees=readdressed_employees)
+    recount_upcoming_leave(
+        leave_requests=LeaveRequest.objects.filter(employee__in=updated_employees)
+    )
     managers = promote_managers(employees=employees, actor=actor)
     publish_record_change(
         target_type=TargetType.EMPLOYEE,
