@@ -7,6 +7,8 @@ from dev.deployment.installation import PASSWORD, Installation
 from dev.deployment.phone import AMOUNT_MINOR_UNITS, LATITUDE, LONGITUDE, PRIVATE_TEXT
 
 JSON_LOG_NAMES = ("nginx-access", "rakan-web", "rakan-worker", "rakan-scheduler")
+# Celery's signal handler writes this without the logging module.
+WORKER_SHUTDOWN_NOTICE = "\nworker: Warm shutdown (MainProcess)\n"
 JWT_PREFIX = "eyJhbGci"
 
 
@@ -19,7 +21,7 @@ def verify_logs(installation: Installation, tokens: Iterable[str] = ()) -> None:
     """Rakan's and nginx's logs are JSON, and no log holds a value that the phones sent."""
     logs = installation.read_logs()
     for name in JSON_LOG_NAMES:
-        for line in logs[name].splitlines():
+        for line in logs[name].replace(WORKER_SHUTDOWN_NOTICE, "").splitlines():
             expect_equal(f"First character of {line!r} in {name}", line[:1], "{")
             json.loads(line)
     private_values = [JWT_PREFIX, PASSWORD, PRIVATE_TEXT, str(LATITUDE), str(LONGITUDE), *tokens]
