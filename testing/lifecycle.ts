@@ -18,3 +18,10 @@ beforeEach(() => {
   jest.spyOn(Animated, 'parallel').mockReturnValue(animation);
   jest.spyOn(Animated, 'spring').mockReturnValue(animation);
 });
+
+// FlashList sets state in an animation frame, which can fire between two steps of a test.
+beforeEach(() => {
+  jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((callback) => Number(setTimeout(() => act(() => callback(Date.now())))));
+});
