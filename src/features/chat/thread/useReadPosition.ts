@@ -24,7 +24,7 @@ export function useReadPosition({
   messages,
   isFetching,
 }: ReadPositionOptions): UnreadRange | null {
-  const { id, lastReadSequence } = channel;
+  const { id, lastReadSequence, unreadCount } = channel;
   const queryClient = useQueryClient();
   const viewerId = useEmployee().id;
   const isOnline = useIsOnline();
@@ -36,7 +36,10 @@ export function useReadPosition({
   });
   const [unreadRange, setUnreadRange] = useState<UnreadRange | null>(null);
   const sequence = getLastConsecutiveSequence(messages);
-  if (!unreadRange && !isFetching) setUnreadRange({ after: lastReadSequence, last: sequence });
+  if (!unreadRange && !isFetching) {
+    // Sending does not advance `lastReadSequence`, so later messages can all be the viewer's own.
+    setUnreadRange({ after: unreadCount > 0 ? lastReadSequence : sequence, last: sequence });
+  }
 
   const hasUnread = messages.some(
     (message) => message.sequence > lastReadSequence && message.sender.id !== viewerId,
