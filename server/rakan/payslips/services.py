@@ -11,9 +11,8 @@ from rakan.accounts.models import Employee
 from rakan.accounts.permissions import require_admin
 from rakan.core.errors import ConflictError, InvalidFieldsError
 from rakan.core.localization import LocalizedText, localize_date
-from rakan.media.attachments import attach_files
-from rakan.media.models import FileKind, FilePurpose, MediaFile
-from rakan.media.services import delete_files, store_file
+from rakan.media.models import FilePurpose, MediaFile
+from rakan.media.services import delete_files, store_pdf
 from rakan.notifications.models import Notification, NotificationKind
 from rakan.notifications.services import notify_employees
 from rakan.payslips.models import Payslip, PayslipStatus
@@ -50,14 +49,7 @@ def load_payslips(payslip_ids: Collection[UUID], *, status: PayslipStatus) -> li
 
 
 def store_payslip_pdf(*, actor: Employee, file: "File[bytes]") -> MediaFile:
-    [pdf] = attach_files(
-        uploader=actor,
-        file_ids=[store_file(uploader=actor, file=file).id],
-        purpose=FilePurpose.PAYSLIP,
-        field_name="pdf",
-        allowed_kinds=[FileKind.PDF],
-    )
-    return pdf
+    return store_pdf(uploader=actor, file=file, purpose=FilePurpose.PAYSLIP)
 
 
 def delete_pdfs(payslips: Collection[Payslip]) -> None:
