@@ -21,6 +21,15 @@ HELP_TEXTS = {
     "birthday": "Colleagues see only the day and month.",
 }
 
+# The employee can change these in the app while HR has the form open.
+SELF_SERVICE_FIELD_NAMES = (
+    "preferred_name",
+    "phone",
+    "locale",
+    "emergency_contact_name",
+    "emergency_contact_phone",
+)
+
 
 class InlineCheckboxesWidget(UnfoldAdminCheckboxSelectMultipleWidget):
     def get_context(self, *args: Any, **kwargs: Any) -> dict[str, Any]:
@@ -50,6 +59,18 @@ class EmployeeForm(forms.ModelForm[Employee]):
         model = Employee
         fields = HR_FIELD_NAMES
         help_texts = HELP_TEXTS
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        for name in SELF_SERVICE_FIELD_NAMES:
+            self.fields[name].show_hidden_initial = True
+
+    def clean(self) -> dict[str, Any] | None:
+        """Keep the stored value of each self-service field that HR left as the form showed it."""
+        for name in SELF_SERVICE_FIELD_NAMES:
+            if name not in self.changed_data:
+                self.cleaned_data[name] = getattr(self.instance, name)
+        return super().clean()
 
     def clean_email(self) -> str:
         return str(self.cleaned_data["email"]).lower()
