@@ -52,6 +52,7 @@ export function DayLog({ query, date, isOwn }: DayLogProps) {
       <>
         {timeline}
         <QueryFallback
+          isCompact
           query={query}
           skeleton={
             <>
