@@ -1,5 +1,6 @@
 """Form parts of the back office."""
 
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -9,6 +10,7 @@ from unfold import widgets
 
 from rakan.core.errors import DomainError, InvalidFieldsError
 from rakan.core.money import CURRENCY, convert_to_major_units
+from rakan.core.serializers import SUPPORTED_YEARS
 
 
 class TimeWidget(forms.TimeInput):
@@ -101,3 +103,10 @@ def add_domain_error(form: forms.BaseForm, error: DomainError) -> None:
         )
         message = form.fields[field_name].error_messages.get(code, default_message)
         form.add_error(field_name, str(message))
+
+
+class SupportedDateField(forms.DateField):
+    def validate(self, value: date | None) -> None:
+        super().validate(value)
+        if value is not None and value.year not in SUPPORTED_YEARS:
+            raise forms.ValidationError("Check the year.", code="out_of_range")

@@ -11,7 +11,6 @@ from unfold.decorators import display
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.accounts.models import Employee
 from rakan.approvals.routing import can_decide, list_approvers
-from rakan.attendance.admin.fields import SupportedDateField
 from rakan.attendance.admin.formatting import format_day_total, format_instant
 from rakan.attendance.company_time import compute_shift_period, format_local_time
 from rakan.attendance.corrections import (
@@ -22,7 +21,7 @@ from rakan.attendance.corrections import (
 from rakan.attendance.models import AttendanceCorrection, CorrectionStatus
 from rakan.attendance.work_sessions import WorkSession
 from rakan.core.admin import ReadOnlyModelAdmin, confirm_action, render_page
-from rakan.core.admin_forms import PageForm, add_domain_error
+from rakan.core.admin_forms import PageForm, SupportedDateField, add_domain_error
 from rakan.core.errors import DomainError
 
 STATUS_TONES: dict[str, str] = {

@@ -7,19 +7,12 @@ from typing import Any
 from django import forms
 
 from rakan.attendance.company_time import get_week_start
-from rakan.core.serializers import SUPPORTED_YEARS
+from rakan.core.admin_forms import SupportedDateField
 
 RANGE_SEPARATOR = re.compile(r"\s*(?:-|\N{EN DASH}|\bto\b)\s*")
 # A bare hour is refused: "9-6" would be read as a night shift of 21 hours.
 TIME_FORMATS = ("%H:%M", "%H.%M", "%I:%M %p", "%I:%M%p", "%I %p", "%I%p")
 MAX_SHIFTS_PER_DAY = 4
-
-
-class SupportedDateField(forms.DateField):
-    def validate(self, value: date | None) -> None:
-        super().validate(value)
-        if value is not None and value.year not in SUPPORTED_YEARS:
-            raise forms.ValidationError(self.error_messages["invalid"], code="invalid")
 
 
 class WeekField(SupportedDateField):

@@ -6,11 +6,11 @@ from django.utils import timezone
 
 from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_employees
-from rakan.attendance.admin.fields import ShiftTimesField, SupportedDateField, WeekField
+from rakan.attendance.admin.fields import ShiftTimesField, WeekField
 from rakan.attendance.company_time import get_week_start
 from rakan.attendance.roster_plans import RosterPlan, plan_pattern, plan_week_copy
 from rakan.company.models import Site
-from rakan.core.admin_forms import PageForm
+from rakan.core.admin_forms import PageForm, SupportedDateField
 
 MAX_PERIOD = timedelta(days=366)
 WEEKDAY_FIELD_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")

@@ -11,7 +11,6 @@ from unfold.contrib.filters.admin import RangeDateFilter
 from unfold.decorators import display
 
 from rakan.accounts.admin_requests import get_signed_in_admin
-from rakan.attendance.admin.fields import SupportedDateField
 from rakan.attendance.admin.formatting import format_count
 from rakan.attendance.models import Shift
 from rakan.attendance.roster import (
@@ -21,7 +20,7 @@ from rakan.attendance.roster import (
     set_excuse_reason,
 )
 from rakan.core.admin import ModelAdmin, action, confirm_action
-from rakan.core.admin_forms import PageForm
+from rakan.core.admin_forms import PageForm, SupportedDateField
 
 # Holds the query string of the roster page that linked to the form.
 ROSTER_PARAMETER = "roster"

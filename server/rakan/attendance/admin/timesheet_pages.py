@@ -8,7 +8,6 @@ from django.urls import reverse
 from django.utils import timezone
 
 from rakan.accounts.models import Employee
-from rakan.attendance.admin.fields import SupportedDateField
 from rakan.attendance.admin.formatting import format_duration
 from rakan.attendance.company_time import (
     ONE_DAY,
@@ -24,6 +23,7 @@ from rakan.attendance.timesheet import (
 )
 from rakan.attendance.work_sessions import WorkSession
 from rakan.core.admin import render_page
+from rakan.core.admin_forms import SupportedDateField
 from rakan.core.errors import InvalidInputError
 
 PAGE_SIZE = 50

@@ -6,7 +6,7 @@ from unfold.widgets import UnfoldAdminSelect2Widget
 
 from rakan.accounts.form_fields import EmployeeChoiceField
 from rakan.accounts.selectors import list_active_employees
-from rakan.core.admin_forms import PageForm
+from rakan.core.admin_forms import PageForm, SupportedDateField
 from rakan.core.serializers import SUPPORTED_YEARS
 from rakan.leave.models import DAY_COUNT_OPTIONS, HalfDay, LeaveType
 
@@ -14,13 +14,6 @@ from rakan.leave.models import DAY_COUNT_OPTIONS, HalfDay, LeaveType
 class YearField(forms.IntegerField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=SUPPORTED_YEARS[0], max_value=SUPPORTED_YEARS[-1], **kwargs)
-
-
-class SupportedDateField(forms.DateField):
-    def validate(self, value: Any) -> None:
-        super().validate(value)
-        if value and value.year not in SUPPORTED_YEARS:
-            raise forms.ValidationError("Check the year.", code="out_of_range")
 
 
 class FileLeaveForm(PageForm):
