@@ -54,6 +54,16 @@ export async function expectNoSeriousViolations(page: Page, name: string): Promi
   expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }
 
+async function expectNoConsoleWarnings(page: Page, name: string): Promise<void> {
+  // Chromium itself logs each failed request, and the error and offline states cause those.
+  const warnings = (await page.consoleMessages())
+    .filter((message) => message.type() === 'warning' || message.type() === 'error')
+    .map((message) => message.text())
+    .filter((text) => !/^(Failed to load resource|WebSocket connection)/.test(text));
+  const errors = (await page.pageErrors()).map(({ message }) => message);
+  expect.soft([...warnings, ...errors], `console of ${name}`).toEqual([]);
+}
+
 /** Saves the current state as screenshots/<variant>/<name>.png in each variant, and audits it. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
@@ -65,6 +75,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   await applyVariant(page, DEFAULT_VARIANT);
   await expectNoSeriousViolations(page, name);
+  await expectNoConsoleWarnings(page, name);
 }
 
 /** Captures the screen at `path` while loading, failed, and offline with nothing cached. */
