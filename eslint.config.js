@@ -49,6 +49,8 @@ module.exports = defineConfig([
         'error',
         { allowInterfaces: 'with-single-extends' },
       ],
+      // A Playwright fixture must destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // TypeScript reports these, and faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
