@@ -6,8 +6,8 @@ from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget, UnfoldAdminD
 
 from rakan.backoffice.holidays.loading import HolidaySuggestion
 from rakan.company.models import PublicHoliday, Site, State
-from rakan.core.admin_forms import PageForm
-from rakan.leave.admin.forms import SupportedDateField, YearField
+from rakan.core.admin_forms import PageForm, SupportedDateField
+from rakan.leave.admin.forms import YearField
 
 
 def create_sites_field(label: str) -> "forms.ModelMultipleChoiceField[Site]":
