@@ -1,4 +1,5 @@
 from calendar import SATURDAY, SUNDAY
+from datetime import date
 from typing import Any, ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -8,6 +9,7 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 from simple_history.models import HistoricalRecords
 
+from rakan.accounts.placements import Placement, PlacementHistory
 from rakan.company.models import Site
 from rakan.core.localization import Locale
 from rakan.core.models import Record
@@ -73,6 +75,11 @@ class Employee(Record, AbstractBaseUser):
     weekend_days = ArrayField(
         models.PositiveSmallIntegerField(), default=get_default_weekend_days, blank=True
     )  # Values of date.weekday(): Monday is 0.
+    # `site` and `weekend_days` are the latest values, which can start on a future date. The earlier
+    # ones are on this row, so that get_placement() needs no query.
+    earlier_placements = models.JSONField(
+        "earlier home site and weekend", default=list, editable=False
+    )
     join_date = models.DateField(null=True, blank=True)
     birthday = models.DateField(null=True, blank=True)
     phone = models.CharField(max_length=16, blank=True)
@@ -124,6 +131,22 @@ class Employee(Record, AbstractBaseUser):
     @property
     def photo_url(self) -> str | None:
         return f"/media/{self.photo_id}" if self.photo_id else None
+
+    def get_latest_placement(self) -> Placement:
+        return Placement(self.site_id, self.weekend_days)
+
+    def get_placement_history(self) -> PlacementHistory:
+        return PlacementHistory.from_stored(self.earlier_placements, self.get_latest_placement())
+
+    def set_placement_history(self, history: PlacementHistory) -> None:
+        self.site_id, self.weekend_days = history.get_placement(date.max)
+        self.earlier_placements = history.serialize_earlier_placements()
+
+    def get_placement(self, day: date) -> Placement:
+        """Return the home site and weekend days in force on `day`."""
+        if not self.earlier_placements:
+            return self.get_latest_placement()
+        return self.get_placement_history().get_placement(day)
 
     # Django admin calls the members below. The role is the only permission.
 

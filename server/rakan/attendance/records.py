@@ -10,6 +10,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from rakan.accounts.models import Employee
+from rakan.accounts.working_days import find_observed_holiday, is_weekend_day
 from rakan.attendance.company_time import ONE_DAY, convert_to_instant
 from rakan.attendance.days import AttendanceDay, AttendanceRecords, compute_days
 from rakan.attendance.models import AttendanceCorrection, ClockEvent, CorrectionStatus, Shift
@@ -143,7 +144,7 @@ def assemble_records(
     holiday_names_by_date = {
         day: holiday.names
         for day in holidays.holidays_by_date
-        if (holiday := holidays.find_holiday(day, site_id=employee.site_id))
+        if (holiday := find_observed_holiday(day, employee=employee, holidays=holidays))
     }
     leave_by_date = {
         day: day_leave
@@ -152,7 +153,7 @@ def assemble_records(
         and is_leave_shown(
             day_leave,
             has_shift=day in schedule.shifts_by_date,
-            is_weekend=day.weekday() in employee.weekend_days,
+            is_weekend=is_weekend_day(day, employee=employee),
             is_holiday=day in holiday_names_by_date,
         )
     }

@@ -12,6 +12,7 @@ from django.http import FileResponse
 from django.utils import timezone
 
 from rakan.accounts.models import Employee
+from rakan.accounts.working_days import is_weekend_day
 from rakan.attendance.clocking import MAX_QUEUED_AGE
 from rakan.attendance.company_time import (
     ONE_DAY,
@@ -55,7 +56,7 @@ class MinuteTotals(NamedTuple):
 
 
 def is_rest_day(day: AttendanceDay, employee: Employee) -> bool:
-    return day.holiday_names is None and day.date.weekday() in employee.weekend_days
+    return day.holiday_names is None and is_weekend_day(day.date, employee=employee)
 
 
 def compute_minutes(day: AttendanceDay, employee: Employee) -> MinuteTotals:

@@ -89,9 +89,9 @@ def load_calendar_month(*, viewer: Employee, year: int, month: int) -> CalendarM
         events=list(events),
         holidays=[
             holiday
-            for _, entries in sorted(holidays.holidays_by_date.items())
+            for day, entries in sorted(holidays.holidays_by_date.items())
             for holiday, site_ids in entries
-            if not site_ids or viewer.site_id in site_ids
+            if not site_ids or viewer.get_placement(day).site_id in site_ids
         ],
         birthdays=list_team_birthdays(viewer=viewer, year=year, month=month),
         leave=list_leave_dates(employee=viewer, start=start, end=end, holidays=holidays),

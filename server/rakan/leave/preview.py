@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from rakan.accounts.models import Employee
-from rakan.accounts.working_days import is_working_day
+from rakan.accounts.working_days import find_observed_holiday, is_weekend_day, is_working_day
 from rakan.approvals.routing import list_approvers
 from rakan.company.models import PublicHoliday
 from rakan.company.selectors import HolidayCalendar, load_holiday_calendar
@@ -52,8 +52,8 @@ def list_skipped_holidays(
     return [
         holiday
         for day in iterate_dates(period.start, period.end)
-        if day.weekday() not in employee.weekend_days
-        and (holiday := holidays.find_holiday(day, site_id=employee.site_id))
+        if not is_weekend_day(day, employee=employee)
+        and (holiday := find_observed_holiday(day, employee=employee, holidays=holidays))
     ]
 
 
