@@ -14,6 +14,14 @@ class Placement(NamedTuple):
     site_id: UUID | None
     weekend_days: list[int]
 
+    def get_changed_values(self, previous: "Placement") -> dict[str, Any]:
+        """Return the values that differ from those of `previous`, by field name."""
+        return {
+            name: value
+            for name, value in self._asdict().items()
+            if value != getattr(previous, name)
+        }
+
 
 class EarlierPlacement(TypedDict):
     """An element of `Employee.earlier_placements`."""

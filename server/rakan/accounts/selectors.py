@@ -1,3 +1,5 @@
+from collections.abc import Collection
+from datetime import date
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -19,6 +21,23 @@ def list_active_employees() -> QuerySet[Employee]:
 
 def list_active_admins() -> QuerySet[Employee]:
     return list_active_employees().filter(role=Role.ADMIN)
+
+
+def list_site_employees(
+    *, site_ids: Collection[UUID], dates: Collection[date]
+) -> QuerySet[Employee]:
+    """Return the employees whose home site is one of `site_ids` on one of `dates`."""
+    employees_with_history = Employee.objects.exclude(earlier_placements=[]).only(
+        "site_id", "weekend_days", "earlier_placements"
+    )
+    matching_ids = [
+        employee.id
+        for employee in employees_with_history
+        if any(employee.get_placement(day).site_id in site_ids for day in dates)
+    ]
+    return Employee.objects.filter(
+        Q(earlier_placements=[], site__in=site_ids) | Q(id__in=matching_ids)
+    )
 
 
 def search_colleagues(*, viewer: Employee, search: str) -> QuerySet[Employee]:

@@ -6,6 +6,7 @@ from datetime import date, time, timedelta
 from uuid import UUID
 
 from rakan.accounts.models import Employee
+from rakan.accounts.working_days import find_observed_holiday
 from rakan.attendance.models import Shift
 from rakan.attendance.roster import (
     ShiftConflict,
@@ -50,7 +51,7 @@ def exclude_holidays(shifts: list[Shift]) -> list[Shift]:
     return [
         shift
         for shift in shifts
-        if holidays.find_holiday(shift.date, site_id=shift.employee.site_id) is None
+        if find_observed_holiday(shift.date, employee=shift.employee, holidays=holidays) is None
     ]
 
 
@@ -101,20 +102,32 @@ def plan_pattern(
         for start_time, end_time in pattern.get(day.weekday(), ())
     ]
     require_plan_size(len(slots) * len(employees))
+    shifts = [
+        Shift(
+            employee=employee,
+            date=day,
+            start=start_time,
+            end=end_time,
+            site_id=site_id or employee.get_placement(day).site_id,
+        )
+        for employee in employees
+        for day, start_time, end_time in slots
+    ]
     return create_plan(
-        (
-            Shift(
-                employee=employee, date=day, start=start_time, end=end_time, site_id=shift_site_id
-            )
-            for employee in employees
-            if (shift_site_id := site_id or employee.site_id)
-            for day, start_time, end_time in slots
-        ),
+        (shift for shift in shifts if shift.site_id),
         skips_holidays=skips_holidays,
-        employees_without_site=[
-            employee for employee in employees if not (site_id or employee.site_id)
-        ],
+        employees_without_site=list(
+            dict.fromkeys(shift.employee for shift in shifts if not shift.site_id)
+        ),
     )
+
+
+def copy_shift(shift: Shift, *, employee: Employee, day: date) -> Shift:
+    """A shift at the home site is copied to the home site in force on `day`."""
+    is_at_home_site = shift.site_id == employee.get_placement(shift.date).site_id
+    home_site_id = employee.get_placement(day).site_id
+    site_id = home_site_id if is_at_home_site and home_site_id else shift.site_id
+    return Shift(employee=employee, date=day, start=shift.start, end=shift.end, site_id=site_id)
 
 
 def plan_week_copy(
@@ -134,12 +147,10 @@ def plan_week_copy(
     require_plan_size(len(source_shifts) * week_count)
     return create_plan(
         (
-            Shift(
+            copy_shift(
+                shift,
                 employee=employees_by_id[shift.employee_id],
-                date=shift.date + (target_start - source_start) + timedelta(weeks=week_index),
-                start=shift.start,
-                end=shift.end,
-                site_id=shift.site_id,
+                day=shift.date + (target_start - source_start) + timedelta(weeks=week_index),
             )
             for shift in source_shifts
             for week_index in range(week_count)

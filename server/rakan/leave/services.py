@@ -1,6 +1,6 @@
 """Creates, decides, cancels and recounts leave requests."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import date
 from uuid import UUID, uuid4
 
@@ -236,11 +236,25 @@ def recount_leave(*, dates: Iterable[date]) -> int:
 
 
 @transaction.atomic
+def recount_employee_leave(*, first_dates: Mapping[UUID, date]) -> None:
+    """Recount each employee's requests that end on or after their date in `first_dates`.
+
+    Call after their placements were written, in the same transaction. Take the exclusive leave
+    lock before writing an employee.
+    """
+    for first_date in set(first_dates.values()):
+        employee_ids = [key for key, value in first_dates.items() if value == first_date]
+        recount_requests(
+            LeaveRequest.objects.filter(employee_id__in=employee_ids, end__gte=first_date),
+            message=notifications.RECOUNTED_FOR_SETTINGS,
+        )
+
+
+@transaction.atomic
 def recount_upcoming_leave(*, leave_requests: QuerySet[LeaveRequest]) -> None:
     """Recount those of `leave_requests` that have not ended.
 
-    Call after their type, or their owner's weekend days or home site, was written in the same
-    transaction. Take the exclusive leave lock before writing an employee.
+    Call after their type was written, in the same transaction.
     """
     recount_requests(
         leave_requests.filter(end__gte=timezone.localdate()),

@@ -5,13 +5,15 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from rakan.accounts.models import Employee
-from rakan.accounts.selectors import list_active_employees
+from rakan.accounts.selectors import list_active_employees, list_site_employees
 from rakan.attendance.admin.fields import ShiftTimesField, WeekField
 from rakan.attendance.company_time import get_week_start
 from rakan.attendance.roster_plans import RosterPlan, plan_pattern, plan_week_copy
 from rakan.company.models import Site
 from rakan.core.admin_forms import PageForm, SupportedDateField
+from rakan.leave.days import iterate_dates
 
+MONDAY_TO_SUNDAY = timedelta(days=6)
 MAX_PERIOD = timedelta(days=366)
 WEEKDAY_FIELD_NAMES = ("monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday")
 
@@ -38,15 +40,30 @@ class RosterFilterForm(PageForm):
         week_start: date | None = self.cleaned_data["week"]
         return week_start or get_week_start(timezone.localdate())
 
+    def list_week_dates(self) -> list[date]:
+        week_start = self.get_week_start()
+        return list(iterate_dates(week_start, week_start + MONDAY_TO_SUNDAY))
+
+    def get_default_start(self) -> date:
+        """Return the first date that a bulk action proposes: today, in the current week.
+
+        Adding a past shift records an absence, and removing one erases an absence.
+        """
+        today = timezone.localdate()
+        return today if today in self.list_week_dates() else self.get_week_start()
+
     def list_employees(self) -> QuerySet[Employee]:
         """Return the ticked employees, or without any, everyone whom the filters match."""
         data = self.cleaned_data
         employees = list_active_employees().order_by("name", "id")
         if data["employee"]:
             return employees.filter(id__in=data["employee"])
+        if data["dept"]:
+            employees = employees.filter(dept=data["dept"])
+        if site := data["site"]:
+            employees &= list_site_employees(site_ids=[site.id], dates=self.list_week_dates())
         return employees.filter(
-            Q(name__icontains=data["search"]) | Q(employee_number=data["search"]),
-            **{name: data[name] for name in ("dept", "site") if data[name]},
+            Q(name__icontains=data["search"]) | Q(employee_number=data["search"])
         )
 
 

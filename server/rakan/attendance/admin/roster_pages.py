@@ -13,28 +13,26 @@ from django.utils import timezone
 
 from rakan.accounts.admin_requests import get_signed_in_admin
 from rakan.accounts.models import Employee
-from rakan.attendance.admin.formatting import format_count, format_duration
+from rakan.attendance.admin.formatting import format_count
 from rakan.attendance.admin.roster_forms import (
     PatternForm,
     PeriodForm,
     RosterFilterForm,
     WeekCopyForm,
 )
+from rakan.attendance.admin.roster_grid import load_roster_rows
 from rakan.attendance.admin.shifts import describe_removal
 from rakan.attendance.models import Shift
-from rakan.attendance.records import iterate_employee_days
 from rakan.attendance.roster import describe_times, remove_shifts, save_shifts
 from rakan.attendance.roster_plans import RosterPlan
 from rakan.core.admin import confirm_action, render_page
 from rakan.core.admin_forms import add_domain_error
 from rakan.core.errors import DomainError, InvalidInputError
-from rakan.leave.days import iterate_dates
 
 PAGE_SIZE = 50
 SHOWN_NAME_COUNT = 5
 SHOWN_CONFLICT_COUNT = 200
 ONE_WEEK = timedelta(weeks=1)
-MONDAY_TO_SUNDAY = timedelta(days=6)
 
 
 def parse_filters(request: HttpRequest) -> RosterFilterForm:
@@ -66,13 +64,10 @@ def build_return_url(request: HttpRequest, week: date) -> str:
 
 def show_roster(request: HttpRequest) -> HttpResponseBase:
     filters = parse_filters(request)
-    start = filters.get_week_start()
-    end = start + MONDAY_TO_SUNDAY
+    dates = filters.list_week_dates()
+    start, end = dates[0], dates[-1]
     page = Paginator(filters.list_employees(), PAGE_SIZE).get_page(request.GET.get("page"))
-    rows = [
-        (employee, days, format_duration(sum(day.scheduled_minutes for day in days)))
-        for employee, days in iterate_employee_days(list(page), start=start, end=end)
-    ]
+    rows = load_roster_rows(list(page), start=start, end=end, roster_query=request.GET.urlencode())
     return render_page(
         request,
         "attendance/roster.html",
@@ -80,7 +75,7 @@ def show_roster(request: HttpRequest) -> HttpResponseBase:
         filters=filters,
         employee_page=page,
         rows=rows,
-        dates=list(iterate_dates(start, end)),
+        dates=dates,
         today=timezone.localdate(),
         previous_week=(start - ONE_WEEK).isoformat(),
         next_week=(start + ONE_WEEK).isoformat(),
@@ -136,11 +131,8 @@ def run_plan_steps(
 
 def assign_pattern(request: HttpRequest) -> HttpResponseBase:
     filters = parse_filters(request)
-    week_start = filters.get_week_start()
-    today = timezone.localdate()
-    # A default that starts in the past would mark everybody absent on the days that have gone.
-    start = today if week_start <= today <= week_start + MONDAY_TO_SUNDAY else week_start
-    initial = {"start": start, "end": week_start + 4 * ONE_WEEK + MONDAY_TO_SUNDAY}
+    week_end = filters.list_week_dates()[-1]
+    initial = {"start": filters.get_default_start(), "end": week_end + 4 * ONE_WEEK}
     return run_plan_steps(
         request,
         filters=filters,
@@ -168,7 +160,6 @@ def copy_week(request: HttpRequest) -> HttpResponseBase:
 def clear_period(request: HttpRequest) -> HttpResponseBase:
     filters = parse_filters(request)
     employees = list_selected_employees(filters)
-    week_start = filters.get_week_start()
 
     def remove_period_shifts(data: dict[str, Any]) -> str:
         shifts = Shift.objects.filter(
@@ -184,9 +175,9 @@ def clear_period(request: HttpRequest) -> HttpResponseBase:
         description="A shift that somebody has clocked in for is kept.",
         facts=[("People", describe_employees(employees))],
         form_class=PeriodForm,
-        initial={"start": week_start, "end": week_start + MONDAY_TO_SUNDAY},
+        initial={"start": filters.get_default_start(), "end": filters.list_week_dates()[-1]},
         submit_label="Remove shifts",
         perform=remove_period_shifts,
-        return_url=build_return_url(request, week_start),
+        return_url=build_return_url(request, filters.get_week_start()),
         is_destructive=True,
     )

@@ -4,6 +4,7 @@ from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponseBase
 from django.shortcuts import redirect
+from django.template.loader import render_to_string
 from django.utils.html import format_html
 from unfold.decorators import display
 
@@ -12,6 +13,7 @@ from rakan.accounts.models import Employee
 from rakan.backoffice.employees import access_pages, deactivation_pages
 from rakan.backoffice.employees.filters import AccountStateFilter, SetupGapFilter
 from rakan.backoffice.employees.forms import EmployeeForm
+from rakan.backoffice.employees.placements import list_placement_rows
 from rakan.backoffice.employees.selectors import (
     AccountState,
     build_account_state,
@@ -34,22 +36,28 @@ STATE_TONES = {
     AccountState.DEACTIVATED: "rk-danger",
 }
 
-FIELDSETS: Any = (
-    ("Person", {"fields": ("name", "preferred_name", "employee_number", "email", "locale")}),
-    ("Job", {"fields": ("dept", "role", "manager", "site", "weekend_days", "join_date")}),
-    (
-        "Personal details",
-        {"fields": ("birthday", "phone", "emergency_contact_name", "emergency_contact_phone")},
-    ),
-)
+
+def build_fieldsets(*placement_field_names: str) -> Any:
+    return (
+        ("Person", {"fields": ("name", "preferred_name", "employee_number", "email", "locale")}),
+        ("Job", {"fields": ("dept", "role", "manager", "join_date")}),
+        ("Home site and weekend", {"fields": ("site", "weekend_days", *placement_field_names)}),
+        (
+            "Personal details",
+            {"fields": ("birthday", "phone", "emergency_contact_name", "emergency_contact_phone")},
+        ),
+    )
 
 
 @admin.register(Employee)
 class EmployeeAdmin(ModelAdmin):
     form = EmployeeForm
-    add_fieldsets = FIELDSETS
-    fieldsets = ((None, {"fields": ("show_account_state",)}), *FIELDSETS)
-    readonly_fields = ("show_account_state",)
+    add_fieldsets = build_fieldsets()
+    fieldsets = (
+        (None, {"fields": ("show_account_state",)}),
+        *build_fieldsets("applies_from", "is_correction", "show_placements"),
+    )
+    readonly_fields = ("show_account_state", "show_placements")
     autocomplete_fields = ("manager",)
     list_display = (
         "show_name",
@@ -98,6 +106,13 @@ class EmployeeAdmin(ModelAdmin):
         state = AccountState(employee.account_state)
         tone = STATE_TONES.get(state, "")
         return format_html('<span class="rk-chip {}">{}</span>', tone, state.label)
+
+    @display(description="On record")
+    def show_placements(self, employee: Employee) -> str:
+        # After a refused save, `employee` holds the submitted values.
+        history = Employee.objects.get(id=employee.id).get_placement_history()
+        context = {"rows": list_placement_rows(history)}
+        return render_to_string("backoffice/employees/placements.html", context)
 
     @action(description="Import", icon="upload_file", url_path="import")
     def import_file(self, request: HttpRequest) -> HttpResponseBase:

@@ -18,8 +18,11 @@ class Violation(NamedTuple):
 
 
 def load_directory() -> dict[UUID, Employee]:
-    """Load every employee with the fields that the rules read."""
-    employees = Employee.objects.only("name", "email", "role", "manager_id", "is_active")
+    """Load every employee with the fields that the rules and save_employees read."""
+    employees = Employee.objects.only(
+        *("name", "email", "role", "manager_id", "is_active"),
+        *("site_id", "weekend_days", "earlier_placements"),
+    )
     return {employee.id: employee for employee in employees}
 
 

@@ -1,16 +1,22 @@
 from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
 
 from django.db import transaction
 
 from rakan.accounts.models import Employee, Role
 from rakan.backoffice.audit.writes import save_with_history
 from rakan.backoffice.employees.access import revoke_changed_access
-from rakan.backoffice.employees.rules import find_violations, get_manager_ids, load_directory
+from rakan.backoffice.employees.rules import (
+    Directory,
+    find_violations,
+    get_manager_ids,
+    load_directory,
+)
 from rakan.company.selectors import lock_company
 from rakan.core.errors import ConflictError
 from rakan.leave.locks import acquire_exclusive_leave_lock
-from rakan.leave.models import LeaveRequest
-from rakan.leave.services import recount_upcoming_leave
+from rakan.leave.services import recount_employee_leave
 from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
@@ -34,11 +40,24 @@ def promote_managers(*, employees: Sequence[Employee], actor: Employee | None) -
     return managers
 
 
+def find_placement_changes(employees: Sequence[Employee], stored: Directory) -> dict[UUID, date]:
+    """Return the first date whose placement differs from the `stored` one, by employee id."""
+    first_dates = {}
+    for employee in employees:
+        stored_history = stored[employee.id].get_placement_history()
+        if first_date := employee.get_placement_history().find_first_difference(stored_history):
+            first_dates[employee.id] = first_date
+    return first_dates
+
+
 @transaction.atomic
 def save_employees(
     *, employees: Sequence[Employee], actor: Employee | None, change_reason: str = ""
 ) -> None:
-    """Create or update `employees`. A new employee has no password until HR invites them."""
+    """Create or update `employees`. A new employee has no password until HR invites them.
+
+    Change a stored employee's site and weekend days with set_placement_history().
+    """
     lock_company()
     acquire_exclusive_leave_lock()
     stored = load_directory()
@@ -57,12 +76,13 @@ def save_employees(
     # Read before the write, so that the notice goes to the old address.
     readdressed_employees = list(Employee.objects.filter(id__in=readdressed_ids))
     save_with_history(
-        employees, field_names=HR_FIELD_NAMES, actor=actor, change_reason=change_reason
+        employees,
+        field_names=[*HR_FIELD_NAMES, "earlier_placements"],
+        actor=actor,
+        change_reason=change_reason,
     )
     revoke_changed_access(employees=readdressed_employees)
-    recount_upcoming_leave(
-        leave_requests=LeaveRequest.objects.filter(employee__in=updated_employees)
-    )
+    recount_employee_leave(first_dates=find_placement_changes(updated_employees, stored))
     managers = promote_managers(employees=employees, actor=actor)
     publish_record_change(
         target_type=TargetType.EMPLOYEE,

@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import Q, QuerySet
 
 from rakan.accounts.models import Employee
+from rakan.accounts.selectors import list_site_employees
 from rakan.attendance.models import Shift
 from rakan.attendance.roster import list_unworked_shifts, remove_shifts
 from rakan.calendar.services import publish_calendar_change
@@ -50,8 +51,12 @@ def list_holiday_shifts(holidays: Iterable[PublicHoliday]) -> QuerySet[Shift]:
     """Return the shifts on `holidays` of the employees whose home site observes them."""
     observed = Q(pk__in=[])
     for holiday in holidays:
-        sites = list(holiday.sites.all())
-        observed |= Q(date=holiday.date) & (Q(employee__site__in=sites) if sites else Q())
+        condition = Q(date=holiday.date)
+        if site_ids := [site.id for site in holiday.sites.all()]:
+            condition &= Q(
+                employee__in=list_site_employees(site_ids=site_ids, dates=[holiday.date])
+            )
+        observed |= condition
     return Shift.objects.filter(observed)
 
 

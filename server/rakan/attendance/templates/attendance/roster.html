@@ -36,15 +36,15 @@
             </tr>
           </thead>
           <tbody>
-            {% for employee, days, week_duration in rows %}
+            {% for row in rows %}
               <tr>
                 <th scope="row">
                   <label class="roster-person">
-                    <input type="checkbox" name="employee" value="{{ employee.id }}" aria-label="{{ employee.name }}">
-                    <span>{{ employee.name }}<small>{{ employee.dept }} · {{ week_duration }}</small></span>
+                    <input type="checkbox" name="employee" value="{{ row.employee.id }}" aria-label="{{ row.employee.name }}">
+                    <span>{{ row.employee.name }}<small>{{ row.employee.dept }} · {{ row.week_duration }}</small></span>
                   </label>
                 </th>
-                {% for day in days %}<td>{% include "attendance/roster_cell.html" %}</td>{% endfor %}
+                {% for cell in row.cells %}<td>{% include "attendance/roster_cell.html" %}</td>{% endfor %}
               </tr>
             {% endfor %}
           </tbody>

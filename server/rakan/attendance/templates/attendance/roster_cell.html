@@ -1,12 +1,15 @@
 <div class="roster-cell">
-  {% for shift in day.shifts %}
-    <a href="{% url 'admin:attendance_shift_change' shift.id %}?roster={{ request.GET.urlencode|urlencode:'' }}" class="roster-shift{% if day.status == 'absent' %} rk-danger{% elif not shift.expected_start_at %} roster-not-due{% elif shift.end > shift.start %} rk-accent{% else %} roster-night{% endif %}">
-      {{ shift.start|time:"H:i" }}–{{ shift.end|time:"H:i" }}
-      {% if shift.site.id != employee.site_id %}<small>{{ shift.site.name }}</small>{% endif %}
-      {% if shift.is_excused %}<small>Excused</small>{% elif day.status == "absent" %}<small>Absent</small>{% endif %}
+  {% for link in cell.shift_links %}
+    <a href="{{ link.url }}" class="roster-shift {{ link.css_class }}">
+      {{ link.shift.start|time:"H:i" }}–{{ link.shift.end|time:"H:i" }}
+      {% for note in link.notes %}<small>{{ note }}</small>{% endfor %}
     </a>
   {% endfor %}
-  {% if day.leave %}<span class="roster-note rk-info">{{ day.leave.type_names.en }}{% if day.leave.portion != "full" %}, {{ day.leave.portion }}{% endif %}</span>{% endif %}
-  {% if day.holiday_names %}<span class="roster-note rk-success">{{ day.holiday_names.en }}</span>{% endif %}
-  <a href="{% url 'admin:attendance_shift_add' %}?employee={{ employee.id }}&amp;date={{ day.date|date:'d/m/Y' }}&amp;site={{ employee.site_id|default:'' }}&amp;roster={{ request.GET.urlencode|urlencode:'' }}" class="roster-add" aria-label="Add a shift for {{ employee.name }} on {{ day.date|date:'l j F' }}">+</a>
+  {% with leave=cell.day.leave holiday_names=cell.day.holiday_names %}
+    {% if leave %}
+      <span class="roster-note rk-info">{{ leave.type_names.en }}{% if leave.portion != "full" %}, {{ leave.portion }}{% endif %}</span>
+    {% endif %}
+    {% if holiday_names %}<span class="roster-note rk-success">{{ holiday_names.en }}</span>{% endif %}
+  {% endwith %}
+  <a href="{{ cell.add_url }}" class="roster-add" aria-label="Add a shift for {{ row.employee.name }} on {{ cell.day.date|date:'l j F' }}">+</a>
 </div>

@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from rakan.accounts.models import Employee, Role
 from rakan.accounts.phone_numbers import normalize_phone_number
+from rakan.accounts.placements import BEGINNING
 from rakan.backoffice.imports.cells import (
     create_cell_error,
     create_choice_parser,
@@ -61,6 +62,10 @@ def parse_birthday(text: str) -> date:
     if birthday > timezone.localdate():
         raise create_cell_error(text, "is in the future")
     return birthday
+
+
+def parse_effective_date(text: str) -> date:
+    return BEGINNING if text.casefold() == "beginning" else parse_date(text)
 
 
 def create_owner_column() -> Column:
@@ -150,6 +155,13 @@ def create_employee_columns(sites: SiteLookup) -> list[Column]:
             "Sat, Sun",
             "Days that cost no leave, or “none”. A new employee gets Sat, Sun.",
             aliases=("weekend", "rest days"),
+        ),
+        Column(
+            "applies_from",
+            parse_effective_date,
+            "",
+            "The first date of the row's site and weekend days, or “beginning” for all dates. "
+            "Without it, a change applies from today.",
         ),
         Column(
             "locale",

@@ -9,6 +9,7 @@ from rakan.backoffice.employees.rules import find_violations, get_manager_ids, l
 from rakan.backoffice.employees.services import save_employees
 from rakan.backoffice.imports.importer import Column, Importer, ParsedRow, assign_values
 from rakan.backoffice.imports.kinds.employee_columns import create_employee_columns
+from rakan.backoffice.imports.kinds.employee_placements import PlacementPlanner
 from rakan.backoffice.imports.lookups import EmployeeLookup, SiteLookup
 
 
@@ -35,10 +36,13 @@ class EmployeeImporter(Importer):
         directory = {employee.id: employee for employee in stored_employees}
         roles: dict[UUID, str | None] = {}
         fields: dict[UUID, list[FieldChange]] = {}
+        placement_planner = PlacementPlanner()
         for row, employee in matches:
             directory[employee.id] = employee
             roles[employee.id] = row.values.pop("role", None)
-            fields[employee.id] = assign_values(employee, row.values)
+            placement_changes = placement_planner.consume_cells(employee, row.values)
+            fields[employee.id] = assign_values(employee, row.values) + placement_changes
+        self.report.warnings += placement_planner.list_warnings()
         manager_ids = get_manager_ids(directory.values())
         for row, employee in matches:
             role = roles[employee.id] or employee.role
