@@ -8,7 +8,7 @@ from rest_framework.test import APIClient
 from rakan.accounts.models import DeviceSession
 from rakan.accounts.sessions import create_device_session, issue_tokens
 from rakan.accounts.tests.factories import AdminFactory, EmployeeFactory, ManagerFactory
-from rakan.realtime.publishing import get_publisher
+from rakan.realtime.emitting import get_publisher
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")

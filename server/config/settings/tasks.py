@@ -23,6 +23,7 @@ TASK_SCHEDULES = {
     "rakan.accounts.tasks.delete_expired_device_sessions": crontab(hour=3, minute=0),
     "rakan.media.tasks.delete_unattached_files": crontab(hour=3, minute=10),
     "rakan.notifications.tasks.deliver_pending_notifications": timedelta(seconds=30),
+    "rakan.announcements.tasks.create_announcement_notifications": timedelta(seconds=30),
     "rakan.attendance.tasks.send_shift_reminders": timedelta(minutes=1),
     "rakan.attendance.tasks.send_correction_approval_reminders": crontab(hour="9-17", minute=0),
     "rakan.claims.tasks.send_claim_approval_reminders": crontab(hour="9-17", minute=0),

@@ -16,6 +16,8 @@ class Announcement(Record):
     excerpt = models.TextField(editable=False)
     author = models.ForeignKey(Employee, models.PROTECT, related_name="announcements")
     published_at = models.DateTimeField("posted on", default=timezone.now, db_index=True)
+    # True until the worker has written a notification for every employee.
+    has_pending_notifications = models.BooleanField(db_default=False, editable=False)
     images = models.ManyToManyField(MediaFile, related_name="announcements", editable=False)
 
     def __str__(self) -> str:

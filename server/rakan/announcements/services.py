@@ -6,23 +6,18 @@ from django.utils.text import Truncator
 
 from rakan.accounts.models import Employee
 from rakan.accounts.permissions import require_admin
-from rakan.accounts.selectors import list_active_employees, lock_employee
+from rakan.accounts.selectors import lock_employee
 from rakan.announcements.models import Announcement, ReadReceipt
+from rakan.announcements.tasks import create_announcement_notifications
 from rakan.core.idempotency import find_replayed_record
-from rakan.core.localization import LocalizedText
+from rakan.core.queue import enqueue_on_commit
 from rakan.media.markdown import attach_markdown_images, convert_to_plain_text
 from rakan.media.models import FilePurpose
-from rakan.notifications.models import NotificationKind
-from rakan.notifications.services import (
-    delete_target_notifications,
-    mark_target_read,
-    notify_employees,
-)
+from rakan.notifications.services import delete_target_notifications, mark_target_read
 from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 
 EXCERPT_LENGTH = 140
-NOTIFICATION_TITLE = LocalizedText(en="New announcement", ms="Pengumuman baharu", zh="新公告")
 
 
 def lock_announcement(announcement_id: UUID) -> Announcement:
@@ -65,17 +60,12 @@ def post_announcement(
     ):
         return replayed_announcement, False
 
-    announcement = Announcement(id=announcement_id or uuid4(), author=author)
+    announcement = Announcement(
+        id=announcement_id or uuid4(), author=author, has_pending_notifications=True
+    )
     save_content(announcement, actor=author, title=title, body_md=body_md)
     ReadReceipt.objects.create(announcement=announcement, employee=author)
-    notify_employees(
-        recipients=list_active_employees().exclude(id=author.id),
-        kind=NotificationKind.ANNOUNCEMENT,
-        title=NOTIFICATION_TITLE,
-        body=LocalizedText(en=title, ms=title, zh=title),
-        target_type=TargetType.ANNOUNCEMENT,
-        target_id=announcement.id,
-    )
+    enqueue_on_commit(create_announcement_notifications)
     return announcement, True
 
 

@@ -15,7 +15,8 @@ from rakan.chat.serializers import MessageSerializer, UnreadUpdateSerializer
 from rakan.core.localization import LocalizedText
 from rakan.notifications.models import NotificationKind
 from rakan.notifications.services import notify_employees
-from rakan.realtime.publishing import encode_payload, get_publisher, publish_event
+from rakan.realtime.emitting import encode_payload, get_publisher
+from rakan.realtime.publishing import publish_event
 from rakan.realtime.targets import TargetType
 
 MAX_PREVIEW_LENGTH = 140

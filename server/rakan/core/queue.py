@@ -11,7 +11,7 @@ logger = logging.getLogger(__name__)
 def enqueue_on_commit(task: "Task[Any, Any]", *args: object) -> None:
     """Enqueue `task` after the commit. An unreachable broker does not fail the request.
 
-    The work must also be recorded in PostgreSQL, where a periodic task finds it.
+    Work that must not be lost is also recorded in PostgreSQL, where a periodic task finds it.
     """
 
     def enqueue_task() -> None:

@@ -15,7 +15,7 @@ from rakan.notifications.models import DeviceToken, Notification, OutboxEntry
 from rakan.notifications.push.gateway import PushOutcome
 from rakan.notifications.push.sending import Push, list_configured_platforms, send_pushes
 from rakan.notifications.serializers import NotificationSerializer
-from rakan.realtime.publishing import encode_payload, get_publisher
+from rakan.realtime.emitting import encode_payload, get_publisher
 
 logger = logging.getLogger(__name__)
 

@@ -23,7 +23,7 @@ from rakan.accounts.sessions import (
 )
 from rakan.core.error_handlers import describe_error
 from rakan.core.errors import DomainError
-from rakan.realtime.publishing import encode_payload
+from rakan.realtime.emitting import encode_payload
 
 logger = logging.getLogger(__name__)
 

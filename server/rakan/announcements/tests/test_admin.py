@@ -10,17 +10,21 @@ from rakan.media.tests.samples import PDF_CONTENT
 LIST_URL = "/admin/announcements/announcement/"
 
 
-def test_adding_posts_and_notifies(backoffice_client, hr_admin, employee):
-    backoffice_client.post(f"{LIST_URL}add/", {"title": "Town hall", "body_md": "At 15:00."})
+def test_adding_posts_and_notifies(
+    backoffice_client, hr_admin, employee, django_capture_on_commit_callbacks
+):
+    with django_capture_on_commit_callbacks(execute=True):
+        backoffice_client.post(f"{LIST_URL}add/", {"title": "Town hall", "body_md": "At 15:00."})
 
     assert Announcement.objects.get().author == hr_admin
     assert employee.notifications.get().body == "Town hall"
 
 
-def test_editing_notifies_nobody(backoffice_client, employee):
+def test_editing_notifies_nobody(backoffice_client, employee, django_capture_on_commit_callbacks):
     url = f"{LIST_URL}{AnnouncementFactory().id}/change/"
 
-    backoffice_client.post(url, {"title": "Town hall", "body_md": "Moved to *16:00*."})
+    with django_capture_on_commit_callbacks(execute=True):
+        backoffice_client.post(url, {"title": "Town hall", "body_md": "Moved to *16:00*."})
 
     assert Announcement.objects.get().excerpt == "Moved to 16:00."
     assert not employee.notifications.exists()

@@ -7,7 +7,7 @@ from rakan.accounts.sessions import create_device_session
 from rakan.chat.tests.factories import create_direct_channel
 from rakan.claims.tests.factories import ClaimFactory
 from rakan.notifications.tasks import deliver_pending_notifications
-from rakan.realtime.publishing import get_publisher
+from rakan.realtime.emitting import get_publisher
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ from functools import partial
 
 import socketio
 
-from rakan.realtime.publishing import get_publisher
+from rakan.realtime.emitting import get_publisher
 
 TIMEOUT_SECONDS = 20
 MARKER_EVENT = "test:marker"

@@ -6,7 +6,8 @@ from socketio.exceptions import ConnectionError as SocketConnectionError
 
 from rakan.accounts.sessions import create_device_session, issue_tokens, revoke_device_sessions
 from rakan.accounts.tests.factories import EmployeeFactory
-from rakan.realtime.publishing import emit_event, publish_record_change
+from rakan.realtime.emitting import emit_event
+from rakan.realtime.publishing import publish_record_change
 from rakan.realtime.targets import TargetType
 from rakan.realtime.tests.live_servers import PUBLIC_URL
 
@@ -105,6 +106,15 @@ def test_delivers_an_event_to_every_device_on_both_servers(connect_socket, emplo
     assert [socket.drain_events() for socket in sockets] == [expected_events, expected_events]
 
 
+def test_delivers_a_company_wide_event_to_every_employee(connect_socket, employee, colleague):
+    sockets = [connect_socket(employee), connect_socket(colleague, server_index=1)]
+
+    publish_record_change(target_type=TargetType.POST, target_id=None, employee_ids=None)
+
+    expected_events = [("record:changed", {"targetType": "post", "targetId": None})]
+    assert [socket.drain_events() for socket in sockets] == [expected_events, expected_events]
+
+
 def test_delivers_nothing_when_no_recipient_has_a_session(connect_socket, employee, colleague):
     socket = connect_socket(employee)
 
@@ -117,7 +127,7 @@ def test_delivers_nothing_to_the_open_socket_of_a_revoked_session(connect_socket
     socket = connect_socket(employee)
     revoke_device_sessions(employee=employee)
 
-    emit_event("record:changed", {}, employee_ids=None)
+    publish_record_change(target_type=TargetType.POST, target_id=None, employee_ids=None)
 
     assert socket.drain_events() == []
 
