@@ -649,14 +649,49 @@ paths:
                 $ref: '#/components/schemas/ApiErrorBody'
   /attendance/team:
     get:
-      operationId: getTeamAttendance
+      operationId: listTeamMembers
+      description: |-
+        Up to 50 people come in one page, ordered by state; more come in pages, by name.
+
+        With `group` the order is by name, and a page can be empty and still have a `nextCursor`.
       parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: uuid
       - in: query
         name: date
         schema:
           type: string
           format: date
         description: Today by default.
+      - in: query
+        name: dept
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 80
+      - in: query
+        name: group
+        schema:
+          enum:
+          - in
+          - late
+          - not_in
+          - absent
+          - on_leave
+          - upcoming
+          - 'off'
+          type: string
+          x-spec-enum-id: e6f8a5f384efaadb
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
       tags:
       - attendance
       security:
@@ -666,7 +701,69 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/TeamAttendance'
+                $ref: '#/components/schemas/TeamMemberPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance/team/counts:
+    get:
+      operationId: listTeamCounts
+      description: A page counts up to 500 people. The team's counts are the sums
+        over every page.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Today by default.
+      - in: query
+        name: dept
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 80
+      tags:
+      - attendance
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamCountPage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiErrorBody'
+  /attendance/team/departments:
+    get:
+      operationId: listTeamDepartments
+      tags:
+      - attendance
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: string
           description: ''
         4XX:
           description: The request was refused.
@@ -6050,50 +6147,44 @@ components:
       - id
       - start
       - status
-    TeamAttendance:
+    TeamCount:
       type: object
       properties:
-        date:
+        group:
+          enum:
+          - in
+          - late
+          - not_in
+          - absent
+          - on_leave
+          - upcoming
+          - 'off'
           type: string
-          format: date
-        counts:
-          $ref: '#/components/schemas/TeamCounts'
-        members:
+          x-spec-enum-id: e6f8a5f384efaadb
+        memberCount:
+          type: integer
+      required:
+      - group
+      - memberCount
+    TeamCountPage:
+      type: object
+      properties:
+        results:
           type: array
           items:
-            $ref: '#/components/schemas/TeamMember'
+            $ref: '#/components/schemas/TeamCount'
+        nextCursor:
+          type: string
+          nullable: true
       required:
-      - counts
-      - date
-      - members
-    TeamCounts:
-      type: object
-      properties:
-        onTime:
-          type: integer
-        late:
-          type: integer
-        notIn:
-          type: integer
-        absent:
-          type: integer
-        upcoming:
-          type: integer
-        onLeave:
-          type: integer
-        'off':
-          type: integer
-      required:
-      - absent
-      - late
-      - notIn
-      - 'off'
-      - onLeave
-      - onTime
-      - upcoming
+      - nextCursor
+      - results
     TeamMember:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
         employee:
           $ref: '#/components/schemas/Colleague'
         state:
@@ -6107,6 +6198,19 @@ components:
           - 'off'
           type: string
           x-spec-enum-id: e94fcc2f121bf452
+        groups:
+          type: array
+          items:
+            enum:
+            - in
+            - late
+            - not_in
+            - absent
+            - on_leave
+            - upcoming
+            - 'off'
+            type: string
+            x-spec-enum-id: e6f8a5f384efaadb
         isClockedIn:
           type: boolean
         day:
@@ -6114,8 +6218,23 @@ components:
       required:
       - day
       - employee
+      - groups
+      - id
       - isClockedIn
       - state
+    TeamMemberPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMember'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     TokenPair:
       type: object
       properties:

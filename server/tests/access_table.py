@@ -83,6 +83,8 @@ HTTP_CASES = [
     Case(f"GET /attendance/days?{MARCH}&employeeId={{owner}}", OWNER_AND_APPROVERS),
     Case("GET /attendance/daily-log?date=2027-03-15&employeeId={owner}", OWNER_AND_APPROVERS),
     Case("GET /attendance/team", (403, 403, 200, 200, 200)),
+    Case("GET /attendance/team/counts", (403, 403, 200, 200, 200)),
+    Case("GET /attendance/team/departments", (403, 403, 200, 200, 200)),
     Case("GET /attendance/flagged-events?scope=all", allow_all()),
     Case("GET /attendance-corrections", allow_all()),
     Case(

@@ -6,7 +6,7 @@ from rest_framework import serializers
 from rakan.accounts.serializers import ColleagueSerializer
 from rakan.attendance.days import DayStatus
 from rakan.attendance.models import ClockFlag, ClockSource, ClockType, CorrectionStatus
-from rakan.attendance.team import TeamState
+from rakan.attendance.team import TeamGroup, TeamState
 from rakan.core.errors import InvalidFieldsError
 from rakan.core.pagination import PageQuerySerializer
 from rakan.core.serializers import (
@@ -203,24 +203,25 @@ class DailyLogSerializer(Serializer):
     corrections = CorrectionSerializer(many=True)
 
 
-class TeamCountsSerializer(Serializer):
-    on_time = serializers.IntegerField()
-    late = serializers.IntegerField()
-    not_in = serializers.IntegerField()
-    absent = serializers.IntegerField()
-    upcoming = serializers.IntegerField()
-    on_leave = serializers.IntegerField()
-    off = serializers.IntegerField()
+class TeamQuerySerializer(DayQuerySerializer):
+    dept = serializers.CharField(required=False, max_length=80)
+    cursor = serializers.UUIDField(required=False)
+
+
+class TeamMemberQuerySerializer(TeamQuerySerializer):
+    search = serializers.CharField(default="", allow_blank=True, max_length=100)
+    group = serializers.ChoiceField(TeamGroup.choices, required=False)
 
 
 class TeamMemberSerializer(Serializer):
+    id = serializers.UUIDField(source="employee.id")
     employee = ColleagueSerializer()
     state = serializers.ChoiceField(TeamState.choices)
+    groups = serializers.ListField(child=serializers.ChoiceField(TeamGroup.choices))
     is_clocked_in = serializers.BooleanField()
     day = AttendanceDaySerializer()
 
 
-class TeamAttendanceSerializer(Serializer):
-    date = serializers.DateField()
-    counts = TeamCountsSerializer()
-    members = TeamMemberSerializer(many=True)
+class TeamCountSerializer(Serializer):
+    group = serializers.ChoiceField(TeamGroup.choices)
+    member_count = serializers.IntegerField()

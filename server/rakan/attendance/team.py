@@ -1,7 +1,7 @@
 """Who is in on a date, for managers and admins."""
 
 from collections import Counter
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
@@ -17,7 +17,7 @@ from rakan.leave.days import iterate_dates
 
 
 class TeamState(models.TextChoices):
-    """In the order in which Team lists people."""
+    """In the order in which a small team is listed."""
 
     ABSENT = "absent"
     NOT_IN = "not_in"
@@ -28,6 +28,18 @@ class TeamState(models.TextChoices):
     OFF = "off"
 
 
+class TeamGroup(models.TextChoices):
+    """What Team counts and filters by. A member can be in several groups."""
+
+    IN = "in"
+    LATE = "late"
+    NOT_IN = "not_in"
+    ABSENT = "absent"
+    ON_LEAVE = "on_leave"
+    UPCOMING = "upcoming"
+    OFF = "off"
+
+
 @dataclass(frozen=True, kw_only=True)
 class TeamMember:
     employee: Employee
@@ -35,6 +47,14 @@ class TeamMember:
     day: AttendanceDay
     # Also true after midnight for a night shift of the previous date.
     is_clocked_in: bool
+
+    @property
+    def groups(self) -> list[TeamGroup]:
+        if self.state == TeamState.ON_TIME:
+            return [TeamGroup.IN]
+        if self.state == TeamState.LATE or self.is_clocked_in:
+            return [TeamGroup.IN, TeamGroup(self.state)]
+        return [TeamGroup(self.state)]
 
 
 def classify_day(day: AttendanceDay) -> TeamState:
@@ -50,17 +70,6 @@ def classify_day(day: AttendanceDay) -> TeamState:
             return TeamState.ON_LEAVE
         case _:
             return TeamState.OFF
-
-
-def count_states(states: Iterable[TeamState]) -> dict[str, int]:
-    counts = Counter(states)
-    return {state.value: counts[state] for state in TeamState}
-
-
-def list_team_employees(viewer: Employee) -> list[Employee]:
-    """Return a manager's direct reports, or everyone else for an admin."""
-    employees = list_active_employees().exclude(id=viewer.id).order_by("name")
-    return list(employees if viewer.is_admin else employees.filter(manager=viewer))
 
 
 def list_team_members(employees: Sequence[Employee], *, day: date) -> list[TeamMember]:
@@ -79,8 +88,7 @@ def list_team_members(employees: Sequence[Employee], *, day: date) -> list[TeamM
             is_clocked_in=any(session.is_running for session in sessions),
         )
 
-    state_order = list(TeamState)
-    return sorted(map(create_member, employees), key=lambda member: state_order.index(member.state))
+    return [create_member(employee) for employee in employees]
 
 
 def count_states_by_date(*, start: date, end: date) -> dict[date, Counter[TeamState]]:

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from rakan.attendance import correction_views, views
+from rakan.attendance import correction_views, team_views, views
 from rakan.attendance.admin import roster_pages, timesheet_pages
 from rakan.core.admin import backoffice_view
 
@@ -11,7 +11,9 @@ urlpatterns = [
     path("shifts", views.ShiftListView.as_view()),
     path("attendance/days", views.AttendanceDayListView.as_view()),
     path("attendance/daily-log", views.DailyLogView.as_view()),
-    path("attendance/team", views.TeamAttendanceView.as_view()),
+    path("attendance/team", team_views.TeamMemberListView.as_view()),
+    path("attendance/team/counts", team_views.TeamCountsView.as_view()),
+    path("attendance/team/departments", team_views.TeamDepartmentListView.as_view()),
     path("attendance/flagged-events", views.FlaggedEventListView.as_view()),
     path("attendance-corrections", correction_views.CorrectionListView.as_view()),
     path("attendance-corrections/preview", correction_views.CorrectionPreviewView.as_view()),

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from rakan.accounts.authentication import get_employee
-from rakan.accounts.models import Employee, Role
+from rakan.accounts.models import Employee
 from rakan.approvals.routing import build_visible_filter, can_decide
 from rakan.attendance import serializers
 from rakan.attendance.clocking import ClockRequest, record_clock_event, review_clock_event
@@ -27,8 +27,6 @@ from rakan.attendance.selectors import (
     list_unreviewed_events,
     load_dated_clock_event,
 )
-from rakan.attendance.team import count_states, list_team_employees, list_team_members
-from rakan.core.errors import ForbiddenError
 from rakan.core.pagination import create_page_response, create_page_schema
 from rakan.core.serializers import parse_body, parse_query
 
@@ -171,23 +169,3 @@ class DailyLogView(APIView):
             ],
         }
         return Response(serializers.DailyLogSerializer(log).data)
-
-
-class TeamAttendanceView(APIView):
-    @extend_schema(
-        operation_id="get_team_attendance",
-        parameters=[serializers.DayQuerySerializer],
-        responses=serializers.TeamAttendanceSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        viewer = get_employee(request)
-        if viewer.role == Role.EMPLOYEE:
-            raise ForbiddenError("forbidden", "Team attendance requires the manager or admin role")
-        day = parse_query(serializers.DayQuerySerializer, request).get("date", timezone.localdate())
-        members = list_team_members(list_team_employees(viewer), day=day)
-        team = {
-            "date": day,
-            "counts": count_states(member.state for member in members),
-            "members": members,
-        }
-        return Response(serializers.TeamAttendanceSerializer(team).data)

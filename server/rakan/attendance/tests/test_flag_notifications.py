@@ -3,7 +3,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from rakan.accounts.models import Employee
-from rakan.attendance.tests.support import build_clock_body
+from rakan.attendance.tests.support import DISTANT_POSITION, build_clock_body, create_shift
 from rakan.notifications.models import Notification
 from rakan.notifications.tasks import deliver_pending_notifications
 
@@ -55,3 +55,16 @@ def test_clock_in_that_notifies_the_admins_takes_eight_queries(
         client.post("/clock-events", build_clock_body("in", "15 09:00"))
 
     assert sum(query["sql"] not in ("BEGIN", "COMMIT") for query in queries) == 8
+
+
+def test_manager_gets_one_notification_for_several_flags(employee, manager, send_event):
+    create_shift(employee, 15)
+    overrides = {"id": "0b9d2f0e-5c0a-4c57-9d3e-0d6c1f1f7a11", "isMocked": True, **DISTANT_POSITION}
+
+    send_event("in", "15 09:00", **overrides)
+    send_event("in", "15 09:00", **overrides)
+
+    assert (
+        manager.notifications.get().body
+        == "Nur Aisyah Rahman's clock-in at 09:00 on 15 Mar needs a look."
+    )

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
-import type { TeamMember } from '@/services/generated/types.gen';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { TeamCount } from '@/services/generated/types.gen';
 import { createStyles, radius, spacing, type Tone } from '@/theme';
 
 import { Figure } from '../Figure';
-
-export type MemberGroup = 'in' | Exclude<TeamMember['state'], 'on_time'>;
+import type { MemberGroup } from './teamQueries';
 
 export const GROUP_TONES: Record<MemberGroup, Tone> = {
   in: 'success',
@@ -19,31 +19,30 @@ export const GROUP_TONES: Record<MemberGroup, Tone> = {
   off: 'neutral',
 };
 
-/** "In" includes those who were late, and a night shift that is still running from the day before. */
-export function isInGroup({ state, isClockedIn }: TeamMember, group: MemberGroup): boolean {
-  return group === 'in' ? state === 'on_time' || state === 'late' || isClockedIn : state === group;
-}
-
 export function listGroups(date: string, today: string): MemberGroup[] {
   if (date > today) return ['upcoming', 'on_leave', 'off'];
   return ['in', 'late', date === today ? 'not_in' : 'absent', 'on_leave'];
 }
 
 type TeamCountsProps = {
-  members: TeamMember[];
+  /** A group's count is the sum of its entries. */
+  counts: TeamCount[];
   groups: MemberGroup[];
   selectedGroup: MemberGroup | undefined;
   onSelect: (group: MemberGroup | undefined) => void;
 };
 
 /** Each count filters the list of people. */
-export function TeamCounts({ members, groups, selectedGroup, onSelect }: TeamCountsProps) {
+export function TeamCounts({ counts, groups, selectedGroup, onSelect }: TeamCountsProps) {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const styles = useStyles();
   return (
     <Card style={styles.card}>
       {groups.map((group) => {
-        const count = members.filter((member) => isInGroup(member, group)).length;
+        const count = counts
+          .filter((entry) => entry.group === group)
+          .reduce((sum, entry) => sum + entry.memberCount, 0);
         const label = t(`attendance.team.groups.${group}`);
         const isSelected = group === selectedGroup;
         return (
@@ -57,7 +56,7 @@ export function TeamCounts({ members, groups, selectedGroup, onSelect }: TeamCou
           >
             <Figure
               label={label}
-              value={String(count)}
+              value={formatNumber(count)}
               tone={count > 0 ? GROUP_TONES[group] : 'neutral'}
             />
           </Touchable>

@@ -1,68 +1,51 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSegment } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
 import { DebouncedSearchField } from '@/components/form/SearchField';
+import { PagedList } from '@/components/PagedList';
 import { PeriodSwitcher } from '@/components/PeriodSwitcher';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
-import { Column } from '@/components/Stack';
-import { useRefreshControl } from '@/components/useRefreshControl';
-import { useBottomInset } from '@/hooks/useBottomInset';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useNow';
-import { getTeamAttendanceOptions } from '@/services/generated/@tanstack/react-query.gen';
-import type { TeamMember } from '@/services/generated/types.gen';
-import { invalidateTags } from '@/services/queryClient';
-import { spacing } from '@/theme';
-import { addDays, MINUTE_MS } from '@/utils/dates';
+import { addDays } from '@/utils/dates';
 
 import { DatePickerButton } from '../DatePickerButton';
+import { DepartmentPicker } from './DepartmentPicker';
 import { ReviewSummary } from './ReviewSummary';
-import { isInGroup, listGroups, type MemberGroup, TeamCounts } from './TeamCounts';
+import { listGroups, TeamCounts } from './TeamCounts';
 import { TeamMemberRow } from './TeamMemberRow';
+import type { MemberGroup } from './teamQueries';
+import { useTeam } from './useTeam';
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 12;
 
-function matchesSearch({ employee }: TeamMember, searchText: string): boolean {
-  return `${employee.name} ${employee.dept}`.toLowerCase().includes(searchText.toLowerCase());
-}
+const countsSkeleton = <SkeletonBlock height={76} />;
 
 export function TeamScreen() {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const { formatDate } = useFormatters();
-  const bottomInset = useBottomInset();
-  const isFocused = useIsFocused();
   const today = useToday();
   const [chosenDate, setChosenDate] = useState<string>();
   const [chosenGroup, setChosenGroup] = useState<MemberGroup>();
+  const [dept, setDept] = useState<string>();
   const [searchText, setSearchText] = useState('');
   const date = chosenDate ?? today;
-  const team = useQuery({
-    ...getTeamAttendanceOptions({ query: { date } }),
-    // The socket reports clock events, but not that a shift has begun without one.
-    refetchInterval: isFocused && date === today && MINUTE_MS,
-  });
-  const refreshControl = useRefreshControl(() =>
-    invalidateTags(queryClient, ['attendance', 'approvals']),
-  );
-
   const groups = listGroups(date, today);
   const group = groups.find((name) => name === chosenGroup);
-  const members = team.data?.members ?? [];
-  const visibleMembers = members.filter(
-    (member) => (!group || isInGroup(member, group)) && matchesSearch(member, searchText),
-  );
+  const team = useTeam({ date, dept }, { group, search: searchText || undefined });
+
+  const members = team.firstMembers ?? [];
+  const hasMembers = members.length > 0;
+  const isSearchable = members.length >= MIN_SEARCHABLE_MEMBER_COUNT;
+  const hasSeveralDepartments = new Set(members.map(({ employee }) => employee.dept)).size > 1;
+  const canChooseDepartment = team.isLarge || (isSearchable && hasSeveralDepartments);
+  const emptyReason = hasMembers || dept ? 'noMatches' : 'noMembers';
 
   const header = (
-    <Column gap="md" style={{ paddingBottom: spacing.md }}>
+    <>
       <PeriodSwitcher
         label={
           date === today
@@ -71,16 +54,25 @@ export function TeamScreen() {
         }
         onStep={(step) => setChosenDate(addDays(date, step))}
       />
-      {members.length > 0 && (
-        <TeamCounts
-          members={members}
-          groups={groups}
-          selectedGroup={group}
-          onSelect={setChosenGroup}
-        />
+      {(canChooseDepartment || dept !== undefined) && (
+        <DepartmentPicker value={dept} onChange={setDept} />
       )}
-      {team.data && !group && <ReviewSummary />}
-      {members.length > 0 && (
+      {hasMembers &&
+        (team.counts ? (
+          <TeamCounts
+            counts={team.counts}
+            groups={groups}
+            selectedGroup={group}
+            onSelect={setChosenGroup}
+          />
+        ) : (
+          <QueryFallback query={team.countQuery} skeleton={countsSkeleton} isCompact />
+        ))}
+      {(isSearchable || searchText !== '') && (
+        <DebouncedSearchField label={t('attendance.team.search')} onSearch={setSearchText} />
+      )}
+      {team.firstMembers && !group && !dept && !searchText && <ReviewSummary />}
+      {hasMembers && (group !== undefined || !searchText) && (
         <SectionLabel
           label={t(group ? `attendance.team.groups.${group}` : 'attendance.team.everyone')}
           action={
@@ -91,58 +83,30 @@ export function TeamScreen() {
           }
         />
       )}
-      {members.length >= MIN_SEARCHABLE_MEMBER_COUNT && (
-        <DebouncedSearchField label={t('attendance.team.search')} onSearch={setSearchText} />
-      )}
-    </Column>
+    </>
   );
-
-  function renderEmpty() {
-    if (!team.data) {
-      return (
-        <QueryFallback
-          query={team}
-          skeleton={
-            <>
-              <SkeletonBlock height={76} />
-              <SkeletonRows />
-            </>
-          }
-        />
-      );
-    }
-    const reason = members.length === 0 ? 'noMembers' : 'noMatches';
-    return (
-      <EmptyState
-        icon="people-outline"
-        title={t(`attendance.team.${reason}.title`)}
-        message={t(`attendance.team.${reason}.message`)}
-      />
-    );
-  }
 
   return (
     <Screen
       title={t('attendance.team.title')}
       actions={<DatePickerButton value={date} onChange={setChosenDate} />}
     >
-      <FlashList
-        data={visibleMembers}
-        keyExtractor={(member) => member.employee.id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === visibleMembers.length - 1}>
-            <TeamMemberRow member={item} />
-          </CardSegment>
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={renderEmpty()}
-        refreshControl={refreshControl}
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // A live update reorders the people, which must not scroll the list.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomInset }}
+      <PagedList
+        query={team.memberQuery}
+        header={header}
+        renderItem={(member) => <TeamMemberRow member={member} />}
+        onRefresh={team.refreshTeam}
+        skeleton={
+          <>
+            {!hasMembers && countsSkeleton}
+            <SkeletonRows />
+          </>
+        }
+        empty={{
+          icon: 'people-outline',
+          title: t(`attendance.team.${emptyReason}.title`),
+          message: t(`attendance.team.${emptyReason}.message`),
+        }}
       />
     </Screen>
   );
