@@ -4,8 +4,10 @@ import socket
 import pytest
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
+from django.utils import timezone
 
 from rakan.notifications.push.sending import get_gateway
+from rakan.notifications.tests.helpers import register_phone
 from rakan.notifications.tests.mock_gateways import OAuthHandler, PushGatewayHandler, run_server
 
 
@@ -69,3 +71,16 @@ def fcm(settings, oauth_server, service_account_key):
             }
         )
         yield server
+
+
+@pytest.fixture(params=["ios", "android"])
+def platform(request):
+    return request.param
+
+
+@pytest.fixture
+def gateway(request, platform, employee, time_machine):
+    """The mock gateway of `platform`, on which `employee` has a phone. The clock is stopped."""
+    time_machine.move_to(timezone.now(), tick=False)
+    register_phone(employee, platform)
+    return request.getfixturevalue("apns" if platform == "ios" else "fcm")

@@ -1,9 +1,12 @@
 from uuid import UUID
 
+from django.utils import timezone
+
 from rakan.accounts.sessions import create_device_session
 from rakan.core.localization import LocalizedText
-from rakan.notifications.models import NotificationKind
+from rakan.notifications.models import NotificationKind, OutboxEntry
 from rakan.notifications.services import notify_employees, register_device_token
+from rakan.notifications.tasks import deliver_pending_notifications
 from rakan.realtime.targets import TargetType
 
 CLAIM_ID = UUID("00000000-0000-4000-8000-000000000001")
@@ -28,3 +31,17 @@ def register_phone(employee, platform, token="token-1"):
     device_session = create_device_session(employee=employee)
     register_device_token(device_session=device_session, platform=platform, token=token)
     return device_session
+
+
+def deliver_decision(*recipients, **overrides):
+    notify_of_decision(*recipients, **overrides)
+    deliver_pending_notifications()
+
+
+def get_retry_delay():
+    return OutboxEntry.objects.get().next_attempt_at - timezone.now()
+
+
+def deliver_next_attempt(time_machine):
+    time_machine.shift(get_retry_delay())
+    deliver_pending_notifications()
