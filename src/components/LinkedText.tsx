@@ -1,8 +1,7 @@
 import LinkifyIt from 'linkify-it';
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
-import { showToast } from './Toast';
+import { useOpenLink } from './useOpenLink';
 
 /** Leaves http, https and mailto. */
 const linkify = new LinkifyIt().add('ftp:', null).add('//', null);
@@ -21,14 +20,7 @@ function splitLinks(text: string): Segment[] {
 
 /** A user's plain text with tappable addresses. Place it inside an AppText. */
 export function LinkedText({ text }: { text: string }) {
-  const { t } = useTranslation();
-
-  function openLink(url: string) {
-    Linking.openURL(url).catch(() =>
-      showToast({ tone: 'danger', title: t('common.errors.unknown') }),
-    );
-  }
-
+  const openLink = useOpenLink();
   return splitLinks(text).map(({ text: segmentText, url }, index) =>
     url ? (
       <Text key={index} role="link" onPress={() => openLink(url)} style={styles.link}>

@@ -5,5 +5,7 @@ export type PdfViewerProps = {
   uri: string;
   accessibilityLabel: string;
   onPositionChange: (position: PdfPosition) => void;
+  /** The viewer follows a link to another page itself, and opens no URL. */
+  onPressLink: (url: string) => void;
   onError: () => void;
 };

@@ -17,6 +17,9 @@ export type PickRefusal = 'camera_denied' | 'file_damaged' | 'image_too_large';
 export type PickResult = { files: PickedFile[]; refusals: PickRefusal[] };
 
 export interface PickerService {
-  /** Resizes photos and copies each file to private storage, where it survives a restart. */
+  /**
+   * Resizes photos and copies each file to private storage, where it survives a restart. It settles
+   * after the picker has left the screen.
+   */
   pickFiles(request: PickRequest): Promise<PickResult>;
 }

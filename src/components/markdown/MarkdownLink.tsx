@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { createStyles } from '@/theme';
 
-import { showToast } from '../Toast';
 import { Touchable } from '../Touchable';
-
-const OPENABLE_URL_PATTERN = /^(https:\/\/|mailto:|tel:)\S/i;
+import { isAllowedDocumentLink, useOpenLink } from '../useOpenLink';
 
 type MarkdownLinkProps = {
   url: string;
@@ -17,22 +14,16 @@ type MarkdownLinkProps = {
 };
 
 export function MarkdownLink({ url, isBlock = false, children }: MarkdownLinkProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  if (!OPENABLE_URL_PATTERN.test(url)) return children;
-
-  function openLink() {
-    Linking.openURL(url).catch(() =>
-      showToast({ tone: 'danger', title: t('handbook.linkFailed') }),
-    );
-  }
+  const openLink = useOpenLink();
+  if (!isAllowedDocumentLink(url)) return children;
 
   return isBlock ? (
-    <Touchable role="link" onPress={openLink}>
+    <Touchable role="link" onPress={() => openLink(url)}>
       {children}
     </Touchable>
   ) : (
-    <Text role="link" onPress={openLink} style={styles.link}>
+    <Text role="link" onPress={() => openLink(url)} style={styles.link}>
       {children}
     </Text>
   );

@@ -13,6 +13,7 @@ import { EmptyState } from '../EmptyState';
 import { ProgressBar } from '../ProgressBar';
 import { QueryFallback } from '../QueryView';
 import { SkeletonBlock } from '../Skeleton';
+import { isAllowedDocumentLink, useOpenLink } from '../useOpenLink';
 import { useLocalUri } from './useLocalUri';
 
 type PdfViewProps = { file: MediaLocation; label: string; isKeptOffline?: boolean };
@@ -23,6 +24,7 @@ export function PdfView({ file, label, isKeptOffline }: PdfViewProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { PdfViewer } = useDevice();
+  const openLink = useOpenLink();
   const [progress, setProgress] = useState(0);
   const [position, setPosition] = useState<PdfPosition | null>(null);
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
@@ -58,6 +60,7 @@ export function PdfView({ file, label, isKeptOffline }: PdfViewProps) {
         uri={uri}
         accessibilityLabel={label}
         onPositionChange={setPosition}
+        onPressLink={(url) => isAllowedDocumentLink(url) && openLink(url)}
         onError={() => setUnreadableUri(uri)}
       />
       {position && position.pageCount > 1 && (

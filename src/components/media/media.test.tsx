@@ -3,10 +3,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { API_URL, failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { pressButton } from '@testing/interactions';
 import { createSignedInServices } from '@testing/signedInServices';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { ServicesContext } from '@/hooks/useServices';
 import { createI18n } from '@/i18n';
@@ -201,4 +202,17 @@ test('a PDF whose download failed opens on Retry', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByLabelText('Handbook')).toBeOnTheScreen();
+});
+
+test.each([
+  ['https://example.com/form', [['https://example.com/form']]],
+  ['rakan://payslips', []],
+])("a PDF's link to %s opens %j", async (url, expectedCalls) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true);
+  mockEndpoint('get', '/media/1', { content: 'pdf' });
+  await renderSignedIn(<PdfView file={{ url: '/media/1' }} label="Handbook" />);
+
+  fireEvent(await screen.findByLabelText('Handbook'), 'pressLink', url);
+
+  expect(openUrl.mock.calls).toEqual(expectedCalls);
 });

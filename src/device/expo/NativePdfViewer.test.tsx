@@ -8,15 +8,17 @@ const Pdf = jest.requireMock('react-native-pdf').default;
 
 function renderViewer() {
   const onPositionChange = jest.fn();
+  const onPressLink = jest.fn();
   render(
     <NativePdfViewer
       uri="file:///document/account/offline/1"
       accessibilityLabel="Handbook"
       onPositionChange={onPositionChange}
+      onPressLink={onPressLink}
       onError={jest.fn()}
     />,
   );
-  return { onPositionChange, pdfProps: Pdf.mock.lastCall[0] };
+  return { onPositionChange, onPressLink, pdfProps: Pdf.mock.lastCall[0] };
 }
 
 test('the local file is shown, and untrusted certificates are not accepted', () => {
@@ -36,4 +38,12 @@ test('the page position is reported after loading and after scrolling', () => {
     [{ pageNumber: 1, pageCount: 12 }],
     [{ pageNumber: 3, pageCount: 12 }],
   ]);
+});
+
+test('a tapped link is reported', () => {
+  const { onPressLink, pdfProps } = renderViewer();
+
+  pdfProps.onPressLink('https://example.com/form');
+
+  expect(onPressLink).toHaveBeenCalledWith('https://example.com/form');
 });

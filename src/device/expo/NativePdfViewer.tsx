@@ -9,6 +9,7 @@ export function NativePdfViewer({
   uri,
   accessibilityLabel,
   onPositionChange,
+  onPressLink,
   onError,
 }: PdfViewerProps) {
   return (
@@ -20,6 +21,7 @@ export function NativePdfViewer({
         maxScale={5}
         onLoadComplete={(pageCount) => onPositionChange({ pageNumber: 1, pageCount })}
         onPageChanged={(pageNumber, pageCount) => onPositionChange({ pageNumber, pageCount })}
+        onPressLink={onPressLink}
         onError={onError}
         style={styles.page}
       />

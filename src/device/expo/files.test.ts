@@ -34,6 +34,8 @@ function failDownload(message: string) {
   });
 }
 
+const getSharedUri = () => jest.mocked(shareAsync).mock.lastCall?.[0] ?? '';
+
 beforeEach(resetFileSystem);
 afterEach(() => jest.restoreAllMocks());
 
@@ -104,9 +106,38 @@ test('a file can be shared repeatedly under a name without path separators', asy
   await files.shareFile(payslip);
 
   expect(shareAsync).toHaveBeenLastCalledWith(
-    'file:///cache/account/temporary/shared/Payslip 03_2027.pdf',
+    'file:///cache/account/temporary/shared/payslip/Payslip 03_2027.pdf',
     { mimeType: 'application/pdf', dialogTitle: 'Payslip 03/2027.pdf' },
   );
+});
+
+test('sharing a file does not replace a shared file of the same name', async () => {
+  await files.writeText('first', 'first photo');
+  await files.writeText('second', 'second photo');
+
+  await files.shareFile({ path: 'first', name: 'photo.jpg', mimeType: 'image/jpeg' });
+  const firstUri = getSharedUri();
+  await files.shareFile({ path: 'second', name: 'photo.jpg', mimeType: 'image/jpeg' });
+
+  expect(contents.get(firstUri)).toBe('first photo');
+});
+
+test('the name ".." is not used as a path segment', async () => {
+  await files.writeText('payslip', 'pdf');
+
+  await files.shareFile({ ...payslip, name: '..' });
+
+  expect(new File(getSharedUri()).name).toBe('_');
+});
+
+test('a shared name fits in 255 bytes and keeps its extension', async () => {
+  await files.writeText('payslip', 'pdf');
+
+  await files.shareFile({ ...payslip, name: `${'🎉'.repeat(100)}.pdf` });
+
+  const { name } = new File(getSharedUri());
+  expect(new TextEncoder().encode(name).length).toBeLessThanOrEqual(255);
+  expect(name).toMatch(/🎉\.pdf$/);
 });
 
 test('Android saves into the directory that the user chooses', async () => {

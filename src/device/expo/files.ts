@@ -10,8 +10,8 @@ import { deleteIfExists, listRootDirectories, prepareFile, resolveFile } from '.
 
 /** Where the picker, manipulator and print modules write, inside the cache directory. */
 const MODULE_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
-// A file system allows 255 bytes in a name, and a Chinese character takes 3.
-const MAX_NAME_LENGTH = 80;
+// A file system allows 255 bytes in a name, and a character takes up to 4.
+const MAX_NAME_LENGTH = 63;
 
 /** expo-file-system reports the status only in its message: "response has status: 404". */
 function parseStatus(error: unknown): number | null {
@@ -27,14 +27,18 @@ declare global {
 }
 
 function sanitizeName(name: string): string {
-  const safeName = name.replace(/[\\/:*?"<>|[\]{}^`%#]/g, '_');
+  // "." and ".." would name a directory, which an overwriting copy deletes.
+  const safeName = name.replace(/[\\/:*?"<>|[\]{}^`%#]|^\.+$/g, '_');
   return Array.from(safeName).slice(-MAX_NAME_LENGTH).join('');
 }
 
 async function shareFile({ path, name, mimeType }: LocalFile): Promise<void> {
-  // The receiving app shows the name of the file on disk.
-  const namedCopy = prepareFile(`${TEMPORARY_DIRECTORY}/shared/${sanitizeName(name)}`);
-  await resolveFile(path).copy(namedCopy, { overwrite: true });
+  const source = resolveFile(path);
+  // The receiving app shows the name on disk. On Android it can read the URI later, when another
+  // file of the same name has been shared, so each source has its own directory.
+  const directory = `${TEMPORARY_DIRECTORY}/shared/${source.name}`;
+  const namedCopy = prepareFile(`${directory}/${sanitizeName(name)}`);
+  await source.copy(namedCopy, { overwrite: true });
   await shareAsync(namedCopy.uri, { mimeType, dialogTitle: name });
 }
 

@@ -6,7 +6,9 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
+import type { PickRequest } from '../pickers';
 import { expoPickers } from './pickers';
 import { contents, resetFileSystem } from '@testing/mockFileSystem';
 
@@ -48,21 +50,31 @@ function createAsset(fileName: string, overrides?: Partial<ImagePickerAsset>): I
   return { uri, fileName, mimeType: 'image/jpeg', width: 800, height: 600, ...overrides };
 }
 
+async function pickFiles(request: PickRequest) {
+  const [result] = await Promise.all([expoPickers.pickFiles(request), jest.runAllTimersAsync()]);
+  return result;
+}
+
 function pickFromGallery(...assets: ImagePickerAsset[]) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
-  return expoPickers.pickFiles({ source: 'gallery', limit: 5 });
+  return pickFiles({ source: 'gallery', limit: 5 });
 }
 
 function pickDocument(name: string, mimeType: string) {
   const asset = { uri: createAsset(name).uri, name, mimeType, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  return expoPickers.pickFiles({ source: 'file', limit: 1 });
+  return pickFiles({ source: 'file', limit: 1 });
 }
 
 beforeEach(() => {
   jest.clearAllMocks();
   resetFileSystem();
   mockDecodedSize(800, 600);
+  jest.useFakeTimers();
+});
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
 });
 
 test('a HEIC photo is kept as a JPEG at 80 %, and its original is deleted', async () => {
@@ -91,6 +103,15 @@ test.each([
   await pickFromGallery(createAsset('image', { mimeType }));
 
   expect([...contents.values()]).toEqual([expectedContent]);
+});
+
+test('a cropped GIF becomes a JPEG', async () => {
+  const assets = [createAsset('wave.gif', { mimeType: 'image/gif' })];
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
+
+  const { files } = await pickFiles({ source: 'gallery', limit: 1, isSquareCrop: true });
+
+  expect(files).toMatchObject([{ name: 'wave.jpg', mimeType: 'image/jpeg' }]);
 });
 
 test('the gallery opens with the limit and without re-encoding', async () => {
@@ -130,17 +151,41 @@ test.each([
 test('a denied camera permission opens no camera', async () => {
   (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
 
-  const result = await expoPickers.pickFiles({ source: 'camera', limit: 1 });
+  const result = await pickFiles({ source: 'camera', limit: 1 });
 
   expect(result.refusals).toEqual(['camera_denied']);
   expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test("Android 9's denied storage permission counts as a denied camera", async () => {
+  (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
+  jest
+    .mocked(launchCameraAsync)
+    .mockRejectedValue(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' }));
+
+  expect((await pickFiles({ source: 'camera', limit: 1 })).refusals).toEqual(['camera_denied']);
+});
+
+test.each([
+  ['cancellation', () => Promise.resolve({ canceled: true as const, assets: null })],
+  ['failure', () => Promise.reject(new Error('Could not read the image'))],
+])("on iOS a %s is reported only after the picker's dismissal", async (_name, launchPicker) => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(launchImageLibraryAsync).mockImplementation(launchPicker);
+  const onSettled = jest.fn();
+  expoPickers.pickFiles({ source: 'gallery', limit: 1 }).then(onSettled, onSettled);
+
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onSettled).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+  expect(onSettled).toHaveBeenCalled();
 });
 
 test('cancelling a square crop gives no file and no refusal', async () => {
   (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: true });
   jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  const result = await expoPickers.pickFiles({ source: 'camera', limit: 1, isSquareCrop: true });
+  const result = await pickFiles({ source: 'camera', limit: 1, isSquareCrop: true });
 
   expect(result).toEqual({ files: [], refusals: [] });
   expect(launchCameraAsync).toHaveBeenCalledWith(

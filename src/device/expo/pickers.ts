@@ -8,8 +8,10 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { PickedFile, PickerService, PickRefusal, PickRequest, PickResult } from '../pickers';
+import { hasErrorCode } from './errors';
 import { deleteIfExists, prepareFile } from './storagePaths';
 
 const PICKED_DIRECTORY = 'picked';
@@ -18,6 +20,8 @@ const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.8;
 // The manipulator decodes the whole bitmap, at 4 bytes a pixel. The server has the same limit.
 const MAX_PIXEL_COUNT = 64_000_000;
+const IOS_DISMISSAL_MS = 700;
+const CAMERA_DENIED: PickResult = { files: [], refusals: ['camera_denied'] };
 
 /** A picker's output in the cache directory. Only the image picker reports dimensions. */
 type Asset = Omit<PickedFile, 'path' | 'sizeBytes'> & { uri: string };
@@ -62,7 +66,9 @@ async function pickDocuments({ source, limit }: PickRequest): Promise<Asset[]> {
   }));
 }
 
-function needsEncoding({ mimeType, width }: Asset): boolean {
+function needsEncoding({ mimeType, width }: Asset, { isSquareCrop }: PickRequest): boolean {
+  // iOS crops a GIF into a GIF, which cannot be a profile photo.
+  if (isSquareCrop) return true;
   // The server resizes an image that is picked as a document, but it cannot decode HEIC.
   return width === null ? /^image\/hei[cf]/.test(mimeType) : mimeType !== 'image/gif';
 }
@@ -103,10 +109,10 @@ async function storeAsset({ uri, ...description }: Asset): Promise<PickedFile> {
   return { ...description, path, sizeBytes: file.size };
 }
 
-async function importAsset(asset: Asset): Promise<PickedFile | PickRefusal> {
+async function importAsset(asset: Asset, request: PickRequest): Promise<PickedFile | PickRefusal> {
   try {
     if ((asset.width ?? 0) * (asset.height ?? 0) > MAX_PIXEL_COUNT) return 'image_too_large';
-    return await storeAsset(needsEncoding(asset) ? await encodePhoto(asset) : asset);
+    return await storeAsset(needsEncoding(asset, request) ? await encodePhoto(asset) : asset);
   } catch {
     return 'file_damaged';
   } finally {
@@ -115,20 +121,40 @@ async function importAsset(asset: Asset): Promise<PickedFile | PickRefusal> {
   }
 }
 
+async function importAssets(assets: Asset[], request: PickRequest): Promise<PickResult> {
+  const result: PickResult = { files: [], refusals: [] };
+  // One at a time, so that only one full-size bitmap is in memory.
+  for (const asset of assets) {
+    const outcome = await importAsset(asset, request);
+    if (typeof outcome === 'string') result.refusals.push(outcome);
+    else result.files.push(outcome);
+  }
+  return result;
+}
+
+/**
+ * iOS returns the result as the picker starts to slide away, and reports no end of that transition.
+ * UIKit ignores the dismissal of a modal during it, which would leave the screen blocked.
+ */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
+}
+
 export const expoPickers: PickerService = {
   async pickFiles(request) {
     if (request.source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
-      return { files: [], refusals: ['camera_denied'] };
+      return CAMERA_DENIED;
     }
     const isDocument = request.source === 'pdf' || request.source === 'file';
-    const assets = await (isDocument ? pickDocuments(request) : pickImages(request));
-    const result: PickResult = { files: [], refusals: [] };
-    // One at a time, so that only one full-size bitmap is in memory.
-    for (const asset of assets) {
-      const outcome = await importAsset(asset);
-      if (typeof outcome === 'string') result.refusals.push(outcome);
-      else result.files.push(outcome);
+    try {
+      const assets = await (isDocument ? pickDocuments(request) : pickImages(request));
+      const [result] = await Promise.all([importAssets(assets, request), waitForDismissal()]);
+      return result;
+    } catch (error) {
+      // On Android 7 to 9, opening the camera also asks for the storage permission.
+      if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return CAMERA_DENIED;
+      await waitForDismissal();
+      throw error;
     }
-    return result;
   },
 };

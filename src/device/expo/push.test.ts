@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { expoPush as push } from './push';
@@ -25,12 +26,28 @@ function createNotification(data: object) {
   return { request: { content: { title: 'Claim approved', body: null, data } } };
 }
 
+async function launchFromTap(data: object) {
+  notifications.getLastNotificationResponse.mockReturnValue({
+    notification: createNotification(data),
+  });
+  const listener = jest.fn();
+  push.onOpen(listener);
+  await jest.runAllTimersAsync();
+  return listener;
+}
+
 beforeEach(() => {
-  jest.resetAllMocks();
+  jest.useFakeTimers();
+  for (const member of Object.values(notifications)) {
+    if (jest.isMockFunction(member)) member.mockReset();
+  }
   notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
   notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'token-1' });
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test("registration returns the platform's own token", async () => {
   expect(await push.register(options)).toEqual({
@@ -69,6 +86,14 @@ test('a build without push credentials is unavailable', async () => {
   expect(await push.register(options)).toEqual({ status: 'unavailable' });
 });
 
+test('a token request that never settles is unavailable', async () => {
+  notifications.getDevicePushTokenAsync.mockReturnValue(new Promise(() => undefined));
+
+  const [registration] = await Promise.all([push.register(options), jest.runAllTimersAsync()]);
+
+  expect(registration).toEqual({ status: 'unavailable' });
+});
+
 test('unregistering removes delivered notifications even if the token cannot be deleted', async () => {
   notifications.unregisterForNotificationsAsync.mockRejectedValue(new Error('No FirebaseApp'));
 
@@ -99,16 +124,31 @@ test('a foreground push is parsed, and one without the expected data is ignored'
   ]);
 });
 
-test('the tap that launched the app is reported and then cleared', () => {
-  notifications.getLastNotificationResponse.mockReturnValue({
-    notification: createNotification({ id: 'n1', targetType: 'claim', targetId: 'c1' }),
-  });
-  const listener = jest.fn();
-
-  push.onOpen(listener);
+test('the tap that launched the app is reported and then cleared', async () => {
+  const listener = await launchFromTap({ id: 'n1', targetType: 'claim', targetId: 'c1' });
 
   expect(listener).toHaveBeenCalledWith(expect.objectContaining({ id: 'n1', targetId: 'c1' }));
   expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('a launching tap that Android repeats after a restart is not reported again', async () => {
+  await launchFromTap({ id: 'n1', targetType: 'claim' });
+  await launchFromTap({ id: 'n2', targetType: 'claim' });
+
+  expect(await launchFromTap({ id: 'n1', targetType: 'claim' })).not.toHaveBeenCalled();
+});
+
+test('a later reminder with the same id is reported', async () => {
+  const reminder = { id: 'queue', targetType: 'clock_reminder', isLocal: true };
+  await launchFromTap(reminder);
+
+  expect(await launchFromTap(reminder)).toHaveBeenCalled();
+});
+
+test('a tap is reported when the storage fails', async () => {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  expect(await launchFromTap({ id: 'n1', targetType: 'claim' })).toHaveBeenCalled();
 });
 
 test('a reminder is scheduled under its id', async () => {

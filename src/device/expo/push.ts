@@ -1,10 +1,14 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { limitDuration } from '@/utils/timeout';
+
 import type { DeviceToken, PushMessage, PushService } from '../push';
+import { recordOpenedPush } from './openedPushes';
 
 /** The server's FCM messages name this Android channel. */
 const CHANNEL_ID = 'default';
+const TOKEN_TIMEOUT_MS = 15_000;
 
 function convertToken({ data }: Notifications.DevicePushToken): DeviceToken {
   return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
@@ -43,8 +47,9 @@ export const expoPush: PushService = {
         });
       }
       if (!(await requestPermission(canPrompt))) return { status: 'denied' };
-      const deviceToken = convertToken(await Notifications.getDevicePushTokenAsync());
-      return { status: 'registered', deviceToken };
+      // iOS never answers while it cannot reach APNs, for example behind an office firewall.
+      const token = await limitDuration(Notifications.getDevicePushTokenAsync(), TOKEN_TIMEOUT_MS);
+      return { status: 'registered', deviceToken: convertToken(token) };
     } catch {
       // The build has no push credentials, or the phone has no Google services or no network.
       return { status: 'unavailable' };
@@ -75,14 +80,16 @@ export const expoPush: PushService = {
   },
 
   onOpen(listener) {
-    function handleResponse({ notification }: Notifications.NotificationResponse) {
+    async function handleResponse({ notification }: Notifications.NotificationResponse) {
       Notifications.clearLastNotificationResponse();
       const message = parseMessage(notification);
-      if (message) listener(message);
+      // Android repeats the launching tap whenever it restores the app from the recent apps.
+      // That does not apply to a reminder, whose id is the same each time.
+      if (message && (message.isLocal || (await recordOpenedPush(message.id)))) listener(message);
     }
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
     const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) handleResponse(launchResponse);
+    if (launchResponse) void handleResponse(launchResponse);
     return () => subscription.remove();
   },
 

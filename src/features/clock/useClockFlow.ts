@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import type { LocationFix, LocationService } from '@/device/location';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useDevice } from '@/hooks/useServices';
 import type { ClockEvent } from '@/services/generated/types.gen';
 import { MINUTE_MS, SECOND_MS } from '@/utils/dates';
+import { limitDuration } from '@/utils/timeout';
 
 import { useClockQueue } from './ClockQueueProvider';
 import { type ClockState, findMatchingShift } from './clockState';
@@ -27,17 +27,6 @@ export type ClockPrompt =
 type ClockStep = { name: ClockPrompt | 'checking' | 'locating'; type: ClockType };
 
 type SavedEvent = { id: string; tapTimeMs: number; isSending: boolean };
-
-/** Resolves to null when there is no fix within FIX_TIMEOUT_MS. */
-function getFixWithTimeout(location: LocationService): Promise<LocationFix | null> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
-    void location
-      .getFix()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 /** From the tap to the saved event: permission, position, then the queue. */
 export function useClockFlow(state: ClockState) {
@@ -62,7 +51,7 @@ export function useClockFlow(state: ClockState) {
     // Taken before the fix, so that a slow GPS makes nobody late.
     const tapTimeMs = Date.now();
     setStep({ name: 'locating', type });
-    const fix = await getFixWithTimeout(location);
+    const fix = await limitDuration(location.getFix(), FIX_TIMEOUT_MS).catch(() => null);
     if (!fix) return reportFailure('noFix', type);
 
     const id = system.createUuid();
