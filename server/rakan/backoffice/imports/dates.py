@@ -2,9 +2,9 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
 from datetime import date, time, timedelta
 
+from django.core.exceptions import ValidationError
 from django.utils import timezone
 
 from rakan.backoffice.imports.cells import create_cell_error
@@ -23,6 +23,7 @@ MONTH_NAMES = [
 YEAR = r"(?P<year>\d{4}|\d{2})"
 FULL_YEAR = r"(?P<year>\d{4})"
 MONTH = r"(?P<month>\d{1,2}|[a-z]{3,9})"
+MONTH_NUMBER = r"(?P<month>\d{1,2})"
 MONTH_NAME = r"(?P<month>[a-z]{3,9})"
 DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th|hb)?"
 SEPARATOR = r"[-/., ]+"
@@ -46,7 +47,8 @@ MONTH_PATTERNS = [
         FULL_YEAR + r"(?P<month>\d{2})",
     )
 ]
-NUMERIC_DATE = re.compile(r"\d{1,2}" + SEPARATOR + r"\d{1,2}" + SEPARATOR + YEAR + r"\b")
+DAY_FIRST_PATTERN = re.compile(DAY + SEPARATOR + MONTH_NUMBER + SEPARATOR + YEAR)
+MONTH_FIRST_PATTERN = re.compile(MONTH_NUMBER + SEPARATOR + DAY + SEPARATOR + YEAR)
 WEEKDAY_PREFIX = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? ")
 MIDNIGHT_SUFFIX = re.compile(r"[ t](0?0:00(:00(\.0+)?)?|12:00(:00)? ?am)$")
 TIME_PATTERN = re.compile(
@@ -87,42 +89,51 @@ def match_date(text: str, patterns: list[re.Pattern[str]]) -> date | None:
     return None
 
 
+def strip_weekday_and_time(text: str) -> str:
+    return MIDNIGHT_SUFFIX.sub("", WEEKDAY_PREFIX.sub("", normalize_text(text)))
+
+
 def find_date(text: str) -> date | None:
-    text = MIDNIGHT_SUFFIX.sub("", WEEKDAY_PREFIX.sub("", normalize_text(text)))
+    text = strip_weekday_and_time(text)
     # Excel shows a date as a count of days when its cell has lost the date format.
     if re.fullmatch(r"[1-6]\d{4}", text):
         return EXCEL_EPOCH + timedelta(days=int(text))
     return match_date(text, DATE_PATTERNS)
 
 
+def find_day_first_date(text: str) -> date | None:
+    """Return the date that a numeric `text` such as `25/12/2027` means with the day first."""
+    return match_date(strip_weekday_and_time(text), [DAY_FIRST_PATTERN])
+
+
+def find_month_first_date(text: str) -> date | None:
+    """Return the date that a numeric `text` such as `12/25/2027` means with the month first."""
+    return match_date(strip_weekday_and_time(text), [MONTH_FIRST_PATTERN])
+
+
+def create_date_error(text: str, problem: str) -> ValidationError:
+    if value := find_month_first_date(text):
+        problem = (
+            "has the month first, so the file's other dates could be misread. "
+            f"Write every date as {value}, or with the day first"
+        )
+    return create_cell_error(text, problem)
+
+
 def parse_date(text: str) -> date:
     value = find_date(text)
     if value is None:
-        raise create_cell_error(
+        raise create_date_error(
             text, "is not a date. Put the day first (31/08/2027), or write 2027-08-31"
         )
     return value
-
-
-def describe_ambiguous_date(texts: Iterable[str]) -> str | None:
-    """Describe one of `texts`, unless a day past the 12th proves that they are day first."""
-    dates = {
-        text: value for text in texts if NUMERIC_DATE.match(text) and (value := find_date(text))
-    }
-    if any(value.day > 12 for value in dates.values()):
-        return None
-    for text, value in dates.items():
-        if value.day != value.month:
-            swapped = date(value.year, value.day, value.month)
-            return f"“{text}” is read as {value.day} {value:%B %Y}, not {swapped.day} {swapped:%B}"
-    return None
 
 
 def parse_month(text: str) -> date:
     """Return the first day of the month in `2027-03`, `03/2027`, `Mar-27` or a full date."""
     value = match_date(normalize_text(text), MONTH_PATTERNS) or find_date(text)
     if value is None:
-        raise create_cell_error(text, "is not a month. Write it as 2027-08")
+        raise create_date_error(text, "is not a month. Write it as 2027-08")
     return value.replace(day=1)
 
 

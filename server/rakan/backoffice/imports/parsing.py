@@ -8,7 +8,7 @@ from typing import Any
 from django.core.exceptions import ValidationError
 
 from rakan.backoffice.imports.cells import create_cell_error
-from rakan.backoffice.imports.dates import describe_ambiguous_date
+from rakan.backoffice.imports.date_order import check_date_order
 from rakan.backoffice.imports.importer import Column, ImportReport, ParsedRow, RowError
 from rakan.backoffice.imports.tables import Table, TableRow, normalize_label
 from rakan.core.errors import InvalidInputError
@@ -81,16 +81,14 @@ def parse_row(
     return parsed_row, errors
 
 
-def list_date_warnings(
-    table: Table, columns_by_index: dict[int, Column], parsed_rows: list[ParsedRow]
-) -> list[str]:
-    return [
-        f"In the column {table.header[index]}, {description}. "
-        "If the file puts the month first, write its dates as 2027-08-31 instead."
+def find_date_columns(
+    columns_by_index: dict[int, Column], parsed_rows: list[ParsedRow]
+) -> dict[int, str]:
+    return {
+        index: column.name
         for index, column in columns_by_index.items()
         if any(isinstance(row.values.get(column.name), date) for row in parsed_rows)
-        and (description := describe_ambiguous_date(row.cells[index] for row in table.rows))
-    ]
+    }
 
 
 def parse_table(table: Table, columns: Sequence[Column], report: ImportReport) -> list[ParsedRow]:
@@ -107,7 +105,7 @@ def parse_table(table: Table, columns: Sequence[Column], report: ImportReport) -
     for row in table.rows:
         parsed_row, errors = parse_row(row, table.header, columns_by_index)
         report.errors.extend(errors)
-        if not errors:
-            parsed_rows.append(parsed_row)
-    report.warnings = list_date_warnings(table, columns_by_index, parsed_rows)
-    return parsed_rows
+        parsed_rows.append(parsed_row)
+    invalid_row_numbers = {error.row_number for error in report.errors}
+    check_date_order(table, find_date_columns(columns_by_index, parsed_rows), report)
+    return [row for row in parsed_rows if row.number not in invalid_row_numbers]

@@ -47,6 +47,7 @@ class Table:
 
     header: list[str]
     rows: list[TableRow]
+    is_workbook: bool = False
 
 
 def normalize_label(text: str) -> str:
@@ -216,7 +217,8 @@ def read_table(file: IO[bytes], *, known_headings: Iterable[str]) -> Table:
             "The workbook has a password or the old .xls format. Save it as .xlsx without a password",
         )
     known_labels = {normalize_label(heading) for heading in known_headings}
-    read_rows = read_xlsx_rows if content.startswith(ZIP_SIGNATURE) else read_csv_rows
+    is_workbook = content.startswith(ZIP_SIGNATURE)
+    read_rows = read_xlsx_rows if is_workbook else read_csv_rows
     rows = read_rows(content, known_labels)
     if not rows:
         raise InvalidInputError("file_empty", "The file is empty")
@@ -232,4 +234,4 @@ def read_table(file: IO[bytes], *, known_headings: Iterable[str]) -> Table:
     ]
     if len(data_rows) > MAX_ROW_COUNT:
         raise create_row_limit_error()
-    return Table(header, data_rows)
+    return Table(header, data_rows, is_workbook)
