@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import pytest
 from django.db import connection
 
@@ -19,3 +21,12 @@ def test_first_query_succeeds_after_every_pooled_connection_was_terminated():
     with connection.cursor() as cursor:
         cursor.execute("SELECT 1")
         assert cursor.fetchone() == (1,)
+
+
+@pytest.mark.django_db
+def test_timestamp_is_loaded_in_utc():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT '2027-03-15 09:00:00.000123+08'::timestamptz")
+        [instant] = cursor.fetchone()
+
+    assert (instant, instant.tzinfo) == (datetime(2027, 3, 15, 1, 0, 0, 123, UTC), UTC)

@@ -1,9 +1,10 @@
-"""Django's PostgreSQL backend, with a pool that recovers from a restart of the server at once."""
+"""Django's PostgreSQL backend, with prompt recovery from a restart and faster timestamp parsing."""
 
 from typing import Any
 
 import psycopg
 from django.db.backends.postgresql import base
+from psycopg.types.datetime import TimestamptzLoader
 from psycopg_pool import ConnectionPool
 
 
@@ -26,3 +27,12 @@ class DatabaseWrapper(base.DatabaseWrapper):
             self.pool.check()
             return super().get_new_connection(conn_params)
         return connection
+
+    def create_cursor(self, name: str | None = None) -> Any:
+        """Parse `timestamptz` with psycopg's C loader.
+
+        Django's subclass of it runs in Python, only to set the time zone that the session has.
+        """
+        cursor = super().create_cursor(name)
+        cursor.adapters.register_loader("timestamptz", TimestamptzLoader)
+        return cursor

@@ -2,6 +2,7 @@
 
 from calendar import monthrange
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 
 from django.utils import timezone
 
@@ -30,6 +31,8 @@ def get_week_start(day: date) -> date:
     return day - timedelta(days=day.weekday())
 
 
+# A roster repeats a few periods for thousands of employees.
+@lru_cache(maxsize=4096)
 def compute_shift_period(day: date, start: time, end: time) -> tuple[datetime, datetime]:
     end_date = day + ONE_DAY if end < start else day
     return convert_to_instant(day, start), convert_to_instant(end_date, end)

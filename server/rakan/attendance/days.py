@@ -46,7 +46,8 @@ class AttendanceRecords:
         )
 
 
-@dataclass(frozen=True, slots=True, kw_only=True)
+# Not frozen, because a frozen dataclass takes several times as long to construct.
+@dataclass(slots=True, kw_only=True)
 class AttendanceDay:
     date: date
     shifts: list[ScheduledShift]

@@ -1,7 +1,7 @@
 """Loads the input of days.py, in a number of queries that does not depend on the row count."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable, Iterator, Sequence
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -59,19 +59,17 @@ def load_shifts(
     return shifts
 
 
-def create_schedule(shifts: Sequence[ScheduledShift], leave: ApprovedLeaveCalendar) -> Schedule:
-    leave_portions = {
-        shift.date: shift_leave.portion
-        for shift in shifts
-        if (shift_leave := leave.find_leave(shift.date, employee_id=shift.employee_id))
-    }
-    return Schedule(shifts, leave_portions)
+def create_schedule(
+    shifts: Sequence[ScheduledShift], leave_by_date: Mapping[date, ApprovedLeave]
+) -> Schedule:
+    return Schedule(shifts, {day: leave.portion for day, leave in leave_by_date.items()})
 
 
 def load_schedule(employee_id: UUID, *, start: date, end: date) -> Schedule:
+    leave = load_approved_leave(employee_ids=[employee_id], start=start, end=end)
     return create_schedule(
         load_shifts([employee_id], start=start, end=end)[employee_id],
-        load_approved_leave(employee_ids=[employee_id], start=start, end=end),
+        leave.get_leave_by_date(employee_id),
     )
 
 
@@ -140,7 +138,8 @@ def assemble_records(
     leave_dates: Iterable[date],
     holidays: HolidayCalendar,
 ) -> AttendanceRecords:
-    schedule = create_schedule(shifts, leave)
+    approved_leave = leave.get_leave_by_date(employee.id)
+    schedule = create_schedule(shifts, approved_leave)
     holiday_names_by_date = {
         day: holiday.names
         for day in holidays.holidays_by_date
@@ -149,7 +148,7 @@ def assemble_records(
     leave_by_date = {
         day: day_leave
         for day in leave_dates
-        if (day_leave := leave.find_leave(day, employee_id=employee.id))
+        if (day_leave := approved_leave.get(day))
         and is_leave_shown(
             day_leave,
             has_shift=day in schedule.shifts_by_date,
@@ -201,13 +200,20 @@ def load_employee_records(employee: Employee, *, start: date, end: date) -> Atte
     return load_records([employee], start=start, end=end)[employee.id]
 
 
-def iterate_employee_days(
+def iterate_employee_records(
     employees: Sequence[Employee], *, start: date, end: date
-) -> Iterator[tuple[Employee, list[AttendanceDay]]]:
-    """Yield each employee's days, holding the records of one batch in memory at a time."""
-    now = timezone.now()
+) -> Iterator[tuple[Employee, AttendanceRecords]]:
+    """Yield each employee's records, holding those of one batch in memory at a time."""
     for batch_start in range(0, len(employees), EMPLOYEE_BATCH_SIZE):
         batch = employees[batch_start : batch_start + EMPLOYEE_BATCH_SIZE]
         records = load_records(batch, start=start, end=end)
         for employee in batch:
-            yield employee, compute_days(records[employee.id], start=start, end=end, now=now)
+            yield employee, records.pop(employee.id)
+
+
+def iterate_employee_days(
+    employees: Sequence[Employee], *, start: date, end: date
+) -> Iterator[tuple[Employee, list[AttendanceDay]]]:
+    now = timezone.now()
+    for employee, records in iterate_employee_records(employees, start=start, end=end):
+        yield employee, compute_days(records, start=start, end=end, now=now)

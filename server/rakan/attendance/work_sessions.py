@@ -93,13 +93,13 @@ def pair_clock_events(events: Iterable[ClockEvent | ClockEventRow]) -> list[Work
 
 def create_work_session(period: WorkPeriod, *, schedule: Schedule, now: datetime) -> WorkSession:
     shift = schedule.match_shift(period.start_at)
-    stale_at = schedule.compute_stale_at(period.start_at)
+    stale_at = shift.stale_at if shift else schedule.compute_stale_at(period.start_at)
     end_at = period.end_at or now
     is_stale = not period.is_correction and (period.is_auto_closed or end_at > stale_at)
     open_until = min(end_at, stale_at) if is_stale else end_at
     return WorkSession(
         period=period,
-        date=schedule.get_business_date(period.start_at),
+        date=shift.date if shift else schedule.get_business_date(period.start_at),
         shift=shift,
         covered_shifts=schedule.list_covered_shifts(shift, open_until=open_until) if shift else [],
         stale_at=stale_at,

@@ -98,10 +98,13 @@ class ApprovedLeave:
 
 @dataclass(frozen=True)
 class ApprovedLeaveCalendar:
-    leave_by_employee_and_date: dict[tuple[UUID, date], ApprovedLeave]
+    leave_by_employee_and_date: dict[UUID, dict[date, ApprovedLeave]]
+
+    def get_leave_by_date(self, employee_id: UUID) -> dict[date, ApprovedLeave]:
+        return self.leave_by_employee_and_date.get(employee_id, {})
 
     def find_leave(self, day: date, *, employee_id: UUID) -> ApprovedLeave | None:
-        return self.leave_by_employee_and_date.get((employee_id, day))
+        return self.get_leave_by_date(employee_id).get(day)
 
 
 @CompiledQuery
@@ -139,8 +142,9 @@ def load_approved_leave(
     ) in rows:
         period = LeavePeriod(start=first_date, end=last_date, half_day=half_day)
         type_names = localize_name(*names)
+        leave_by_date = calendar.leave_by_employee_and_date.setdefault(employee_id, {})
         for day in iterate_dates(max(period.start, start), min(period.end, end)):
-            calendar.leave_by_employee_and_date[employee_id, day] = ApprovedLeave(
+            leave_by_date[day] = ApprovedLeave(
                 request_id=request_id,
                 type_names=type_names,
                 last_date=period.end,
