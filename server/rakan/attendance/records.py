@@ -26,6 +26,8 @@ from rakan.leave.selectors import ApprovedLeave, ApprovedLeaveCalendar, load_app
 SESSION_MARGIN = ONE_DAY
 SCHEDULE_MARGIN = timedelta(days=2)
 EMPLOYEE_BATCH_SIZE = 500
+# The Employee fields that load_records reads, for `QuerySet.only()`.
+EMPLOYEE_FIELDS = ("site_id", "weekend_days", "earlier_placements")
 
 
 @CompiledQuery

@@ -12,7 +12,7 @@ from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_employees
 from rakan.attendance.company_time import ONE_DAY
 from rakan.attendance.days import AttendanceDay, DayStatus, compute_days
-from rakan.attendance.records import iterate_employee_days, load_records
+from rakan.attendance.records import EMPLOYEE_FIELDS, iterate_employee_days, load_records
 from rakan.leave.days import iterate_dates
 
 
@@ -94,7 +94,8 @@ def list_team_members(employees: Sequence[Employee], *, day: date) -> list[TeamM
 def count_states_by_date(*, start: date, end: date) -> dict[date, Counter[TeamState]]:
     """Count the active employees of the whole company in each state on each date."""
     counts = {day: Counter[TeamState]() for day in iterate_dates(start, end)}
-    for _, days in iterate_employee_days(list(list_active_employees()), start=start, end=end):
+    employees = list(list_active_employees().only(*EMPLOYEE_FIELDS))
+    for _, days in iterate_employee_days(employees, start=start, end=end):
         for day in days:
             counts[day.date][classify_day(day)] += 1
     return counts

@@ -9,6 +9,7 @@ from django.db.models import Q, QuerySet
 
 from rakan.accounts.models import Employee
 from rakan.accounts.selectors import list_active_employees, search_colleagues
+from rakan.attendance.records import EMPLOYEE_FIELDS
 from rakan.attendance.team import TeamGroup, TeamMember, TeamState, list_team_members
 from rakan.core.errors import InvalidFieldsError
 from rakan.core.pagination import PAGE_SIZE
@@ -62,6 +63,7 @@ def fetch_employee_page(
 ) -> Page[Employee]:
     if cursor:
         employees = employees.filter(build_cursor_filter(cursor))
+    employees = employees.only("name", "dept", "photo_id", *EMPLOYEE_FIELDS)
     rows = list(employees.order_by("name", "id")[: size + 1])
     return Page(rows[:size], rows[size - 1].id if len(rows) > size else None)
 

@@ -7,9 +7,13 @@ from typing import NamedTuple
 
 from django.utils import timezone
 
+from rakan.accounts.selectors import list_active_employees
 from rakan.attendance.team import TeamState, count_states_by_date
 
-CHART_DAY_COUNT = 30
+FULL_CHART_DAY_COUNT = 30
+# Each bar computes a day of every employee, so a large company's chart opens on fewer bars.
+SHORT_CHART_DAY_COUNT = 7
+MAX_FULL_CHART_EMPLOYEE_COUNT = 1000
 
 
 class Series(NamedTuple):
@@ -50,6 +54,10 @@ class AttendanceOverview:
     chart_days: list[ChartDay]
 
     @property
+    def is_full_chart(self) -> bool:
+        return len(self.chart_days) == FULL_CHART_DAY_COUNT
+
+    @property
     def max_day_total(self) -> int:
         return max(sum(item.employee_count for item in day.counts) for day in self.chart_days)
 
@@ -58,9 +66,13 @@ def count_series(counts: Counter[TeamState], series: tuple[Series, ...]) -> list
     return [SeriesCount(item, sum(counts[state] for state in item.states)) for item in series]
 
 
-def load_attendance_overview() -> AttendanceOverview:
+def load_attendance_overview(*, requires_full_chart: bool = False) -> AttendanceOverview:
+    is_full_chart = (
+        requires_full_chart or list_active_employees().count() <= MAX_FULL_CHART_EMPLOYEE_COUNT
+    )
+    day_count = FULL_CHART_DAY_COUNT if is_full_chart else SHORT_CHART_DAY_COUNT
     today = timezone.localdate()
-    dates = [today - timedelta(days=age) for age in reversed(range(CHART_DAY_COUNT))]
+    dates = [today - timedelta(days=age) for age in reversed(range(day_count))]
     counts = count_states_by_date(start=dates[0], end=today)
     return AttendanceOverview(
         today=count_series(counts[today], TODAY_SERIES),

@@ -30,6 +30,6 @@ def build_dashboard_context(request: HttpRequest, context: dict[str, Any]) -> di
 
 
 def show_attendance_panel(request: HttpRequest) -> HttpResponse:
-    """The dashboard fetches this part separately, because it computes 30 days for everyone."""
-    context = {"overview": load_attendance_overview()}
-    return render(request, "backoffice/dashboard/attendance.html", context)
+    """The dashboard fetches this part separately, because it computes the days of everyone."""
+    overview = load_attendance_overview(requires_full_chart=request.GET.get("chart") == "full")
+    return render(request, "backoffice/dashboard/attendance.html", {"overview": overview})

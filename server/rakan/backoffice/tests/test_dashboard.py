@@ -97,6 +97,26 @@ def test_chart_starts_29_days_before_today(employee):
     assert get_counts_by_label(first_day.counts) == {"Absent or not in": 1}
 
 
+@pytest.mark.parametrize(
+    ("max_employee_count", "query", "expected"),
+    [(1, {}, "Last 30 days"), (0, {}, "Last 7 days"), (0, {"chart": "full"}, "Last 30 days")],
+)
+def test_chart_of_a_large_company_has_30_days_only_on_request(
+    backoffice_client, monkeypatch, max_employee_count, query, expected
+):
+    monkeypatch.setattr(
+        "rakan.backoffice.dashboard.attendance.MAX_FULL_CHART_EMPLOYEE_COUNT", max_employee_count
+    )
+
+    assert expected in backoffice_client.get(reverse("dashboard-attendance"), query).text
+
+
+def test_dashboard_passes_the_chart_choice_to_its_panel(backoffice_client, employee):
+    page = backoffice_client.get("/admin/", {"chart": "full"}).text
+
+    assert f'hx-get="{reverse("dashboard-attendance")}?chart=full"' in page
+
+
 @pytest.mark.parametrize("url_name", [*PAGE_URL_NAMES, "dashboard-attendance"])
 def test_page_opens_for_an_admin(backoffice_client, url_name):
     assert backoffice_client.get(reverse(url_name), follow=True).status_code == 200

@@ -7,7 +7,7 @@
   {% if done_step_count < steps|length %}{% include "backoffice/dashboard/checklist.html" %}{% endif %}
 
   {% if has_staff %}
-    <div hx-get="{% url 'dashboard-attendance' %}" hx-trigger="load" hx-swap="outerHTML"
+    <div hx-get="{% url 'dashboard-attendance' %}{% querystring %}" hx-trigger="load" hx-swap="outerHTML"
          hx-on::after-request="this.textContent = 'Attendance could not be loaded. Reload the page to try again.'"
          class="rk-card rk-attendance-placeholder" role="status">
       Working out attendance…<progress></progress>

@@ -8,7 +8,10 @@
   </ul>
 
   <div class="rk-row rk-spread">
-    <h2 class="rk-heading">Last {{ overview.chart_days|length }} days</h2>
+    <div class="rk-row">
+      <h2 class="rk-heading">Last {{ overview.chart_days|length }} days</h2>
+      {% if not overview.is_full_chart %}<a href="{% url 'admin:index' %}?chart=full" class="rk-link">Show 30 days</a>{% endif %}
+    </div>
     <ul class="rk-legend">
       {% for series, employee_count in overview.chart_days.0.counts %}
         <li><span class="rk-swatch rk-series-{{ series.tone }}"></span>{{ series.label }}</li>
@@ -24,7 +27,7 @@
             {% for series, employee_count in day.counts %}
               {% if employee_count %}<span class="rk-series-{{ series.tone }}" style="height: calc(100% * {{ employee_count }} / {{ max_total }})"></span>{% endif %}
             {% endfor %}
-            {% if day.date.weekday == 0 %}<time>{{ day.date|date:"j M" }}</time>{% endif %}
+            {% if day.date.weekday == 0 or not overview.is_full_chart %}<time>{{ day.date|date:"j M" }}</time>{% endif %}
           </div>
         {% endfor %}
       </div>
