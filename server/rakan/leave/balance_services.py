@@ -7,7 +7,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from simple_history.utils import bulk_create_with_history, bulk_update_with_history
 
 from rakan.accounts.models import Employee
@@ -112,11 +112,17 @@ class CarryForward:
         return self.unused_days - self.carried_days
 
 
+def list_employees_with_known_balance(*, year: int, leave_type: LeaveType) -> QuerySet[Employee]:
+    """Leave out those entered after `year` without HR's figures: all their days would look unused."""
+    stored_balances = LeaveBalance.objects.filter(year=year, leave_type=leave_type)
+    return list_active_employees().filter(
+        Q(join_date__isnull=True) | Q(join_date__lte=date(year, 12, 31)),
+        Q(created_at__year__lte=year) | Q(id__in=stored_balances.values("employee_id")),
+    )
+
+
 def plan_carry_forward(*, year: int) -> list[CarryForward]:
     """List the balances of `year` from which days move, or moved in an earlier run."""
-    employees = list_active_employees().filter(
-        Q(join_date__isnull=True) | Q(join_date__lte=date(year, 12, 31))
-    )
     carried_type_ids = LeaveBalance.objects.filter(year=year + 1, carried_in__gt=0).values(
         "leave_type_id"
     )
@@ -126,7 +132,11 @@ def plan_carry_forward(*, year: int) -> list[CarryForward]:
     plan = [
         CarryForward(balance)
         for leave_type in leave_types
-        for balance in load_balances(employees=employees, year=year, leave_type=leave_type)
+        for balance in load_balances(
+            employees=list_employees_with_known_balance(year=year, leave_type=leave_type),
+            year=year,
+            leave_type=leave_type,
+        )
     ]
     return sorted(
         (item for item in plan if item.carried_days or item.balance.carried_out),

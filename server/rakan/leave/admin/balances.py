@@ -188,7 +188,8 @@ class LeaveBalanceAdmin(ReadOnlyModelAdmin):
             request,
             title="Carry leave forward",
             description=f"Unused days move from {year} to {year + 1}, up to each type's limit, and "
-            f"can then no longer be taken in {year}. Running this again replaces the earlier result.",
+            f"can then no longer be taken in {year}. Running this again replaces the earlier result. "
+            f"Anyone entered in Rakan after {year} is left out until you enter their {year} balance.",
             facts=[("Balances", len(plan)), ("To carry", format_days(sum_carried_days(plan)))],
             submit_label=f"Carry forward to {year + 1}",
             perform=submit_carry_forward,

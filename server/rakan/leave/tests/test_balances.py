@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import UTC, date, datetime
 from decimal import Decimal
 
 import pytest
@@ -164,6 +164,21 @@ def test_a_second_run_replaces_the_first(employee, carried_type, cap, expected_r
     carry_forward_leave(year=2027, actor=None)
 
     assert list_remaining(employee, carried_type, 2027, 2028) == expected_remaining
+
+
+def test_nothing_is_carried_from_a_year_before_the_employee_was_entered(carried_type):
+    EmployeeFactory(join_date=date(2020, 1, 1), created_at=datetime(2027, 1, 10, tzinfo=UTC))
+
+    assert plan_carry_forward(year=2026) == []
+
+
+def test_an_imported_balance_of_an_earlier_year_is_carried(carried_type):
+    employee = EmployeeFactory(
+        join_date=date(2020, 1, 1), created_at=datetime(2027, 1, 10, tzinfo=UTC)
+    )
+    set_balance(employee, carried_type, year=2026, entitled=Decimal(6), opening_taken=Decimal(4))
+
+    assert [item.carried_days for item in plan_carry_forward(year=2026)] == [2]
 
 
 def test_nothing_is_carried_for_leavers_or_later_joiners(carried_type):

@@ -12,7 +12,11 @@
       <span class="material-symbols-outlined" aria-hidden="true">event_repeat</span>
       <h2>Nothing to carry forward</h2>
       <p>Days are carried only for a leave type that has a figure under “Most days to carry forward”.</p>
-      <a href="{% url 'admin:leave_leavetype_changelist' %}" class="rk-button">Open leave types</a>
+      <p>For a year before you used Rakan, first import that year's balances with the days taken.</p>
+      <div class="rk-row">
+        <a href="{% url 'admin:leave_leavetype_changelist' %}" class="rk-button">Open leave types</a>
+        <a href="{% url 'import' 'leave_balances' %}" class="rk-button">Import balances</a>
+      </div>
     </div>
   {% endif %}
 {% endblock %}
