@@ -16,7 +16,13 @@ from django.utils.http import url_has_allowed_host_and_scheme
 from unfold import decorators
 from unfold.admin import ModelAdmin as UnfoldModelAdmin
 
-from rakan.core.admin_forms import PageForm, TimeWidget, add_domain_error, describe_domain_error
+from rakan.core.admin_forms import (
+    DayFirstDateField,
+    PageForm,
+    TimeWidget,
+    add_domain_error,
+    describe_domain_error,
+)
 from rakan.core.errors import DomainError
 
 View = Callable[..., HttpResponseBase]
@@ -137,6 +143,8 @@ class ModelAdmin(UnfoldModelAdmin):
     ) -> Any:
         if isinstance(db_field, models.TimeField):
             kwargs.setdefault("widget", TimeWidget)
+        elif db_field.get_internal_type() == "DateField":
+            kwargs.setdefault("form_class", DayFirstDateField)
         return super().formfield_for_dbfield(db_field, request, **kwargs)
 
     def get_actions(self, request: HttpRequest) -> dict[str, Any]:

@@ -105,7 +105,14 @@ def add_domain_error(form: forms.BaseForm, error: DomainError) -> None:
         form.add_error(field_name, str(message))
 
 
-class SupportedDateField(forms.DateField):
+class DayFirstDateField(forms.DateField):
+    default_error_messages = {"invalid": "Write the date with the day first, as 31/08/2027."}  # noqa: RUF012
+
+    def widget_attrs(self, widget: forms.Widget) -> dict[str, Any]:
+        return {**super().widget_attrs(widget), "placeholder": "DD/MM/YYYY"}
+
+
+class SupportedDateField(DayFirstDateField):
     def validate(self, value: date | None) -> None:
         super().validate(value)
         if value is not None and value.year not in SUPPORTED_YEARS:

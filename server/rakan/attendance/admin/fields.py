@@ -10,8 +10,6 @@ from rakan.attendance.company_time import get_week_start
 from rakan.core.admin_forms import SupportedDateField
 
 RANGE_SEPARATOR = re.compile(r"\s*(?:-|\N{EN DASH}|\bto\b)\s*")
-# A bare hour is refused: "9-6" would be read as a night shift of 21 hours.
-TIME_FORMATS = ("%H:%M", "%H.%M", "%I:%M %p", "%I:%M%p", "%I %p", "%I%p")
 MAX_SHIFTS_PER_DAY = 4
 
 
@@ -28,7 +26,7 @@ def parse_shift_times(text: str) -> tuple[time, time]:
     error = forms.ValidationError("Write a start and an end, such as 09:00-18:00.", code="invalid")
     if len(parts) != 2:
         raise error
-    time_field = forms.TimeField(input_formats=TIME_FORMATS)
+    time_field = forms.TimeField()
     try:
         start, end = (time_field.clean(part) for part in parts)
     except forms.ValidationError:

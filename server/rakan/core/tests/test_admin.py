@@ -44,6 +44,17 @@ def test_dates_are_typed_day_first():
     assert forms.DateField().clean("03/04/2027").isoformat() == "2027-04-03"
 
 
+def test_month_first_date_is_refused_with_the_accepted_form(backoffice_client):
+    response = backoffice_client.post("/admin/calendar/companyevent/add/", {"date": "12/25/2027"})
+
+    assert "Write the date with the day first, as 31/08/2027." in response.text
+
+
+@pytest.mark.parametrize("text", ["15:00", "15.00", "3pm", "3 PM", "3:00pm", "3.00 pm"])
+def test_times_are_typed_in_12_or_24_hour_form(text):
+    assert forms.TimeField().clean(text) == time(15)
+
+
 def test_times_are_shown_in_24_hour_form():
     assert format_time(time(18, 30)) == "18:30"
 

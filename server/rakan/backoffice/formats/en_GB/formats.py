@@ -3,4 +3,7 @@
 TIME_FORMAT = "H:i"
 DATETIME_FORMAT = "j M Y, H:i"
 SHORT_DATETIME_FORMAT = "d/m/Y H:i"
-TIME_INPUT_FORMATS = ["%H:%M", "%H:%M:%S", "%H.%M", "%I:%M %p"]
+# A bare hour is refused: a shift of "9-6" would be read as a night of 21 hours.
+TIME_INPUT_FORMATS = [
+    "%H:%M", "%H.%M", "%I:%M %p", "%I:%M%p", "%I.%M %p", "%I.%M%p", "%I %p", "%I%p",
+]  # fmt: skip
