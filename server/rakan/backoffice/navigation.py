@@ -4,6 +4,7 @@ from typing import Any
 
 from django.http import HttpRequest
 from django.urls import reverse
+from django.utils import timezone
 
 # {section title: [(page title, Material Symbols icon, URL name)]}
 SECTIONS = {
@@ -45,12 +46,19 @@ SECTIONS = {
 }
 
 
+def build_link(url_name: str) -> str:
+    # Unfiltered, the holidays would open on the oldest year.
+    is_holiday_list = url_name == "admin:company_publicholiday_changelist"
+    query = {"date__year": timezone.localdate().year} if is_holiday_list else None
+    return reverse(url_name, query=query)
+
+
 def build_navigation(request: HttpRequest) -> list[dict[str, Any]]:
     return [
         {
             "title": section_title,
             "items": [
-                {"title": title, "icon": icon, "link": reverse(url_name)}
+                {"title": title, "icon": icon, "link": build_link(url_name)}
                 for title, icon, url_name in pages
             ],
         }

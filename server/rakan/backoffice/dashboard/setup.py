@@ -11,6 +11,7 @@ from rakan.attendance.models import Shift
 from rakan.backoffice.employees.selectors import (
     AccountState,
     filter_by_account_state,
+    filter_without_home_site,
     filter_without_manager,
     filter_without_shifts_next_week,
 )
@@ -79,12 +80,19 @@ def list_setup_steps() -> list[SetupStep]:
 
 def list_employee_gaps() -> list[SetupGap]:
     employees = Employee.objects.all()
+    has_site_holidays = PublicHoliday.objects.filter(sites__isnull=False).exists()
     checks = [
         (
             filter_without_manager(employees),
             "without a manager",
             "Their requests come to the HR admins.",
             {"missing": "manager"},
+        ),
+        (
+            filter_without_home_site(employees) if has_site_holidays else employees.none(),
+            "without a home site",
+            "They are charged leave on state holidays.",
+            {"missing": "site"},
         ),
         (
             filter_without_shifts_next_week(employees),
@@ -119,7 +127,7 @@ def list_holiday_gaps() -> list[SetupGap]:
         SetupGap(
             f"No public holidays loaded for {year}",
             "Leave is charged for them until they are.",
-            reverse("admin:company_publicholiday_load"),
+            reverse("admin:company_publicholiday_load", query={"year": year}),
         )
         for year in years
         if not PublicHoliday.objects.filter(date__year=year).exists()

@@ -8,6 +8,7 @@ from rakan.accounts.models import Employee
 from rakan.backoffice.employees.selectors import (
     AccountState,
     filter_by_account_state,
+    filter_without_home_site,
     filter_without_manager,
     filter_without_shifts_next_week,
 )
@@ -32,12 +33,18 @@ class SetupGapFilter(SimpleListFilter):
     parameter_name = "missing"
 
     def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-        return [("manager", "No manager"), ("shifts", "No shifts next week")]
+        return [
+            ("manager", "No manager"),
+            ("site", "No home site"),
+            ("shifts", "No shifts next week"),
+        ]
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Employee]) -> QuerySet[Employee]:
         match self.value():
             case "manager":
                 return filter_without_manager(queryset)
+            case "site":
+                return filter_without_home_site(queryset)
             case "shifts":
                 return filter_without_shifts_next_week(queryset)
             case _:

@@ -84,6 +84,10 @@ def filter_without_manager(employees: QuerySet[Employee]) -> QuerySet[Employee]:
     )
 
 
+def filter_without_home_site(employees: QuerySet[Employee]) -> QuerySet[Employee]:
+    return employees.filter(site=None, is_active=True)
+
+
 def filter_without_shifts_next_week(employees: QuerySet[Employee]) -> QuerySet[Employee]:
     today = timezone.localdate()
     monday = today + timedelta(days=7 - today.weekday())

@@ -124,7 +124,7 @@ class PublicHolidayAdmin(ModelAdmin):
             "loaded earlier are left as you edited, moved or removed them.",
             form_class=partial(HolidaySelectionForm, suggestions=new_suggestions),
             initial={"sites": suggest_sites(state)},
-            submit_label="Load holidays",
+            submit_label=f"Load {year} for {State(state).label}",
             perform=submit_selection,
             return_url=self.get_changelist_url(),
             template_name="backoffice/holidays/load.html",

@@ -70,3 +70,15 @@ def test_a_company_in_several_states_loads_for_the_sites_of_the_chosen_one(backo
     SiteFactory(state=State.JOHOR)
 
     assert backoffice_client.get(LOAD_URL).context["form"].initial == {"sites": [site]}
+
+
+def test_the_sidebar_opens_the_current_year(backoffice_client, time_machine):
+    time_machine.move_to(date(2027, 1, 10))
+
+    assert "/publicholiday/?date__year=2027" in backoffice_client.get("/admin/").text
+
+
+def test_the_load_button_names_the_year_and_state_that_are_listed(backoffice_client):
+    page = backoffice_client.get("/admin/company/publicholiday/load/?year=2027&state=03")
+
+    assert "Load 2027 for Kelantan" in page.text
