@@ -1,26 +1,26 @@
 """Upload, map the columns, check the totals and publish."""
 
-from collections import Counter
-from typing import Any
 from uuid import UUID
 
 from django.contrib import messages
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse, QueryDict
 from django.shortcuts import redirect
 from django.template.defaultfilters import pluralize
 from django.views.decorators.http import require_POST
 
 from rakan.accounts.admin_requests import get_signed_in_admin
-from rakan.accounts.selectors import list_active_employees
 from rakan.backoffice.pay_run import mapping, services
 from rakan.backoffice.pay_run.forms import ArchiveForm, ColumnForm, ExportForm
-from rakan.backoffice.pay_run.plan import PayRunPlan, load_table, plan_pay_run
+from rakan.backoffice.pay_run.plan import load_table, plan_pay_run
+from rakan.backoffice.pay_run.summary import summarize_plan
 from rakan.core.admin import render_page
 from rakan.core.admin_forms import describe_domain_error
 from rakan.core.errors import DomainError
-from rakan.core.money import format_money
 from rakan.payslips.admin import PUBLICATION_NOTICE
-from rakan.payslips.models import PayLine, PayRun, Payslip, PayslipStatus
+from rakan.payslips.models import PayRun, Payslip
+
+SHOWN_ERROR_COUNT = 200
+SHOWN_PDF_ERROR_COUNT = 20
 
 
 def upload_export(request: HttpRequest) -> HttpResponse:
@@ -41,33 +41,31 @@ def upload_export(request: HttpRequest) -> HttpResponse:
     )
 
 
-def map_columns(request: HttpRequest, pay_run_id: UUID) -> HttpResponse:
-    pay_run = services.get_pay_run(pay_run_id)
+def create_column_forms(pay_run: PayRun, data: QueryDict | None) -> list[ColumnForm]:
     table = load_table(pay_run)
     saved_mappings = mapping.load_saved_mappings(table.header)
     # A sample from a month that is already published could be a published amount.
     has_samples = not Payslip.objects.filter(
         period=pay_run.period, published_at__isnull=False
     ).exists()
-    column_forms = [
+    return [
         ColumnForm(
-            request.POST or None,
+            data,
             prefix=str(index),
-            initial={
-                **saved_mappings.get(suggestion.heading, suggestion)._asdict(),
-                "sample": mapping.find_sample(table, index) if has_samples else "",
-                "is_new": bool(saved_mappings) and suggestion.heading not in saved_mappings,
-            },
+            mapping=saved_mappings.get(suggestion.heading, suggestion),
+            sample=mapping.find_sample(table, index) if has_samples else "",
+            is_new=bool(saved_mappings) and suggestion.heading not in saved_mappings,
         )
         for index, suggestion in enumerate(mapping.suggest_mappings(table))
     ]
+
+
+def map_columns(request: HttpRequest, pay_run_id: UUID) -> HttpResponse:
+    pay_run = services.get_pay_run(pay_run_id)
+    column_forms = create_column_forms(pay_run, request.POST or None)
     if all(form.is_valid() for form in column_forms):
-        mappings = [
-            mapping.ColumnMapping(form.initial["heading"], **form.cleaned_data)
-            for form in column_forms
-        ]
         try:
-            mapping.save_mappings(mappings)
+            mapping.save_mappings([form.get_mapping() for form in column_forms])
         except DomainError as error:
             messages.error(request, describe_domain_error(error))
         else:
@@ -79,49 +77,6 @@ def map_columns(request: HttpRequest, pay_run_id: UUID) -> HttpResponse:
         pay_run=pay_run,
         column_forms=column_forms,
     )
-
-
-def sum_by_label(line_lists: list[list[PayLine]]) -> list[tuple[str, str]]:
-    totals: Counter[str] = Counter()
-    for lines in line_lists:
-        for line in lines:
-            totals[line["label"]] += line["amount"]
-    return [(label, format_money(total)) for label, total in totals.items()]
-
-
-def summarize_plan(pay_run: PayRun, plan: PayRunPlan) -> dict[str, Any]:
-    payslips = plan.payslips
-    gross = sum(payslip.gross_minor_units for payslip in payslips)
-    net = sum(payslip.net_minor_units for payslip in payslips)
-    already_paid_ids = Payslip.objects.filter(
-        period=pay_run.period, title__iexact=pay_run.title, status=PayslipStatus.PUBLISHED
-    ).values("employee_id")
-    unpaid_employees = (
-        list_active_employees()
-        .exclude(id__in=[payslip.employee_id for payslip in payslips])
-        .exclude(id__in=already_paid_ids)
-    )
-    return {
-        "gross": format_money(gross),
-        "net": format_money(net),
-        "line_groups": [
-            ("Earnings", sum_by_label([item.earnings for item in payslips]), format_money(gross)),
-            (
-                "Deductions",
-                sum_by_label([item.deductions for item in payslips]),
-                format_money(gross - net),
-            ),
-        ],
-        "unpaid_names": sorted(unpaid_employees.values_list("name", flat=True)),
-        "deactivated_names": [
-            payslip.employee.name for payslip in payslips if not payslip.employee.is_active
-        ],
-        "names_without_pdf": [
-            payslip.employee.name
-            for payslip in payslips
-            if payslip.employee_id not in plan.pdfs_by_employee_id
-        ],
-    }
 
 
 def review_pay_run(request: HttpRequest, pay_run_id: UUID) -> HttpResponse:
@@ -144,6 +99,8 @@ def review_pay_run(request: HttpRequest, pay_run_id: UUID) -> HttpResponse:
         title=f"Pay run: {pay_run}",
         pay_run=pay_run,
         plan=plan,
+        shown_errors=plan.errors[:SHOWN_ERROR_COUNT],
+        shown_pdf_errors=plan.pdf_errors[:SHOWN_PDF_ERROR_COUNT],
         form=form,
         pdf_count=pay_run.pdfs.count(),
         publication_notice=PUBLICATION_NOTICE,

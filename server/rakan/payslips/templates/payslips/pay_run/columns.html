@@ -24,9 +24,9 @@
           {% for form in column_forms %}
             <tr>
               <td>
-                <span class="rk-strong">{{ form.initial.heading }}</span>
-                {% if form.initial.is_new %}<span class="rk-chip rk-warning">New</span>{% endif %}
-                <br><span class="rk-muted">{{ form.initial.sample|truncatechars:40 }}</span>
+                <span class="rk-strong">{{ form.heading }}</span>
+                {% if form.is_new %}<span class="rk-chip rk-warning">New</span>{% endif %}
+                <br><span class="rk-muted">{{ form.sample|truncatechars:40 }}</span>
               </td>
               {% for field in form %}
                 <td>{{ field }}{% include "unfold/helpers/form_errors.html" with errors=field.errors %}</td>

@@ -21,8 +21,9 @@
       <strong>This pay run cannot be published.</strong>
       {{ pay_run.file_name }} has {{ plan.errors|length|intcomma }} problem{{ plan.errors|pluralize }}.
       Change the columns, or discard the pay run and upload a corrected file.
+      {% if shown_errors|length < plan.errors|length %}The first {{ shown_errors|length }} are shown.{% endif %}
     </p>
-    {% include "backoffice/imports/errors.html" with errors=plan.errors|slice:":200" %}
+    {% include "backoffice/imports/errors.html" with errors=shown_errors %}
   {% else %}
     <h2 class="rk-heading">Check these totals against your payroll report</h2>
     <div class="rk-grid">
@@ -30,8 +31,15 @@
       <p class="rk-card"><span class="rk-figure">{{ gross }}</span> gross pay</p>
       <p class="rk-card"><span class="rk-figure">{{ net }}</span> net pay</p>
     </div>
-    {% if plan.already_published_count %}<p class="rk-notice rk-info">Already published with the same figures, and not counted here: {{ plan.already_published_count|intcomma }}.</p>{% endif %}
-    {% if plan.replacement_count %}<p class="rk-notice rk-warning">This replaces {{ plan.replacement_count|intcomma }} published payslip{{ plan.replacement_count|pluralize }} for {{ pay_run }}. For a second payslip, such as a bonus, start again with a title.</p>{% endif %}
+    {% if plan.already_published_count %}
+      <p class="rk-notice rk-info">Already published with the same figures, and not counted here: {{ plan.already_published_count|intcomma }}.</p>
+    {% endif %}
+    {% if plan.replacement_count %}
+      <p class="rk-notice rk-warning">
+        This replaces {{ plan.replacement_count|intcomma }} published payslip{{ plan.replacement_count|pluralize }} for {{ pay_run }}.
+        For a second payslip, such as a bonus, start again with a title.
+      </p>
+    {% endif %}
     {% include "payslips/pay_run/list_notice.html" with items=unpaid_names tone="rk-warning" text="Active staff with no row in the export" %}
     {% include "payslips/pay_run/list_notice.html" with items=deactivated_names tone="rk-warning" text="Deactivated staff, who cannot sign in to read theirs" %}
     {% include "payslips/pay_run/list_notice.html" with items=plan.skipped_row_numbers tone="" text="Totals and rows without amounts are left out. Row numbers" %}
@@ -43,7 +51,8 @@
       {% if plan.pdf_errors %}
         <div class="rk-notice rk-danger" role="alert">
           <strong>Upload a corrected ZIP, or remove the PDFs.</strong>
-          <ul>{% for error in plan.pdf_errors|slice:":20" %}<li>{{ error }}</li>{% endfor %}</ul>
+          {% if shown_pdf_errors|length < plan.pdf_errors|length %}The first {{ shown_pdf_errors|length }} of {{ plan.pdf_errors|length|intcomma }} problems are shown.{% endif %}
+          <ul>{% for error in shown_pdf_errors %}<li>{{ error }}</li>{% endfor %}</ul>
         </div>
       {% elif pdf_count %}
         <p class="rk-notice rk-success">{{ pdf_count|intcomma }} PDF{{ pdf_count|pluralize }} matched.</p>
