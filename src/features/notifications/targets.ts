@@ -78,7 +78,7 @@ const TARGETS: Record<Notification['targetType'], Target> = {
   },
   employee: {
     listPath: '/profile',
-    tags: ['me', 'approvals', 'home'],
+    tags: ['me', 'approvals', 'home', 'attendance', 'calendar'],
     icon: 'person-outline',
     tone: 'neutral',
   },
