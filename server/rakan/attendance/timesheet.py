@@ -1,4 +1,4 @@
-"""A month's attendance for payroll, and what can still change it."""
+"""A month's attendance for payroll."""
 
 from collections import Counter
 from collections.abc import Iterator
@@ -7,28 +7,22 @@ from datetime import date, datetime
 from decimal import Decimal
 from typing import Literal, NamedTuple
 
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q, QuerySet
 from django.http import FileResponse
-from django.utils import timezone
 
 from rakan.accounts.models import Employee
 from rakan.accounts.working_days import is_weekend_day
-from rakan.attendance.clocking import MAX_QUEUED_AGE
 from rakan.attendance.company_time import (
     ONE_DAY,
     convert_to_instant,
     format_local_time,
-    get_local_date,
     get_month_end,
 )
 from rakan.attendance.days import AttendanceDay, DayStatus
 from rakan.attendance.models import AttendanceCorrection, ClockEvent, CorrectionStatus, Shift
 from rakan.attendance.records import iterate_employee_days
-from rakan.attendance.selectors import list_pending_corrections
-from rakan.attendance.work_sessions import WorkSession
 from rakan.core.spreadsheets import Cell, SpreadsheetFormat, create_spreadsheet_response
-from rakan.leave.models import HALF_DAY, LeaveRequest, LeaveStatus, LeaveType
-from rakan.leave.selectors import list_charged_requests
+from rakan.leave.models import HALF_DAY, LeaveType
 
 TimesheetLayout = Literal["days", "employees"]
 
@@ -86,24 +80,25 @@ def count_leave_days(day: AttendanceDay, employee: Employee) -> Decimal | int:
     return 1 if day.leave.portion == "full" else HALF_DAY
 
 
-def list_timesheet_employees(*, start: date, end: date) -> list[Employee]:
+def list_timesheet_employees(*, start: date, end: date) -> QuerySet[Employee]:
     """Return the staff of the period, including those who have left since they worked in it."""
     instants = (convert_to_instant(start), convert_to_instant(end + ONE_DAY))
+    own_rows = Q(employee=OuterRef("id"))
     corrections = AttendanceCorrection.objects.filter(
-        date__range=(start, end), status=CorrectionStatus.APPROVED
+        own_rows, date__range=(start, end), status=CorrectionStatus.APPROVED
     )
     employees = Employee.objects.filter(
         Q(is_active=True) & ~Q(join_date__gt=end)
-        | Q(id__in=Shift.objects.filter(date__range=(start, end)).values("employee_id"))
-        | Q(id__in=ClockEvent.objects.filter(at__range=instants).values("employee_id"))
-        | Q(id__in=corrections.values("employee_id"))
+        | Exists(Shift.objects.filter(own_rows, date__range=(start, end)))
+        | Exists(ClockEvent.objects.filter(own_rows, work_session_start_at__range=instants))
+        | Exists(corrections)
     )
-    return list(employees.order_by("employee_number"))
+    return employees.order_by("employee_number")
 
 
 def iterate_month(month: date) -> Iterator[tuple[Employee, list[AttendanceDay]]]:
     end = get_month_end(month)
-    employees = list_timesheet_employees(start=month, end=end)
+    employees = list(list_timesheet_employees(start=month, end=end))
     return iterate_employee_days(employees, start=month, end=end)
 
 
@@ -190,53 +185,4 @@ def create_timesheet_response(
         file_format=file_format,
         header=[*EMPLOYEE_COLUMNS, *columns],
         rows=rows,
-    )
-
-
-@dataclass(frozen=True, kw_only=True)
-class TimesheetOverview:
-    totals: list[EmployeeTotals]
-    missing_clock_outs: list[tuple[Employee, WorkSession]]  # Those without a pending correction.
-    pending_corrections: list[AttendanceCorrection]
-    pending_leave_requests: list[LeaveRequest]
-    # The first date of the month for which a queued clock event can still arrive.
-    first_unsettled_date: date | None
-
-    @property
-    def is_final(self) -> bool:
-        return not (
-            self.missing_clock_outs
-            or self.pending_corrections
-            or self.pending_leave_requests
-            or self.first_unsettled_date
-        )
-
-
-def load_timesheet_overview(month: date) -> TimesheetOverview:
-    end = get_month_end(month)
-    oldest_accepted_at = timezone.now() - MAX_QUEUED_AGE
-    first_unsettled_date = max(month, get_local_date(oldest_accepted_at))
-    corrections = list_pending_corrections().filter(date__range=(month, end))
-    pending_corrections = list(corrections.select_related("employee").order_by("date"))
-    corrected_dates = {(item.employee_id, item.date) for item in pending_corrections}
-    totals, missing_clock_outs = [], []
-    for employee, days in iterate_month(month):
-        totals.append(sum_days(employee, days))
-        for day in days:
-            if (employee.id, day.date) not in corrected_dates:
-                missing_clock_outs += [
-                    (employee, item) for item in day.work_sessions if item.is_stale
-                ]
-            # The "out" of a night shift belongs to the previous date.
-            if day.shifts and day.shifts[-1].end_at >= oldest_accepted_at:
-                first_unsettled_date = min(first_unsettled_date, day.date)
-    leave = list_charged_requests(start=month, end=end).filter(status=LeaveStatus.PENDING)
-    return TimesheetOverview(
-        totals=totals,
-        missing_clock_outs=missing_clock_outs,
-        pending_corrections=pending_corrections,
-        pending_leave_requests=list(
-            leave.select_related("employee", "leave_type").order_by("start")
-        ),
-        first_unsettled_date=first_unsettled_date if first_unsettled_date <= end else None,
     )

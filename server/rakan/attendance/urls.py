@@ -36,6 +36,11 @@ urlpatterns = [
     path("admin/roster/clear/", backoffice_view(roster_pages.clear_period), name="roster-clear"),
     path("admin/timesheet/", backoffice_view(timesheet_pages.show_timesheet), name="timesheet"),
     path(
+        "admin/timesheet/open-items/",
+        backoffice_view(timesheet_pages.show_open_items),
+        name="timesheet-open-items",
+    ),
+    path(
         "admin/timesheet/download/",
         backoffice_view(timesheet_pages.download_timesheet),
         name="timesheet-download",

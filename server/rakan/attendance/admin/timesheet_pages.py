@@ -4,6 +4,7 @@ from typing import Any
 from django import forms
 from django.core.paginator import Paginator
 from django.http import HttpRequest, HttpResponseBase
+from django.shortcuts import render
 from django.urls import reverse
 from django.utils import timezone
 
@@ -15,19 +16,22 @@ from rakan.attendance.company_time import (
     get_local_date,
     get_month_end,
 )
+from rakan.attendance.records import iterate_employee_days
 from rakan.attendance.timesheet import (
     EmployeeTotals,
     create_timesheet_response,
     format_optional_time,
-    load_timesheet_overview,
+    list_timesheet_employees,
+    sum_days,
 )
+from rakan.attendance.timesheet_open_items import load_open_items
 from rakan.attendance.work_sessions import WorkSession
 from rakan.core.admin import render_page
 from rakan.core.admin_forms import SupportedDateField
 from rakan.core.errors import InvalidInputError
 
 PAGE_SIZE = 50
-SHOWN_OPEN_ITEM_COUNT = 200
+SHOWN_OPEN_ITEM_COUNT = 200  # Of each kind.
 
 
 class TimesheetQueryForm(forms.Form):
@@ -71,24 +75,39 @@ def format_totals(totals: EmployeeTotals) -> list[str]:
 
 def show_timesheet(request: HttpRequest) -> HttpResponseBase:
     month = parse_timesheet_query(request)["month"]
-    overview = load_timesheet_overview(month)
-    page = Paginator(overview.totals, PAGE_SIZE).get_page(request.GET.get("page"))
-    missing_clock_outs = [
-        (employee, session, build_correction_url(employee, session))
-        for employee, session in overview.missing_clock_outs[:SHOWN_OPEN_ITEM_COUNT]
-    ]
+    end = get_month_end(month)
+    employees = list_timesheet_employees(start=month, end=end)
+    page = Paginator(employees, PAGE_SIZE).get_page(request.GET.get("page"))
     return render_page(
         request,
         "attendance/timesheet.html",
         title="Timesheet",
         month=month,
         previous_month=f"{month - ONE_DAY:%Y-%m}",
-        next_month=f"{get_month_end(month) + ONE_DAY:%Y-%m}",
-        overview=overview,
-        missing_clock_outs=missing_clock_outs,
+        next_month=f"{end + ONE_DAY:%Y-%m}",
         employee_page=page,
-        rows=[(totals.employee, format_totals(totals)) for totals in page],
+        rows=[
+            (employee, format_totals(sum_days(employee, days)))
+            for employee, days in iterate_employee_days(list(page), start=month, end=end)
+        ],
     )
+
+
+def show_open_items(request: HttpRequest) -> HttpResponseBase:
+    """The timesheet page fetches this part separately, because it reads everyone's month."""
+    items = load_open_items(parse_timesheet_query(request)["month"])
+    lists = (items.missing_clock_outs, items.pending_corrections, items.pending_leave_requests)
+    context = {
+        "items": items,
+        "missing_clock_outs": [
+            (employee, session, build_correction_url(employee, session))
+            for employee, session in items.missing_clock_outs[:SHOWN_OPEN_ITEM_COUNT]
+        ],
+        "pending_corrections": items.pending_corrections[:SHOWN_OPEN_ITEM_COUNT],
+        "pending_leave_requests": items.pending_leave_requests[:SHOWN_OPEN_ITEM_COUNT],
+        "hidden_count": sum(len(rows[SHOWN_OPEN_ITEM_COUNT:]) for rows in lists),
+    }
+    return render(request, "attendance/timesheet_open_items.html", context)
 
 
 def download_timesheet(request: HttpRequest) -> HttpResponseBase:

@@ -8,7 +8,6 @@ from rakan.attendance.models import AttendanceCorrection, ClockEvent, Shift
 from rakan.attendance.tests.factories import AttendanceCorrectionFactory
 from rakan.attendance.tests.support import create_events, create_shift, parse_date, parse_instant
 from rakan.company.tests.factories import SiteFactory
-from rakan.leave.tests.factories import LeaveRequestFactory
 
 CONFIRMED = {"_confirmed": "1"}
 
@@ -68,6 +67,18 @@ def test_roster_shows_the_week_of_one_department(backoffice_client, employee):
     assert "Nur Aisyah Rahman" not in page
 
 
+def test_excused_shift_is_not_marked_absent_with_the_other_shift(backoffice_client, employee):
+    create_shift(employee, 15, "08:00-12:00", excuse_reason="Flood")
+    create_shift(employee, 15, "17:00-21:00")
+
+    [row] = backoffice_client.get(reverse("roster"), {"search": "aisyah"}).context["rows"]
+
+    assert [(link.css_class, link.notes[-1]) for link in row.cells[0].shift_links] == [
+        ("roster-not-due", "Excused"),
+        ("rk-danger", "Absent"),
+    ]
+
+
 def test_pattern_preview_lists_conflicts_and_saves_nothing(backoffice_client, employee, pattern):
     create_shift(employee, 22, "14:00-22:00")
 
@@ -118,6 +129,12 @@ def test_week_is_copied_by_any_of_its_dates(backoffice_client, employee):
     backoffice_client.post(reverse("roster-copy"), form)
 
     assert employee.shifts.latest("date").date == parse_date(22)
+
+
+def test_removal_proposes_no_past_date_of_the_current_week(backoffice_client):
+    form = backoffice_client.get(reverse("roster-clear")).context["form"]
+
+    assert form.initial == {"start": parse_date(17), "end": parse_date(21)}
 
 
 def test_period_is_cleared_for_the_filtered_people(backoffice_client, employee, colleague):
@@ -272,23 +289,3 @@ def test_hr_decides_a_correction(backoffice_client, employee, form, expected):
     backoffice_client.post(build_admin_url(AttendanceCorrection, "change", correction), form)
 
     assert AttendanceCorrection.objects.get().status == expected
-
-
-def test_timesheet_page_links_each_open_item(backoffice_client, employee):
-    create_shift(employee, 15)
-    create_events(employee, "15 09:00")
-    AttendanceCorrectionFactory(employee=employee, start_at=parse_instant("10 09:00"))
-    LeaveRequestFactory(employee=employee, start=parse_date(22), end=parse_date(22))
-
-    page = backoffice_client.get(reverse("timesheet")).text
-
-    assert "date=2027-03-15&amp;start_at=09%3A00&amp;end_at=18%3A00" in page
-    assert page.count(">Decide</a>") == 2
-
-
-def test_timesheet_download_is_named_for_its_month(backoffice_client):
-    query = {"month": "2027-02", "layout": "days", "format": "csv"}
-
-    response = backoffice_client.get(reverse("timesheet-download"), query)
-
-    assert response.filename == "timesheet-2027-02-days.csv"

@@ -2,18 +2,18 @@
 
 {% block page %}
   <nav class="rk-row" aria-label="Month">
-    <form method="get" data-busy="Adding up the month…" class="rk-row">
+    <form method="get" class="rk-row">
       <button name="month" value="{{ previous_month }}" class="rk-button attendance-step" aria-label="Previous month"><span class="material-symbols-outlined" aria-hidden="true">chevron_left</span></button>
       <h2 class="rk-heading attendance-period">{{ month|date:"F Y" }}</h2>
       <button name="month" value="{{ next_month }}" class="rk-button attendance-step" aria-label="Next month"><span class="material-symbols-outlined" aria-hidden="true">chevron_right</span></button>
     </form>
   </nav>
 
-  {% if overview.is_final %}
-    <p class="rk-notice rk-success">Nothing is open. This month is ready for payroll.</p>
-  {% else %}
-    {% include "attendance/timesheet_open_items.html" %}
-  {% endif %}
+  <div hx-get="{% url 'timesheet-open-items' %}?month={{ month|date:'Y-m' }}" hx-trigger="load" hx-swap="outerHTML"
+       hx-on::after-request="this.textContent = 'The check failed. Reload the page before you download this month.'"
+       class="rk-card rk-row rk-spread attendance-progress" role="status">
+    Checking what can still change this month…<progress aria-label="Checking"></progress>
+  </div>
 
   <div class="rk-grid rk-grid-wide">
     {% include "attendance/timesheet_download.html" with layout="employees" icon="groups" heading="Per employee" description="The month's totals, with leave by type." %}
@@ -21,25 +21,28 @@
   </div>
 
   {% if rows %}
-    <div class="rk-table-frame">
-      <table class="rk-table">
-        <thead>
-          <tr>
-            <th>Employee</th>
-            <th class="rk-number">Scheduled</th><th class="rk-number">Worked</th><th class="rk-number">Late</th><th class="rk-number">Left early</th>
-            <th class="rk-number">Rest days</th><th class="rk-number">Holidays</th><th class="rk-number">Days absent</th><th class="rk-number">Leave days</th>
-          </tr>
-        </thead>
-        <tbody>
-          {% for employee, cells in rows %}
+    {# A page link replaces only this element, so that the month is not checked again. #}
+    <div id="totals" class="rk-stack" hx-boost="true" hx-select="#totals" hx-target="this" hx-swap="outerHTML" hx-push-url="false">
+      <div class="rk-table-frame">
+        <table class="rk-table">
+          <thead>
             <tr>
-              <th scope="row" class="rk-label-cell">{{ employee.name }} <span class="rk-muted attendance-number">{{ employee.employee_number }}</span></th>
-              {% for cell in cells %}<td class="rk-number">{{ cell|default:"–" }}</td>{% endfor %}
+              <th>Employee</th>
+              <th class="rk-number">Scheduled</th><th class="rk-number">Worked</th><th class="rk-number">Late</th><th class="rk-number">Left early</th>
+              <th class="rk-number">Rest days</th><th class="rk-number">Holidays</th><th class="rk-number">Days absent</th><th class="rk-number">Leave days</th>
             </tr>
-          {% endfor %}
-        </tbody>
-      </table>
+          </thead>
+          <tbody>
+            {% for employee, cells in rows %}
+              <tr>
+                <th scope="row" class="rk-label-cell">{{ employee.name }} <span class="rk-muted attendance-number">{{ employee.employee_number }}</span></th>
+                {% for cell in cells %}<td class="rk-number">{{ cell|default:"–" }}</td>{% endfor %}
+              </tr>
+            {% endfor %}
+          </tbody>
+        </table>
+      </div>
+      {% include "attendance/pagination.html" %}
     </div>
-    {% include "attendance/pagination.html" %}
   {% endif %}
 {% endblock %}
