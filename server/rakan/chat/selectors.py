@@ -4,9 +4,10 @@ from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery
 from django.shortcuts import get_object_or_404
 
 from rakan.accounts.models import Employee
-from rakan.accounts.selectors import list_active_employees
+from rakan.accounts.selectors import list_active_employees, list_private_fields
 from rakan.chat.models import Channel, Membership, Message
 from rakan.core.compiled_queries import CompiledQuery
+from rakan.core.errors import NotFoundError
 from rakan.media.models import MediaFile
 
 MESSAGE_PAGE_SIZE = 50
@@ -16,6 +17,18 @@ def get_membership(*, employee: Employee, channel_id: UUID) -> Membership:
     return get_object_or_404(
         employee.memberships.select_related("channel", "peer"), channel_id=channel_id
     )
+
+
+@CompiledQuery
+def member_channel_query(*, employee_id: UUID, channel_id: UUID) -> QuerySet[Channel]:
+    return Channel.objects.filter(id=channel_id, memberships__employee_id=employee_id)
+
+
+def get_member_channel(*, employee: Employee, channel_id: UUID) -> Channel:
+    channels = member_channel_query.fetch_models(employee_id=employee.id, channel_id=channel_id)
+    if not channels:
+        raise NotFoundError
+    return channels[0]
 
 
 def lock_channel(*, employee: Employee, channel_id: UUID) -> Membership:
@@ -82,7 +95,8 @@ def fetch_message_page(
         first, last = after + 1, min(upper_bound, after + MESSAGE_PAGE_SIZE)
         next_sequence = last if last < upper_bound else None
     messages = channel.messages.filter(sequence__gte=first, sequence__lte=last)
-    return messages.select_related("sender", "attachment").order_by("sequence"), next_sequence
+    messages = messages.select_related("sender", "attachment").defer(*list_private_fields("sender"))
+    return messages.order_by("sequence"), next_sequence
 
 
 @CompiledQuery

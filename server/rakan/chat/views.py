@@ -84,7 +84,7 @@ class MemberListView(APIView):
         responses=create_page_schema(ColleagueSerializer),
     )
     def get(self, request: Request, id: UUID) -> Response:
-        channel = selectors.get_membership(employee=get_employee(request), channel_id=id).channel
+        channel = selectors.get_member_channel(employee=get_employee(request), channel_id=id)
         members = selectors.list_members(channel=channel)
         return create_page_response(request, members, ColleagueSerializer, ordering=("name", "id"))
 
@@ -109,7 +109,7 @@ class NonMemberListView(APIView):
         """The colleagues who can be added to the group."""
         employee = get_employee(request)
         search = parse_query(ColleagueQuerySerializer, request)["search"]
-        channel = selectors.get_membership(employee=employee, channel_id=id).channel
+        channel = selectors.get_member_channel(employee=employee, channel_id=id)
         colleagues = search_colleagues(viewer=employee, search=search).exclude(
             memberships__channel=channel
         )
@@ -130,7 +130,7 @@ class MessageListView(APIView):
         `nextCursor` is the next value of `after` if that was given, and otherwise of `before`.
         """
         query = parse_query(serializers.MessageQuerySerializer, request)
-        channel = selectors.get_membership(employee=get_employee(request), channel_id=id).channel
+        channel = selectors.get_member_channel(employee=get_employee(request), channel_id=id)
         messages, next_sequence = selectors.fetch_message_page(channel=channel, **query)
         results = serializers.MessageSerializer(messages, many=True).data
         next_cursor = None if next_sequence is None else str(next_sequence)

@@ -17,6 +17,8 @@ class Post(Record):
     # Stored, so that the feed never counts rows. They change only under the post's row lock.
     like_count = models.PositiveIntegerField(default=0)
     comment_count = models.PositiveIntegerField(default=0)
+    # Set by list_posts().
+    prefetched_photos: list["PostPhoto"]
 
     class Meta:
         indexes = (models.Index(fields=("-created_at",), name="post_feed"),)
@@ -26,11 +28,11 @@ class Post(Record):
 
     @property
     def photo_files(self) -> list[MediaFile]:
-        return [photo.file for photo in self.photos.all()]
+        return [photo.file for photo in self.prefetched_photos]
 
     @property
     def photo_ids(self) -> list[UUID]:
-        return [photo.file_id for photo in self.photos.all()]
+        return [photo.file_id for photo in self.prefetched_photos]
 
 
 class PostPhoto(models.Model):

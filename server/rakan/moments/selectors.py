@@ -4,15 +4,18 @@ from django.db.models import Exists, F, OuterRef, Prefetch, QuerySet
 from django.shortcuts import get_object_or_404
 
 from rakan.accounts.models import Employee
+from rakan.accounts.selectors import list_private_fields
 from rakan.media.models import MediaFile
 from rakan.moments.models import Comment, Post, PostPhoto
 
 
 def list_posts(*, viewer: Employee) -> QuerySet[Post]:
     """Return posts with everything that PostSerializer reads."""
+    photos = PostPhoto.objects.select_related("file")
     posts: QuerySet[Post] = (
         Post.objects.select_related("author")
-        .prefetch_related(Prefetch("photos", PostPhoto.objects.select_related("file")))
+        .defer(*list_private_fields("author"))
+        .prefetch_related(Prefetch("photos", photos, to_attr="prefetched_photos"))
         .annotate(is_liked=Exists(viewer.likes.filter(post=OuterRef("id"))))
     )
     return posts
