@@ -174,6 +174,11 @@ class AttendanceCorrection(Record):
                 condition=Q(status=CorrectionStatus.PENDING),
                 name="correction_pending",
             ),
+            models.Index(
+                fields=("employee",),
+                condition=Q(status=CorrectionStatus.PENDING),
+                name="correction_owner_pending",
+            ),
         )
         constraints = (
             models.CheckConstraint(

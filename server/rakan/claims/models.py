@@ -88,6 +88,11 @@ class Claim(Record):
                 condition=Q(status=ClaimStatus.APPROVED, batch__isnull=True),
                 name="claim_to_reimburse",
             ),
+            models.Index(
+                fields=("employee",),
+                condition=Q(status=ClaimStatus.SUBMITTED),
+                name="claim_owner_waiting",
+            ),
         )
         constraints = (
             models.CheckConstraint(

@@ -173,6 +173,11 @@ class LeaveRequest(Record):
                 condition=Q(status=LeaveStatus.PENDING),
                 name="leave_request_pending",
             ),
+            models.Index(
+                fields=("employee",),
+                condition=Q(status=LeaveStatus.PENDING),
+                name="leave_request_owner_pending",
+            ),
         )
         constraints = (
             models.CheckConstraint(condition=Q(end__gte=F("start")), name="leave_dates_in_order"),
