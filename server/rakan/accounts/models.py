@@ -5,7 +5,7 @@ from typing import Any, ClassVar
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models.functions import Lower
+from django.db.models.functions import Concat, Lower, Upper
 from django.utils import timezone
 from simple_history.models import HistoricalRecords
 
@@ -93,8 +93,23 @@ class Employee(Record, AbstractBaseUser):
     biometric_enabled = models.BooleanField(default=False)
     must_change_password = models.BooleanField(default=False)
     is_active = models.BooleanField("active", default=True)
+    # Stored, because converting three columns of every row takes most of a search's time.
+    search_text = models.GeneratedField(
+        expression=Upper(
+            Concat("name", models.Value("\n"), "preferred_name", models.Value("\n"), "dept")
+        ),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
     history = EmployeeHistory(
-        excluded_fields=["password", "last_login", "photo", "theme", "biometric_enabled"]
+        excluded_fields=[
+            "password",
+            "last_login",
+            "photo",
+            "theme",
+            "biometric_enabled",
+            "search_text",
+        ]
     )
 
     objects: ClassVar[EmployeeManager] = EmployeeManager()

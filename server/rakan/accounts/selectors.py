@@ -2,9 +2,19 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, Value
+from django.db.models.functions import Upper
 
 from rakan.accounts.models import Employee, Role
+
+
+def list_private_fields(relation: str) -> list[str]:
+    """Return the `defer()` arguments that load only what ColleagueSerializer reads of `relation`."""
+    return [
+        f"{relation}__{field.name}"
+        for field in Employee._meta.fields
+        if field.name not in ("id", "name", "dept", "photo")
+    ]
 
 
 def lock_employee(employee_id: UUID) -> Employee:
@@ -40,13 +50,10 @@ def list_site_employees(
     )
 
 
+def build_search_filter(search: str) -> Q:
+    """Match the employees whose name, preferred name or department contains `search`, in any case."""
+    return Q(search_text__contains=Upper(Value(search)))
+
+
 def search_colleagues(*, viewer: Employee, search: str) -> QuerySet[Employee]:
-    return (
-        list_active_employees()
-        .exclude(id=viewer.id)
-        .filter(
-            Q(name__icontains=search)
-            | Q(preferred_name__icontains=search)
-            | Q(dept__icontains=search)
-        )
-    )
+    return list_active_employees().exclude(id=viewer.id).filter(build_search_filter(search))

@@ -25,6 +25,17 @@ def test_the_list_omits_the_caller_and_deactivated_staff(employee, create_client
     assert list_names(create_client(employee).get("/employees")) == ["Daniel Tan"]
 
 
+@pytest.mark.parametrize("search", ["mei LING", "美玲", "logist"])
+def test_a_search_matches_part_of_the_name_preferred_name_or_department(
+    employee, create_client, search
+):
+    EmployeeFactory(name="Chong Mei Ling", preferred_name="张美玲", dept="Logistics")
+
+    response = create_client(employee).get("/employees", {"search": search})
+
+    assert list_names(response) == ["Chong Mei Ling"]
+
+
 def test_a_search_for_a_percent_sign_is_literal(employee, create_client):
     assert list_names(create_client(employee).get("/employees", {"search": "%"})) == []
 
