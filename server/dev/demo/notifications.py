@@ -8,7 +8,7 @@ from django.utils import timezone
 from dev.demo.people import DemoCompany
 from rakan.accounts.models import Employee
 from rakan.announcements.models import Announcement
-from rakan.announcements.services import NOTIFICATION_TITLE as ANNOUNCEMENT_TITLE
+from rakan.announcements.tasks import NOTIFICATION_TITLE as ANNOUNCEMENT_TITLE
 from rakan.claims.messages import notify_approvers, notify_owner
 from rakan.claims.models import Claim, ClaimStatus
 from rakan.leave.models import LeaveRequest, LeaveStatus

@@ -1,8 +1,10 @@
 """The `claims` section of GET /home."""
 
+from django.db.models import Count, Q
 from rest_framework import serializers
 
 from rakan.accounts.models import Employee, Role
+from rakan.claims.models import ClaimStatus
 from rakan.claims.selectors import list_claims_for_approver, list_claims_to_reimburse
 from rakan.core.serializers import Serializer
 
@@ -15,8 +17,10 @@ class ClaimSummarySerializer(Serializer):
 def get_claim_summary(*, employee: Employee) -> dict[str, int]:
     if employee.role == Role.EMPLOYEE:
         return {"waiting_count": 0, "to_reimburse_count": 0}
-    waiting_claims = list_claims_for_approver(approver=employee, state="waiting", scope="routed")
-    return {
-        "waiting_count": waiting_claims.count(),
-        "to_reimburse_count": list_claims_to_reimburse().count() if employee.is_admin else 0,
-    }
+    claims = list_claims_for_approver(approver=employee, state="waiting", scope="routed")
+    if employee.is_admin:
+        claims |= list_claims_to_reimburse()
+    return claims.aggregate(
+        waiting_count=Count("id", filter=Q(status=ClaimStatus.SUBMITTED)),
+        to_reimburse_count=Count("id", filter=Q(status=ClaimStatus.APPROVED)),
+    )
