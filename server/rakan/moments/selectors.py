@@ -11,11 +11,14 @@ from rakan.moments.models import Comment, Post, PostPhoto
 
 def list_posts(*, viewer: Employee) -> QuerySet[Post]:
     """Return posts with everything that PostSerializer reads."""
-    photos = PostPhoto.objects.select_related("file")
+    # Without `to_attr`, Django builds a queryset for each post.
+    photos = Prefetch(
+        "photos", PostPhoto.objects.select_related("file"), to_attr="prefetched_photos"
+    )
     posts: QuerySet[Post] = (
-        Post.objects.select_related("author")
+        Post.objects.select_related("author")  # type: ignore[no-redef]
         .defer(*list_private_fields("author"))
-        .prefetch_related(Prefetch("photos", photos, to_attr="prefetched_photos"))
+        .prefetch_related(photos)
         .annotate(is_liked=Exists(viewer.likes.filter(post=OuterRef("id"))))
     )
     return posts
