@@ -89,6 +89,9 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # By default the delay between attempts keeps doubling, and so outlasts an outage by minutes.
     "reconnect_timeout": 5,
 }
+# At the default page cost of 4, meant for spinning disks, the planner reads the whole company's rows
+# of a date instead of one department's. JIT compilation takes longer than any query here.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c random_page_cost=1.1 -c jit=off")
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL = env.str("REDIS_URL")

@@ -120,6 +120,11 @@ class Employee(Record, AbstractBaseUser):
     class Meta:
         indexes = (
             models.Index(fields=("name",), name="employee_name"),
+            models.Index(
+                fields=("dept", "name", "id"),
+                condition=models.Q(is_active=True),
+                name="employee_active_dept",
+            ),
             models.Index(fields=("role",), name="employee_role"),
             models.Index(
                 fields=("id",), condition=models.Q(is_active=False), name="employee_inactive"
