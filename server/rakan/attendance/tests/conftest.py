@@ -3,10 +3,12 @@ import pytest
 from rakan.attendance.tests.support import (
     build_clock_body,
     build_correction_body,
+    create_shift,
     format_instant,
     parse_date,
     parse_instant,
 )
+from rakan.company.tests.factories import SiteFactory
 
 
 @pytest.fixture
@@ -24,6 +26,11 @@ def create_client_at(create_client, set_time):
         return create_client(employee)
 
     return create_client_at_time
+
+
+@pytest.fixture
+def day_shift(employee):
+    return create_shift(employee, 15, site=SiteFactory(name="Bangsar South HQ"))
 
 
 @pytest.fixture

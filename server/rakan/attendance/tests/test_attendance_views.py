@@ -16,7 +16,7 @@ from rakan.attendance.tests.support import (
 @pytest.mark.parametrize(
     ("viewer", "expected"), [("manager", 200), ("hr_admin", 200), ("colleague", 404)]
 )
-def test_only_approvers_read_anothers_attendance(
+def test_only_approvers_read_another_employees_attendance(
     request, employee, create_client, path, viewer, expected
 ):
     query = {"employeeId": employee.id, "start": "2027-03-01", "end": "2027-03-31"}
@@ -49,7 +49,7 @@ def test_shifts_are_limited_to_the_range(employee, create_client):
     assert [shift["date"] for shift in shifts] == ["2027-03-15", "2027-03-21"]
 
 
-def test_daily_log_holds_a_whole_night_shift(employee, create_client_at):
+def test_daily_log_contains_a_whole_night_shift(employee, create_client_at):
     create_shift(employee, 15, "22:00-06:00")
     create_events(employee, "15 22:00", "16 06:00", "16 22:00")
     AttendanceCorrectionFactory(employee=employee, start_at=parse_instant("15 22:00"))
@@ -75,8 +75,8 @@ def test_clock_event_is_published_to_those_who_can_see_it(
     django_capture_on_commit_callbacks,
 ):
     create_shift(employee, 15)
-    for person in (manager, hr_admin, colleague):
-        create_client_at(person, "15 08:00")
+    for viewer in (manager, hr_admin, colleague):
+        create_client_at(viewer, "15 08:00")
 
     with django_capture_on_commit_callbacks(execute=True):
         send_event("in", "15 09:00")

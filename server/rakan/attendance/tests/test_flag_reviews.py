@@ -14,16 +14,24 @@ def flagged_event_url(employee, send_event):
     return f"/clock-events/{send_event('in', '15 09:00', **DISTANT_POSITION).json()['id']}"
 
 
-def test_flagged_events_are_listed_in_two_queries(
-    employee, colleague, manager, create_client, django_assert_num_queries
-):
+@pytest.fixture
+def flagged_events(employee, colleague):
     create_events(employee, "15 09:00", flags=["mock_location"], site=SiteFactory(name="HQ"))
     create_events(colleague, "15 09:05", flags=["unscheduled"])
     create_events(colleague, "15 18:00")
+
+
+@pytest.mark.usefixtures("flagged_events")
+def test_flagged_event_list_takes_two_queries(manager, create_client, django_assert_num_queries):
     client = create_client(manager)
 
     with django_assert_num_queries(2):
-        events = client.get("/attendance/flagged-events").json()["results"]
+        assert len(client.get("/attendance/flagged-events").json()["results"]) == 2
+
+
+@pytest.mark.usefixtures("flagged_events")
+def test_flagged_events_are_listed_latest_first(manager, create_client):
+    events = create_client(manager).get("/attendance/flagged-events").json()["results"]
 
     assert [(event["employee"]["name"], event["siteName"]) for event in events] == [
         ("Lim Wei Jie", None),
@@ -31,14 +39,17 @@ def test_flagged_events_are_listed_in_two_queries(
     ]
 
 
-def test_reviewed_event_keeps_its_flags_and_leaves_the_list(
-    manager, create_client, flagged_event_url
-):
-    client = create_client(manager)
-
-    event = client.post(f"{flagged_event_url}/review").json()
+def test_reviewed_event_keeps_its_flags(manager, create_client, flagged_event_url):
+    event = create_client(manager).post(f"{flagged_event_url}/review").json()
 
     assert (event["flags"], event["reviewedBy"]["name"]) == (["outside_geofence"], "Daniel Tan")
+
+
+def test_reviewed_event_is_removed_from_the_list(manager, create_client, flagged_event_url):
+    client = create_client(manager)
+
+    client.post(f"{flagged_event_url}/review")
+
     assert client.get("/attendance/flagged-events").json()["results"] == []
 
 
@@ -62,7 +73,7 @@ def test_only_an_approver_reviews(request, create_client, flagged_event_url, act
 @pytest.mark.parametrize(
     ("viewer", "expected"), [("employee", False), ("manager", True), ("colleague", None)]
 )
-def test_event_detail_tells_who_can_review(
+def test_event_detail_reports_who_can_review(
     request, create_client, flagged_event_url, viewer, expected
 ):
     response = create_client(request.getfixturevalue(viewer)).get(flagged_event_url)

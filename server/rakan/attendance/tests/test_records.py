@@ -30,15 +30,15 @@ def create_random_history(employee, generator):
         )
         for _ in range(25)
     ]
-    conflicting = {conflict.shift for conflict in find_shift_conflicts(shifts)}
-    Shift.objects.bulk_create(shift for shift in shifts if shift not in conflicting)
+    conflicting_shifts = {conflict.shift for conflict in find_shift_conflicts(shifts)}
+    Shift.objects.bulk_create(shift for shift in shifts if shift not in conflicting_shifts)
     for at in sorted(choose_instant() for _ in range(41)):
         ClockEventFactory(employee=employee, at=at)
     for _ in range(4):
         AttendanceCorrectionFactory(employee=employee, start_at=choose_instant(), status="approved")
 
 
-def list_figures(day):
+def summarize_totals(day):
     return day.status, day.worked_minutes, day.late_minutes, day.left_early_minutes
 
 
@@ -52,4 +52,4 @@ def test_day_is_the_same_whether_loaded_alone_or_with_its_month(employee, seed):
     for expected in compute_days(month_records, start=FIRST_DATE, end=LAST_DATE, now=NOW):
         day_records = load_employee_records(employee, start=expected.date, end=expected.date)
         actual = compute_day(day_records, day=expected.date, now=NOW)
-        assert list_figures(actual) == list_figures(expected)
+        assert summarize_totals(actual) == summarize_totals(expected)

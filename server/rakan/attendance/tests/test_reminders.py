@@ -2,8 +2,12 @@ import pytest
 
 from rakan.attendance.tasks import send_correction_approval_reminders, send_shift_reminders
 from rakan.attendance.tests.factories import AttendanceCorrectionFactory
-from rakan.attendance.tests.support import create_events, create_shift, parse_date, parse_instant
-from rakan.leave.tests.factories import ApprovedLeaveRequestFactory
+from rakan.attendance.tests.support import (
+    approve_leave,
+    create_events,
+    create_shift,
+    parse_instant,
+)
 
 CLOCK_IN_BODY = "Your shift starts at 09:00."
 CLOCK_OUT_BODY = "Your shift ended at 18:00. Remember to clock out."
@@ -22,14 +26,10 @@ def run_reminders(employee, set_time):
     return run_task
 
 
-def approve_leave(employee, day, half_day="none"):
-    ApprovedLeaveRequestFactory(
-        employee=employee, start=parse_date(day), end=parse_date(day), half_day=half_day
-    )
-
-
 @pytest.mark.parametrize(("now", "expected"), [("15 08:49:59", []), ("15 08:50", [CLOCK_IN_BODY])])
-def test_clock_in_reminder_comes_ten_minutes_early(employee, run_reminders, now, expected):
+def test_clock_in_reminder_is_sent_ten_minutes_before_the_start(
+    employee, run_reminders, now, expected
+):
     create_shift(employee, 15)
 
     assert run_reminders(now) == expected
@@ -58,14 +58,16 @@ def test_forgotten_clock_out_does_not_suppress_the_next_reminder(employee, run_r
     assert run_reminders("16 08:50") == [CLOCK_IN_BODY]
 
 
-def test_reminder_for_a_shift_just_after_midnight_comes_the_day_before(employee, run_reminders):
+def test_reminder_for_a_shift_just_after_midnight_is_sent_the_day_before(employee, run_reminders):
     create_shift(employee, 16, "00:05-08:00")
 
     assert run_reminders("15 23:55") == ["Your shift starts at 00:05."]
 
 
 @pytest.mark.parametrize(("now", "expected"), [("15 18:14:59", []), ("15 18:15", [CLOCK_OUT_BODY])])
-def test_clock_out_reminder_comes_fifteen_minutes_late(employee, run_reminders, now, expected):
+def test_clock_out_reminder_is_sent_fifteen_minutes_after_the_end(
+    employee, run_reminders, now, expected
+):
     create_shift(employee, 15)
     create_events(employee, "15 09:00")
 
@@ -86,7 +88,7 @@ def test_clocked_out_employee_gets_no_clock_out_reminder(employee, run_reminders
     assert run_reminders("15 18:15") == []
 
 
-def test_back_to_back_shifts_have_no_reminder_between_them(employee, run_reminders):
+def test_consecutive_shifts_have_no_reminder_between_them(employee, run_reminders):
     create_shift(employee, 15, "09:00-13:00")
     create_shift(employee, 15, "13:00-18:00")
     create_events(employee, "15 09:00")
@@ -103,7 +105,7 @@ def test_no_reminder_is_sent_on_leave(employee, run_reminders):
 
 def test_morning_leave_moves_the_reminder(employee, run_reminders):
     create_shift(employee, 15)
-    approve_leave(employee, 15, "am")
+    approve_leave(employee, 15, half_day="am")
 
     assert run_reminders("15 08:50", "15 13:20") == ["Your shift starts at 13:30."]
 

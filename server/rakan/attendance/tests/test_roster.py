@@ -44,7 +44,7 @@ def plan_week(employee, **options):
     )
 
 
-def list_days(shifts):
+def list_days_of_month(shifts):
     return [shift.date.day for shift in shifts]
 
 
@@ -123,10 +123,14 @@ def test_roster_change_notifies_the_employee_once(employee, hr_admin):
     assert employee.notifications.get().body == "Check your schedule from 15 Mar to 19 Mar."
 
 
-def test_unchanged_and_past_shifts_notify_nobody(employee, hr_admin):
-    shifts = [create_shift(employee, 15), build_shift(employee, 9)]
+def test_unchanged_shift_notifies_nobody(employee, hr_admin):
+    save_shifts(shifts=[create_shift(employee, 15)], actor=hr_admin, change_reason="")
 
-    save_shifts(shifts=shifts, actor=hr_admin, change_reason="")
+    assert not employee.notifications.exists()
+
+
+def test_past_shift_notifies_nobody(employee, hr_admin):
+    save_shifts(shifts=[build_shift(employee, 9)], actor=hr_admin, change_reason="")
 
     assert not employee.notifications.exists()
 
@@ -140,16 +144,23 @@ def test_removal_keeps_a_worked_shift(employee, hr_admin):
         shifts=Shift.objects.all(), actor=hr_admin, change_reason="Holiday"
     )
 
-    assert (removed_count, list_days(Shift.objects.all())) == (2, [10])
+    assert (removed_count, list_days_of_month(Shift.objects.all())) == (2, [10])
 
 
-def test_removal_is_audited_and_announced(employee, hr_admin):
+def test_removal_is_audited(employee, hr_admin):
     create_shift(employee, 15)
 
     remove_shifts(shifts=Shift.objects.all(), actor=hr_admin, change_reason="Holiday")
 
     record = Shift.history.get(history_type="-")
     assert (record.history_user, record.history_change_reason) == (hr_admin, "Holiday")
+
+
+def test_removal_notifies_the_employee(employee, hr_admin):
+    create_shift(employee, 15)
+
+    remove_shifts(shifts=Shift.objects.all(), actor=hr_admin, change_reason="Holiday")
+
     assert employee.notifications.get().body == "Check your schedule for 15 Mar."
 
 
@@ -166,13 +177,16 @@ def test_future_shifts_start_after_now(employee):
 def test_pattern_can_skip_holidays(employee, skips_holidays, expected):
     PublicHolidayFactory(date=parse_date(17))
 
-    assert list_days(plan_week(employee, skips_holidays=skips_holidays).new_shifts) == expected
+    assert (
+        list_days_of_month(plan_week(employee, skips_holidays=skips_holidays).new_shifts)
+        == expected
+    )
 
 
 def test_pattern_starts_on_the_join_date(employee):
     employee.join_date = parse_date(18)
 
-    assert list_days(plan_week(employee).new_shifts) == [18, 19]
+    assert list_days_of_month(plan_week(employee).new_shifts) == [18, 19]
 
 
 def test_pattern_separates_conflicts_from_shifts_already_rostered(employee, site):
@@ -181,11 +195,14 @@ def test_pattern_separates_conflicts_from_shifts_already_rostered(employee, site
 
     plan = plan_week(employee)
 
-    assert list_days(plan.new_shifts) == [17, 18, 19]
-    assert (plan.existing_count, list_days(item.shift for item in plan.conflicts)) == (1, [16])
+    assert list_days_of_month(plan.new_shifts) == [17, 18, 19]
+    assert (plan.existing_count, list_days_of_month(item.shift for item in plan.conflicts)) == (
+        1,
+        [16],
+    )
 
 
-def test_pattern_counts_shifts_added_beside_another_on_the_same_date(employee):
+def test_pattern_counts_shifts_added_to_an_already_rostered_date(employee):
     create_shift(employee, 15, "22:00-06:00")
 
     assert plan_week(employee).extra_shift_count == 1
@@ -223,11 +240,11 @@ def test_week_is_copied_without_its_excuses(employee):
 
 @pytest.mark.django_db(transaction=True)
 def test_one_of_concurrent_overlapping_shifts_is_saved(employee):
-    def try_saving():
+    def try_save_shift():
         try:
             save_shifts(shifts=[build_shift(employee, 15)], actor=None, change_reason="")
         except ConflictError:
             return False
         return True
 
-    assert sum(run_concurrently(*[try_saving] * 8)) == 1
+    assert sum(run_concurrently(*[try_save_shift] * 8)) == 1

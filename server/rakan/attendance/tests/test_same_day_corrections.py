@@ -2,12 +2,9 @@
 
 import pytest
 
-from rakan.attendance.tests.support import create_events, create_shift, summarize_day
+from rakan.attendance.tests.support import create_events, summarize_day
 
-
-@pytest.fixture(autouse=True)
-def shift(employee):
-    return create_shift(employee, 15)
+pytestmark = pytest.mark.usefixtures("day_shift")
 
 
 def test_clock_in_after_a_corrected_morning_is_not_late(apply_correction, send_event):

@@ -2,12 +2,17 @@ import pytest
 
 from rakan.attendance.summary import get_attendance_summary
 from rakan.attendance.tests.factories import AttendanceCorrectionFactory
-from rakan.attendance.tests.support import create_events, create_shift, format_instant, parse_date
+from rakan.attendance.tests.support import (
+    approve_leave,
+    create_events,
+    create_shift,
+    format_instant,
+    parse_date,
+)
 from rakan.company.tests.factories import PublicHolidayFactory, SiteFactory
-from rakan.leave.tests.factories import ApprovedLeaveRequestFactory
 
 
-def test_shift_carries_the_times_that_offline_clocking_needs(employee, get_summary):
+def test_shift_includes_the_times_that_offline_clocking_needs(employee, get_summary):
     site = SiteFactory(name="Shah Alam warehouse")
     shift = create_shift(employee, 18, "22:00-06:00", site=site)
 
@@ -39,11 +44,8 @@ def test_shifts_run_from_monday_or_yesterday_to_the_end_of_next_week(
     assert [shift["date"][-2:] for shift in get_summary(now)["shifts"]] == expected
 
 
-def test_leave_and_holidays_are_listed(employee, get_summary):
-    ApprovedLeaveRequestFactory(
-        employee=employee, start=parse_date(19), end=parse_date(22), half_day="am"
-    )
-    PublicHolidayFactory(date=parse_date(24), name_en="Nuzul Al-Quran")
+def test_leave_is_listed_without_its_weekend(employee, get_summary):
+    approve_leave(employee, 19, 22, half_day="am")
 
     summary = get_summary("16 10:00")
 
@@ -51,16 +53,29 @@ def test_leave_and_holidays_are_listed(employee, get_summary):
         ("2027-03-19", "full"),
         ("2027-03-22", "am"),
     ]
+
+
+def test_holidays_are_listed(get_summary):
+    PublicHolidayFactory(date=parse_date(24), name_en="Nuzul Al-Quran")
+
+    summary = get_summary("16 10:00")
+
     assert [holiday["names"]["en"] for holiday in summary["holidays"]] == ["Nuzul Al-Quran"]
 
 
 def test_open_night_shift_stays_current_after_midnight(employee, get_summary):
+    create_shift(employee, 15, "22:00-06:00")
+    create_events(employee, "15 22:20")
+
+    assert get_summary("16 02:00")["currentDay"]["date"] == "2027-03-15"
+
+
+def test_open_work_session_is_reported_with_its_clock_in(employee, get_summary):
     shift = create_shift(employee, 15, "22:00-06:00", site=SiteFactory(name="Warehouse"))
     [clock_in] = create_events(employee, "15 22:20")
 
     summary = get_summary("16 02:00")
 
-    assert summary["currentDay"]["date"] == "2027-03-15"
     assert summary["lastClockEventId"] == str(clock_in.id)
     assert summary["openWorkSession"] == {
         "date": "2027-03-15",
@@ -86,19 +101,23 @@ def test_work_session_left_open_weeks_ago_is_still_reported(employee, get_summar
     create_shift(employee, 1)
     create_events(employee, "1 09:00")
 
-    summary = get_summary("29 08:00")
-
-    assert summary["openWorkSession"]["staleAt"] == format_instant("2 00:00")
-    assert summary["currentDay"]["date"] == "2027-03-29"
+    assert get_summary("29 08:00")["openWorkSession"]["staleAt"] == format_instant("2 00:00")
 
 
-def test_last_event_is_reported_however_old(employee, get_summary):
+def test_stale_work_session_does_not_keep_its_day_current(employee, get_summary):
+    create_shift(employee, 1)
+    create_events(employee, "1 09:00")
+
+    assert get_summary("29 08:00")["currentDay"]["date"] == "2027-03-29"
+
+
+def test_last_event_is_reported_regardless_of_age(employee, get_summary):
     _, clock_out = create_events(employee, "1 09:00", "1 18:00")
 
     assert get_summary("29 08:00")["lastClockEventId"] == str(clock_out.id)
 
 
-def test_long_history_does_not_disturb_the_open_work_session(employee, get_summary):
+def test_long_history_does_not_affect_the_open_work_session(employee, get_summary):
     for day in range(1, 17):
         create_events(employee, f"{day} 09:00", f"{day} 12:00", f"{day} 13:00", f"{day} 18:00")
     create_events(employee, "17 09:00")

@@ -60,7 +60,7 @@ def mixed_team(manager):
 
 
 @pytest.mark.usefixtures("mixed_team")
-def test_team_lists_people_who_need_attention_first(get_team):
+def test_small_team_is_ordered_by_state(get_team):
     members = get_team("15 09:41")["results"]
 
     assert [(member["employee"]["name"], member["state"]) for member in members] == [
@@ -118,7 +118,7 @@ def test_counts_are_limited_to_the_department(manager, get_counts):
 
 
 @pytest.mark.parametrize("query", [{"dept": "Warehouse"}, {"search": "Kumar"}, {"group": "off"}])
-def test_filter_does_not_reach_outside_the_team(get_team, query):
+def test_filter_returns_nobody_outside_the_team(get_team, query):
     EmployeeFactory(manager=ManagerFactory(), name="Kumar", dept="Warehouse")
 
     assert list_names(get_team("15 09:00", **query)) == []

@@ -72,7 +72,9 @@ def test_members_with_the_same_name_are_each_listed_once(create_reports, list_pa
     assert list_member_ids(list_pages()) == sorted(list_employee_ids(reports))
 
 
-def test_cursor_outlives_the_deactivation_of_its_member(create_reports, manager, create_client):
+def test_cursor_stays_valid_after_the_deactivation_of_its_member(
+    create_reports, manager, create_client
+):
     reports = create_reports(55)
     client = create_client(manager)
     cursor = client.get("/attendance/team").json()["nextCursor"]
