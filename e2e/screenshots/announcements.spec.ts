@@ -1,4 +1,4 @@
-import { signIn } from '../support/phone';
+import { setAirplaneMode, signIn } from '../support/phone';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
 import { createEmployee, getDemoAccount, seedDemoCompany } from '../support/server';
 import { test } from '../support/test';
@@ -13,7 +13,17 @@ test('reading announcements', async ({ page }) => {
   await card.click();
   await page.getByRole('img', { name: 'Family day poster' }).locator('img').waitFor();
   await captureScreen(page, 'announcement');
-  await captureQueryStates(page, 'announcement', page.url());
+
+  const announcementUrl = page.url();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'announcements-offline');
+
+  await setAirplaneMode(page, false);
+  await page.goto(`/announcements/${crypto.randomUUID()}`);
+  await page.getByText('No longer available').waitFor();
+  await captureScreen(page, 'announcement-missing');
+  await captureQueryStates(page, 'announcement', announcementUrl);
   await captureQueryStates(page, 'announcements', '/announcements');
 });
 
@@ -24,6 +34,10 @@ test('posting an announcement', async ({ page }) => {
   await captureScreen(page, 'announcements-empty');
 
   await page.getByRole('button', { name: 'Post announcement' }).first().click();
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByText('Fill this in.').first().waitFor();
+  await captureScreen(page, 'announcement-form-errors');
+
   await page.getByLabel('Title').fill('Raya open house on Friday');
   await page
     .getByLabel('Message')
@@ -33,4 +47,10 @@ test('posting an announcement', async ({ page }) => {
   await page.getByRole('button', { name: 'Preview' }).click();
   await page.getByRole('heading', { name: 'Menu' }).waitFor();
   await captureScreen(page, 'announcement-preview');
+
+  await page.getByRole('button', { name: 'Post to everyone' }).click();
+  await page.getByRole('button', { name: /Raya open house/ }).click();
+  await page.getByText('Announcement posted').waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: 'Delete announcement' }).click();
+  await captureScreen(page, 'announcement-delete');
 });

@@ -84,6 +84,40 @@ test('new chats and groups', async ({ page }) => {
   await captureScreen(page, 'chat-add-people');
 
   await clickButton('Back');
+  await clickButton('Rename group');
+  await page.getByLabel('Group name').waitFor();
+  await captureScreen(page, 'chat-rename-group');
+
+  await clickButton('Back');
   await clickButton('Leave group');
   await captureScreen(page, 'chat-leave');
+  await captureQueryStates(page, 'chat-group-details', page.url());
+});
+
+test('a direct conversation and searches', async ({ page }) => {
+  const clickButton = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
+  await signIn(page, getDemoAccount('aisyah'), '/chat');
+  await clickButton(/^Daniel Tan/);
+  await page.getByText('Remember to claim the mileage').waitFor();
+  await captureScreen(page, 'chat-thread-direct');
+
+  await clickButton('Back');
+  await page.getByLabel('Search conversations').fill('Penang');
+  await page.getByText('No conversations found').waitFor();
+  await captureScreen(page, 'chat-list-no-match');
+
+  await clickButton('Clear');
+  await page.getByText('Sales team').waitFor();
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'chat-list-offline');
+
+  await setAirplaneMode(page, false);
+  await clickButton('New chat');
+  await page.getByLabel('Search colleagues').fill('Penang');
+  await page.getByText('No colleagues found').waitFor();
+  await captureScreen(page, 'chat-new-no-match');
+
+  await page.goto(`/chat/${crypto.randomUUID()}`);
+  await page.getByText('No longer available').waitFor();
+  await captureScreen(page, 'chat-thread-missing');
 });

@@ -28,12 +28,19 @@ test('reading and searching the handbook', async ({ page }) => {
   await setAirplaneMode(page, true);
   await page.getByText('Nothing found').waitFor();
   await captureScreen(page, 'handbook-search-offline');
+
+  await page.getByRole('button', { name: 'Show all documents' }).click();
+  await page.getByRole('button', { name: 'Annual leave' }).waitFor();
+  await captureScreen(page, 'handbook-offline');
 });
 
 test('handbook states', async ({ page }) => {
   await signIn(page, await createEmployee(), '/handbook');
   await page.getByText('No documents yet').waitFor();
   await captureScreen(page, 'handbook-empty');
+  await page.goto(`/handbook/${crypto.randomUUID()}`);
+  await page.getByText('No longer available').waitFor();
+  await captureScreen(page, 'document-missing');
   await captureQueryStates(page, 'handbook', '/handbook');
   await captureQueryStates(page, 'document', `/handbook/${crypto.randomUUID()}`);
 });

@@ -1,4 +1,5 @@
-import { chooseLeaveDates, listMarchWeekdays } from '../support/leave';
+import { API_URL } from '../support/environment';
+import { chooseLeaveDates, getLeaveType, listMarchWeekdays } from '../support/leave';
 import { setAirplaneMode, signIn } from '../support/phone';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
 import {
@@ -81,6 +82,37 @@ test('applying for leave', async ({ page }) => {
   await page.getByRole('radio', { name: /^Medical/ }).click();
   await page.getByText('14 now, 10 after').waitFor();
   await captureScreen(page, 'leave-apply-attachment');
+});
+
+test('an application that cannot be sent', async ({ page }) => {
+  const { employee } = await createTeam();
+  const [monday = '', tuesday = '', wednesday = ''] = listMarchWeekdays(YEAR);
+  const request = await createRecord('leave.LeaveRequestFactory', {
+    employee,
+    leave_type: await getLeaveType('Annual'),
+    start: monday,
+  });
+  await signIn(page, employee, '/leave/apply');
+  await chooseLeaveDates(page, monday, tuesday);
+  await page.getByText('Overlaps another request').waitFor();
+  await captureScreen(page, 'leave-apply-overlap');
+
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await chooseLeaveDates(page, wednesday);
+  await page.getByText('Couldn’t count the days').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'leave-apply-count-failed');
+
+  await setAirplaneMode(page, true);
+  await page.getByText('Go online to count the days').waitFor();
+  await captureScreen(page, 'leave-apply-offline');
+
+  await setAirplaneMode(page, false);
+  await page.goto(`/leave/${request.id}`);
+  await page.getByRole('button', { name: 'Cancel request' }).click();
+  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
+  await page.getByText('Request cancelled').waitFor();
+  await page.getByText('Request cancelled').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'leave-request-cancelled');
 });
 
 test('leave without data', async ({ page }) => {

@@ -5,6 +5,7 @@ import { captureQueryStates, captureScreen } from '../support/screenshots';
 import {
   createApiClient,
   createEmployee,
+  createRecord,
   getDemoAccount,
   seedDemoCompany,
 } from '../support/server';
@@ -56,6 +57,9 @@ test('composer', async ({ page }) => {
   await captureScreen(page, 'moments-empty');
 
   await getButton('New post').click();
+  await page.getByLabel('What would you like to share?').fill('A very long post. '.repeat(120));
+  await captureScreen(page, 'moments-composer-too-long');
+
   await page.getByLabel('What would you like to share?').fill('The new showroom opens on Monday.');
   await page.route(`${API_URL}/media`, (route) => route.abort(), { times: 1 });
   await getButton('Add photos').click();
@@ -65,4 +69,29 @@ test('composer', async ({ page }) => {
   await pickFiles(getButton('Choose from gallery'), ...photos);
   await getButton('Retry uploading a.jpg').waitFor();
   await captureScreen(page, 'moments-composer');
+});
+
+test('a long post without likes or comments', async ({ page }) => {
+  const author = await createEmployee({
+    name: 'Tengku Nur Farhana Syazwani binti Tengku Muhammad Iskandar',
+  });
+  const post = await createRecord('moments.PostFactory', {
+    author,
+    text: 'Ten years at Seri Maju today. Thank you to everyone who has helped me along the way. '.repeat(
+      5,
+    ),
+  });
+  await signIn(page, author, '/moments');
+  await page.getByRole('button', { name: 'Read more' }).waitFor();
+  await captureScreen(page, 'moments-feed-long-post');
+
+  await page.getByRole('button', { name: 'Read more' }).click();
+  await page.getByText('No comments yet').waitFor();
+  await captureScreen(page, 'moments-post-no-comments');
+
+  await page.goto(`/moments/${post.id}/likes`);
+  await page.getByText('No likes yet').waitFor();
+  await captureScreen(page, 'moments-likes-empty');
+  await captureQueryStates(page, 'moments-post', `/moments/${post.id}`);
+  await captureQueryStates(page, 'moments-likes', `/moments/${post.id}/likes`);
 });

@@ -20,6 +20,10 @@ test('payslips and their printed page', async ({ page }) => {
   await salaryRow.waitFor();
   await captureScreen(page, 'payslips');
 
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'payslips-offline');
+  await setAirplaneMode(page, false);
+
   await salaryRow.click();
   await page.getByText('Basic salary').waitFor();
   await captureScreen(page, 'payslip');
@@ -47,6 +51,9 @@ test('payslip list states', async ({ page }) => {
   await signIn(page, await createEmployee(), '/payslips');
   await page.getByText('No payslips yet').waitFor();
   await captureScreen(page, 'payslips-empty');
+  await page.goto(`/payslips/${crypto.randomUUID()}`);
+  await page.getByText('No longer available').waitFor();
+  await captureScreen(page, 'payslip-missing');
   await captureQueryStates(page, 'payslips', '/payslips');
 });
 

@@ -21,7 +21,7 @@ EVENTS = [
      "Four courts are booked. Bring a racket, or borrow one from Kelvin."),
     (33, "First-aid training", time(9), time(13), "Seremban branch",
      "A certified half-day course for two volunteers from each team."),
-    (54, "Family day", None, None, "Taman Botani Perdana",
+    (26, "Family day", time(8, 30), time(14), "Taman Botani, Shah Alam",
      "Telematch, lunch and a lucky draw. Families are welcome."),
 ]  # fmt: skip
 

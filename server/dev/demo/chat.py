@@ -44,7 +44,7 @@ CONVERSATIONS = [
         (DAY + 188, "priya", draw_celebration_gif),
         (DAY + 185, "daniel", "Well done, Mei Ling. Lunch is on me this Friday."),
         (DAY + 170, "aisyah", "Tahniah! I'll update the forecast this afternoon."),
-        (64, "daniel", "Morning all. The town hall moves to 15:00 today."),
+        (64, "daniel", "Hi all. The town hall now starts at 15:00."),
         (63, "daniel", "Branch staff can join at https://meet.example.com/townhall"),
         (60, "aisyah", "Noted. Will the slides be shared?"),
         (54, "daniel", draw_slides),

@@ -30,7 +30,7 @@ POSTS = [
     ),
     DemoPost(
         timedelta(hours=5), "hafiz", "Pemandangan dari pejabat petang tadi. Berbaloi balik lambat.",
-        21, ["skyline"], [("syafiqah", "Cantiknya! Tingkat berapa ni?"), ("hafiz", "Pantri tingkat 18")],
+        21, ["skyline"], [("syafiqah", "Cantiknya! Tingkat berapa ni?"), ("hafiz", "Pantri tingkat 12")],
     ),
     DemoPost(
         timedelta(days=1, hours=2), "joanne",
@@ -43,7 +43,7 @@ POSTS = [
         26, ["cake", "kuih", "hills"], [("shanti", "Happy birthday, Xin Yi!")],
     ),
     DemoPost(
-        timedelta(days=9), "aina", "Family day at Port Dickson. Warehouse won the tug of war again.",
+        timedelta(days=9), "aina", "Team building at Port Dickson. Warehouse won the tug of war again.",
         31, ["beach", "hills", "kuih", "beach", "cake", "skyline"],
         [("daniel", "Sales demands a rematch."), ("azlan", "Bila-bila masa, bos 😎")],
     ),
