@@ -144,7 +144,7 @@ test('a photo and a file reach the other member, who can open them', async ({
   await sendFile(page, 'Choose a file', await createPdf(page, 'Quotation.pdf'));
 
   await expect(getButton(recipient, /^Nur Aisyah Rahman: Photo/).locator('img')).toBeVisible();
-  await getButton(recipient, /^Open Quotation\.pdf, \d+ KB/).click();
+  await getButton(recipient, /^Nur Aisyah Rahman: Quotation\.pdf, \d+ KB/).click();
   await expect(recipient.getByRole('heading', { name: 'Quotation.pdf' })).toBeVisible();
 });
 

@@ -18,3 +18,8 @@ jest.mock(
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('socket.io-client', () => mockCreateClient(jest.requireActual('socket.io-client')));
+
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./mockModal').MockModal,
+}));

@@ -13,6 +13,7 @@ import { Column } from './Stack';
 export type ConfirmSheetProps = {
   isOpen: boolean;
   onClose: () => void;
+  onClosed?: () => void;
   icon: IconName;
   tone?: Tone;
   title: string;
@@ -28,7 +29,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
   const { isOpen, onClose, icon, tone, title, message, confirm, alternative } = props;
   const { t } = useTranslation();
   return (
-    <Sheet label={title} isOpen={isOpen} onClose={onClose}>
+    <Sheet label={title} isOpen={isOpen} onClose={onClose} onClosed={props.onClosed}>
       <Column align="center" gap="md" style={{ paddingBottom: spacing.xs }}>
         <IconTile icon={icon} tone={tone} size={64} />
         <AppText role="heading" variant="heading" align="center">

@@ -8,6 +8,10 @@ const linkify = new LinkifyIt().add('ftp:', null).add('//', null);
 
 type Segment = { text: string; url?: string };
 
+export function listLinkUrls(text: string): string[] {
+  return [...new Set(linkify.match(text)?.map(({ url }) => url))];
+}
+
 function splitLinks(text: string): Segment[] {
   const segments: Segment[] = [];
   let endIndex = 0;

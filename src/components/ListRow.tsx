@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing, type Tone } from '@/theme';
@@ -24,16 +24,18 @@ type ListRowProps = {
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, leading, status, titleVariant = 'bodyStrong', onPress } = props;
   const isNarrow = useIsNarrowWindow();
+  // Large text gets more lines, so that a row shows as many words as at the default size.
+  const lineCount = Math.ceil(2 * Math.max(useWindowDimensions().fontScale, 1));
   const trailing = isNarrow ? props.trailing : (status ?? props.trailing);
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant={titleVariant} tone={props.titleTone} numberOfLines={2}>
+        <AppText variant={titleVariant} tone={props.titleTone} numberOfLines={lineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" color="muted" numberOfLines={2}>
+          <AppText variant="small" color="muted" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         ) : null}

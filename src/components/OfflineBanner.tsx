@@ -19,7 +19,7 @@ export function OfflineBanner() {
   const formatUpdate = getCompanyDate(updatedAtMs) === today ? formatTime : formatDateTime;
 
   return (
-    <Row role="status" aria-live="polite" gap="sm" justify="center" style={styles.banner}>
+    <Row role="status" gap="sm" justify="center" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} tone="neutral" />
       <AppText variant="smallStrong" tone="neutral" style={styles.text}>
         {updatedAtMs

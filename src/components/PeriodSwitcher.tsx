@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSpokenChange } from '@/hooks/useSpokenMessage';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -14,6 +16,7 @@ type PeriodSwitcherProps = {
 export function PeriodSwitcher(props: PeriodSwitcherProps) {
   const { label, onStep, hasPrevious = true, hasNext = true } = props;
   const { t } = useTranslation();
+  useSpokenChange(label);
   return (
     <Row>
       <IconButton
@@ -23,8 +26,9 @@ export function PeriodSwitcher(props: PeriodSwitcherProps) {
         isDisabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <Column fill>
-        <AppText variant="bodyStrong" align="center" aria-live="polite">
+      {/* Unlike `fill`, this lets a label in large text widen a content-sized parent. */}
+      <Column style={{ flexGrow: 1, flexShrink: 1 }}>
+        <AppText variant="bodyStrong" align="center">
           {label}
         </AppText>
       </Column>

@@ -21,7 +21,13 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>) {
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <AppText variant="smallStrong" color={isSelected ? 'text' : 'muted'} align="center">
+              <AppText
+                variant="smallStrong"
+                color={isSelected ? 'text' : 'muted'}
+                align="center"
+                // A larger word no longer fits a third of the width.
+                maxFontSizeMultiplier={1.4}
+              >
                 {label}
               </AppText>
             </View>

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,26 +21,45 @@ const SLIDE_ANIMATION = {
 type SheetProps = {
   isOpen: boolean;
   onClose: () => void;
+  /**
+   * Called once the sheet has left the screen. Open or close a form here, because iOS can ignore
+   * that while it dismisses the sheet.
+   */
+  onClosed?: () => void;
   title?: string;
   /** The accessible name of a sheet that draws its own heading. */
   label?: string;
   children: ReactNode;
 };
 
+/** Only on iOS is a Modal's dismissal asynchronous and reported by `onDismiss`. */
+function useImmediateDismissal(isOpen: boolean, onClosed: (() => void) | undefined): void {
+  const wasOpen = useRef(isOpen);
+  const handleClosed = useEffectEvent(() => onClosed?.());
+  useEffect(() => {
+    if (wasOpen.current && !isOpen && Platform.OS !== 'ios') handleClosed();
+    wasOpen.current = isOpen;
+  }, [isOpen]);
+}
+
 /** A bottom sheet for a choice or a confirmation. The backdrop and Android's back close it. */
-export function Sheet({ isOpen, onClose, title, label, children }: SheetProps) {
+export function Sheet({ isOpen, onClose, onClosed, title, label, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  if (!isOpen) return null;
+  useImmediateDismissal(isOpen, onClosed);
+  // An unmounted Modal would report no dismissal.
+  if (!isOpen && !onClosed) return null;
 
   return (
     <Modal
+      visible={isOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
       aria-label={label ?? title}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

@@ -1,5 +1,6 @@
 import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { UnlockScreen } from '@/features/auth/UnlockScreen';
 import { ClockQueueProvider } from '@/features/clock/ClockQueueProvider';
@@ -7,6 +8,7 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { EmployeeContext } from '@/hooks/useEmployee';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
+import { useSpokenMessage } from '@/hooks/useSpokenMessage';
 import { useTheme } from '@/theme';
 
 import { navigationRef } from './navigationRef';
@@ -28,11 +30,14 @@ function useNavigationTheme() {
 
 /** A deep link that launches the app opens once the user has signed in or unlocked. */
 export function RootNavigation() {
+  const { t } = useTranslation();
   const theme = useNavigationTheme();
   const { session } = useServices();
   const isOnline = useIsOnline();
   const status = useAppSelector((state) => state.session.status);
   const employee = useAppSelector((state) => state.session.employee);
+  // Spoken here, because every mounted screen has an Offline banner of its own.
+  useSpokenMessage(isOnline ? undefined : t('common.offline.title'));
 
   useEffect(() => {
     if (isOnline) void session.revokeEndedSessions();

@@ -11,23 +11,31 @@ export function DiscardPrompt({ hasUnsavedChanges, onDiscard }: DiscardPromptPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [confirmedAction, setConfirmedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
-  function discardChanges() {
+  function confirmDiscard() {
+    setConfirmedAction(blockedAction);
     setBlockedAction(null);
+  }
+
+  function leaveIfConfirmed() {
+    if (!confirmedAction) return;
+    setConfirmedAction(null);
     onDiscard?.();
-    if (blockedAction) navigation.dispatch(blockedAction);
+    navigation.dispatch(confirmedAction);
   }
 
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
+      onClosed={leaveIfConfirmed}
       icon="trash-outline"
       tone="danger"
       title={t('common.discard.title')}
       message={t('common.discard.message')}
-      confirm={{ label: t('common.discard.confirm'), variant: 'danger', onPress: discardChanges }}
+      confirm={{ label: t('common.discard.confirm'), variant: 'danger', onPress: confirmDiscard }}
       cancelLabel={t('common.discard.cancel')}
     />
   );

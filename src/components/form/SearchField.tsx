@@ -29,6 +29,7 @@ function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={2}
         value={value}
         onChangeText={onChangeText}
         autoCorrect={false}

@@ -37,6 +37,10 @@ export function TextField(props: TextFieldProps) {
           aria-label={label}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
+          // iOS number pads have no return key, and the button that replaces it is in English.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done',
+          )}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

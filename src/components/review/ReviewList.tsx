@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { Colleague } from '@/services/generated/types.gen';
 import { listItems } from '@/services/pagedData';
 import type { Page } from '@/services/queryClient';
@@ -67,6 +68,7 @@ export function ReviewList<Item extends { id: string }>(props: ReviewListProps<I
   const waitingIds = isWaiting ? listItems(query.data).map(({ id }) => id) : [];
   const bulk = useBulkApproval(waitingIds, props);
   const isAllSelected = bulk.selectedIds.length === waitingIds.length;
+  useAndroidBack(bulk.isSelecting && !bulk.isApproving, () => bulk.setSelection(null));
 
   function changeFilter(changes: Partial<ReviewFilter>) {
     bulk.setSelection(null);

@@ -10,6 +10,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/Toast';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useEmployee } from '@/hooks/useEmployee';
 import { useFormErrors } from '@/hooks/useFormErrors';
 import { useNow } from '@/hooks/useNow';
@@ -51,6 +52,7 @@ export function PostAnnouncementScreen() {
       showErrors(error);
     },
   });
+  useAndroidBack(preview !== null && !post.isPending, () => setPreview(null));
   const rules = { validate: (text: string) => text.trim() !== '' || t('common.errors.required') };
 
   const showPreview = form.handleSubmit((values) => {

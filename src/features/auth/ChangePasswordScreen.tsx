@@ -29,10 +29,13 @@ export function ChangePasswordScreen() {
     onSuccess() {
       showToast({ title: t('auth.change.saved') });
       if (mustChangePassword) store.dispatch(updateSessionEmployee({ mustChangePassword: false }));
-      else navigation.goBack();
+      else if (navigation.isFocused()) navigation.goBack();
     },
   });
-  const submitForm = form.handleSubmit((body) => change.mutate({ body }));
+  const submitForm = form.handleSubmit((body) => {
+    // The keyboard's Done key stays enabled while the button is busy.
+    if (!change.isPending) change.mutate({ body });
+  });
   const rules = { required: t('common.errors.required') };
 
   return (

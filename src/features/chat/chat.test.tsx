@@ -236,3 +236,22 @@ describe('a text bubble', () => {
     expect(openUrl).toHaveBeenCalledWith('https://example.com/a');
   });
 });
+
+describe('with a screen reader', () => {
+  it('says who sent a message and when', async () => {
+    await openThread([createMessage(1), createMessage(2)]);
+
+    expect(screen.getByLabelText('Daniel Tan: Note 2, 09:00')).toBeOnTheScreen();
+  });
+
+  it("offers a message's link as an action", async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openThread([createMessage(1, { text: 'See https://example.com/b' })]);
+    const bubble = screen.getByLabelText(/^Daniel Tan: See/);
+    const [, { name: actionName }] = bubble.props.accessibilityActions;
+
+    fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(openUrl).toHaveBeenLastCalledWith('https://example.com/b');
+  });
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -15,6 +16,7 @@ export function BalanceSheet({ balance, onClose }: { balance: LeaveBalance; onCl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { locale } = useFormatters();
+  const [isApplying, setIsApplying] = useState(false);
   const { leaveType, year, entitled, carriedIn, carriedOut, taken, pending, remaining } = balance;
   const formatFigure = (count: number) => t('leave.days', { count });
 
@@ -24,7 +26,12 @@ export function BalanceSheet({ balance, onClose }: { balance: LeaveBalance; onCl
   }
 
   return (
-    <Sheet isOpen onClose={onClose} title={`${leaveType.names[locale]} · ${year}`}>
+    <Sheet
+      isOpen={!isApplying}
+      onClose={onClose}
+      onClosed={openApplication}
+      title={`${leaveType.names[locale]} · ${year}`}
+    >
       <RowCard>
         <DetailRow
           label={t('leave.balance.entitlement')}
@@ -50,7 +57,7 @@ export function BalanceSheet({ balance, onClose }: { balance: LeaveBalance; onCl
           tone={remaining < 0 ? 'danger' : getTypeTone(leaveType)}
         />
       </RowCard>
-      <Button label={t('leave.apply.title')} requiresNetwork onPress={openApplication} />
+      <Button label={t('leave.apply.title')} requiresNetwork onPress={() => setIsApplying(true)} />
     </Sheet>
   );
 }

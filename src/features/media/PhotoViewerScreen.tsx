@@ -18,6 +18,7 @@ import { ShareButton } from '@/components/media/ShareButton';
 import { Screen } from '@/components/Screen';
 import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useSpokenChange } from '@/hooks/useSpokenMessage';
 import type { NamedFile } from '@/services/mediaFiles';
 import { createTheme, spacing, ThemeContext } from '@/theme';
 
@@ -48,6 +49,8 @@ function PhotoViewer({ photos, initialIndex }: PhotoViewerParams) {
   const [index, setIndex] = useState(initialIndex);
   const [area, setArea] = useState<Size | null>(null);
   const currentPhoto = photos[index];
+  const position = t('media.position', { number: index + 1, total: photos.length });
+  useSpokenChange(position);
 
   function dismissOnPull({ translateY, released }: VerticalPullOptions) {
     'worklet';
@@ -63,9 +66,7 @@ function PhotoViewer({ photos, initialIndex }: PhotoViewerParams) {
         isDisabled={index === 0}
         onPress={() => gallery.current?.setIndex(index - 1)}
       />
-      <AppText variant="bodyStrong" aria-live="polite">
-        {t('media.position', { number: index + 1, total: photos.length })}
-      </AppText>
+      <AppText variant="bodyStrong">{position}</AppText>
       <IconButton
         icon="chevron-forward"
         label={t('common.next')}

@@ -4,12 +4,13 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { LinkedText } from '@/components/LinkedText';
+import { LinkedText, listLinkUrls } from '@/components/LinkedText';
 import { MediaImage } from '@/components/media/MediaImage';
 import { isPdf, isViewableImage, useOpenMedia } from '@/components/media/useOpenMedia';
 import { Column } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
+import { useOpenLink } from '@/components/useOpenLink';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useDevice } from '@/hooks/useServices';
 import { getMimeType, type NamedFile } from '@/services/mediaFiles';
@@ -32,6 +33,18 @@ function getCorners({ isOwn, startsGroup }: ThreadEntry) {
     : { borderTopLeftRadius: topRadius, borderBottomLeftRadius: TAIL_RADIUS };
 }
 
+/** On screen only a bubble's side and colour say who sent it, so its label names the sender. */
+function useBubbleLabel(
+  { isOwn, sender, unsent, createdAt }: ThreadEntry,
+  content: string,
+): string {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const message = t('chat.preview', { name: isOwn ? t('chat.you') : sender.name, text: content });
+  if (!unsent) return `${message}, ${formatTime(createdAt)}`;
+  return unsent.errorCode === null ? `${message}, ${t('chat.thread.sending')}` : message;
+}
+
 function SenderName({ entry }: { entry: ThreadEntry }) {
   return (
     <AppText variant="smallStrong" tone="accent" numberOfLines={1}>
@@ -46,6 +59,13 @@ function TextBubble({ entry, showsName }: BubbleProps) {
   const { formatTime } = useFormatters();
   const { clipboard, haptics } = useDevice();
   const { isOwn, text, unsent } = entry;
+  const openLink = useOpenLink();
+  const label = useBubbleLabel(entry, text);
+  // VoiceOver cannot focus a link inside the bubble.
+  const linkActions = listLinkUrls(text).map((url) => ({
+    name: url,
+    label: t('media.open', { name: url }),
+  }));
   const timeColor = isOwn ? 'onAccent' : 'muted';
 
   async function copyText() {
@@ -56,9 +76,13 @@ function TextBubble({ entry, showsName }: BubbleProps) {
 
   return (
     <Pressable
+      role="group"
+      aria-label={label}
       onLongPress={copyText}
-      accessibilityActions={[{ name: 'longpress', label: t('chat.thread.copy') }]}
-      onAccessibilityAction={copyText}
+      accessibilityActions={[{ name: 'longpress', label: t('chat.thread.copy') }, ...linkActions]}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        actionName === 'longpress' ? copyText() : openLink(actionName)
+      }
       style={({ pressed }) => [
         styles.bubble,
         isOwn && styles.ownBubble,
@@ -95,10 +119,11 @@ function ImageBubble({ entry, file, showsName, threadFiles }: FileBubbleProps) {
   const kind = t(isGif ? 'chat.kinds.gif' : 'chat.kinds.photo');
   const aspectRatio = Math.min(Math.max((file.width ?? 1) / (file.height ?? 1), 0.7), 2);
   const time = formatTime(entry.createdAt);
+  const label = useBubbleLabel(entry, kind);
 
   return (
     <Touchable
-      aria-label={t('chat.preview', { name: entry.sender.name, text: kind })}
+      aria-label={label}
       onPress={() => openMedia(file, threadFiles)}
       style={[styles.imageBubble, getCorners(entry)]}
     >
@@ -118,16 +143,16 @@ function ImageBubble({ entry, file, showsName, threadFiles }: FileBubbleProps) {
 }
 
 function DocumentBubble({ entry, file, showsName }: FileBubbleProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { formatNumber, formatTime } = useFormatters();
   const { openMedia, isDownloading } = useOpenMedia();
   const size = formatFileSize(file.sizeBytes, formatNumber);
+  const label = useBubbleLabel(entry, `${file.name}, ${size}`);
 
   return (
     <Touchable
-      aria-label={`${t('media.open', { name: file.name })}, ${size}`}
+      aria-label={label}
       aria-busy={isDownloading}
       onPress={() => openMedia(file)}
       style={[styles.bubble, styles.documentBubble, getCorners(entry)]}
