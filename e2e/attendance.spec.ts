@@ -192,6 +192,18 @@ test('a count on Team filters the people', async ({ page }) => {
   await expect(getButton(page, /Lim Wei Jie/)).toBeHidden();
 });
 
+test('an admin scrolls to the last person of a team that comes in pages', async ({ page }) => {
+  const { admin } = await createTeam();
+  for (let index = 10; index < 65; index += 1) await createEmployee({ name: `Zara ${index}` });
+  await signIn(page, admin, '/team');
+  await getButton(page, /Daniel Tan/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(getButton(page, /Zara 64/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
 test('a manager marks a flagged event as reviewed', async ({ page }) => {
   const { employee, manager } = await createTeam();
   const site = await createRecord('company.SiteFactory');

@@ -59,7 +59,6 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
       keyExtractor={(item) => item.id}
       renderItem={renderEntry}
       refreshControl={refreshControl}
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: !props.maintainsPosition }}

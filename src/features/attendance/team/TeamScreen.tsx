@@ -39,7 +39,9 @@ export function TeamScreen() {
 
   const members = team.firstMembers ?? [];
   const hasMembers = members.length > 0;
-  const isSearchable = members.length >= MIN_SEARCHABLE_MEMBER_COUNT;
+  // Once shown, the field stays while another date or a small department loads.
+  const [isSearchable, setIsSearchable] = useState(false);
+  if (!isSearchable && members.length >= MIN_SEARCHABLE_MEMBER_COUNT) setIsSearchable(true);
   const hasSeveralDepartments = new Set(members.map(({ employee }) => employee.dept)).size > 1;
   const canChooseDepartment = team.isLarge || (isSearchable && hasSeveralDepartments);
   const emptyReason = hasMembers || dept ? 'noMatches' : 'noMembers';
@@ -58,6 +60,7 @@ export function TeamScreen() {
         <DepartmentPicker value={dept} onChange={setDept} />
       )}
       {hasMembers &&
+        !searchText &&
         (team.counts ? (
           <TeamCounts
             counts={team.counts}
@@ -68,9 +71,6 @@ export function TeamScreen() {
         ) : (
           <QueryFallback query={team.countQuery} skeleton={countsSkeleton} isCompact />
         ))}
-      {(isSearchable || searchText !== '') && (
-        <DebouncedSearchField label={t('attendance.team.search')} onSearch={setSearchText} />
-      )}
       {team.firstMembers && !group && !dept && !searchText && <ReviewSummary />}
       {hasMembers && (group !== undefined || !searchText) && (
         <SectionLabel
@@ -90,6 +90,11 @@ export function TeamScreen() {
     <Screen
       title={t('attendance.team.title')}
       actions={<DatePickerButton value={date} onChange={setChosenDate} />}
+      toolbar={
+        isSearchable && (
+          <DebouncedSearchField label={t('attendance.team.search')} onSearch={setSearchText} />
+        )
+      }
     >
       <PagedList
         query={team.memberQuery}
