@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { clickLink } from './support/backoffice';
 import { API_URL } from './support/environment';
 import { signInToBackOffice } from './support/phone';
 import { createEmployee, createRecord, createTeam, listRecords } from './support/server';
@@ -99,4 +100,17 @@ test('a missing clock-out is corrected from the timesheet and then exported', as
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'Kumar Raman,Warehouse,2026-03-03,Present,09:00,18:00,540,540,0,0',
   );
+});
+
+test('the next page of the timesheet does not check the month again', async ({ page }) => {
+  await createShiftWorker(page);
+  for (let index = 0; index < 50; index += 1) await createEmployee();
+  await page.goto(`${API_URL}/admin/timesheet/?month=2026-03`);
+  await expect(page.getByText('This month is ready for payroll.')).toBeVisible();
+  await page.route('**/open-items/**', (route) => route.abort());
+
+  await clickLink(page, 'Next');
+
+  await expect(page.getByText('People 51 to 54 of 54')).toBeVisible();
+  await expect(page.getByText('This month is ready for payroll.')).toBeVisible();
 });
