@@ -32,6 +32,7 @@ class RosterPlan:
     holiday_count: int
     extra_shift_count: int  # New shifts on a date on which the employee already has a shift.
     employees_without_site: Sequence[Employee]
+    later_joiners: Sequence[Employee]  # Employees with a skipped shift before their join date.
 
 
 def require_plan_size(shift_count: int) -> None:
@@ -55,15 +56,21 @@ def exclude_holidays(shifts: list[Shift]) -> list[Shift]:
     ]
 
 
+def is_before_joining(shift: Shift) -> bool:
+    return shift.date < (shift.employee.join_date or date.min)
+
+
+def list_shift_employees(shifts: Iterable[Shift]) -> list[Employee]:
+    return list(dict.fromkeys(shift.employee for shift in shifts))
+
+
 def create_plan(
-    candidates: Iterable[Shift],
+    candidates: Sequence[Shift],
     *,
     skips_holidays: bool,
     employees_without_site: Sequence[Employee] = (),
 ) -> RosterPlan:
-    employed = [
-        shift for shift in candidates if (shift.employee.join_date or date.min) <= shift.date
-    ]
+    employed = [shift for shift in candidates if not is_before_joining(shift)]
     due = exclude_holidays(employed) if skips_holidays else employed
     stored_shifts = list_neighbouring_shifts(due)
     stored = {(shift.employee_id, get_editable_values(shift)) for shift in stored_shifts}
@@ -83,6 +90,7 @@ def create_plan(
         existing_count=len(due) - len(missing),
         holiday_count=len(employed) - len(due),
         employees_without_site=employees_without_site,
+        later_joiners=list_shift_employees(filter(is_before_joining, candidates)),
     )
 
 
@@ -114,11 +122,9 @@ def plan_pattern(
         for day, start_time, end_time in slots
     ]
     return create_plan(
-        (shift for shift in shifts if shift.site_id),
+        [shift for shift in shifts if shift.site_id],
         skips_holidays=skips_holidays,
-        employees_without_site=list(
-            dict.fromkeys(shift.employee for shift in shifts if not shift.site_id)
-        ),
+        employees_without_site=list_shift_employees(shift for shift in shifts if not shift.site_id),
     )
 
 
@@ -146,7 +152,7 @@ def plan_week_copy(
     ).order_by("employee__name", "date", "start")
     require_plan_size(len(source_shifts) * week_count)
     return create_plan(
-        (
+        [
             copy_shift(
                 shift,
                 employee=employees_by_id[shift.employee_id],
@@ -154,6 +160,6 @@ def plan_week_copy(
             )
             for shift in source_shifts
             for week_index in range(week_count)
-        ),
+        ],
         skips_holidays=skips_holidays,
     )

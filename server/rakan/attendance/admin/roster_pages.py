@@ -1,6 +1,7 @@
 """The roster's week grid and its bulk actions."""
 
 from collections import Counter
+from collections.abc import Sequence
 from datetime import date, timedelta
 from typing import Any
 
@@ -49,7 +50,7 @@ def list_selected_employees(filters: RosterFilterForm) -> list[Employee]:
     return employees
 
 
-def describe_employees(employees: list[Employee]) -> str:
+def describe_employees(employees: Sequence[Employee]) -> str:
     names = ", ".join(employee.name for employee in employees[:SHOWN_NAME_COUNT])
     other_count = len(employees) - SHOWN_NAME_COUNT
     return f"{names} and {format_count(other_count, 'other')}" if other_count > 0 else names
@@ -90,7 +91,8 @@ def describe_plan(plan: RosterPlan) -> dict[str, Any]:
         "past_shift_count": sum(shift.date < today for shift in plan.new_shifts),
         "time_counts": time_counts.most_common(),
         "shown_conflicts": plan.conflicts[:SHOWN_CONFLICT_COUNT],
-        "names_without_site": describe_employees(list(plan.employees_without_site)),
+        "names_without_site": describe_employees(plan.employees_without_site),
+        "later_joiner_names": describe_employees(plan.later_joiners),
     }
 
 

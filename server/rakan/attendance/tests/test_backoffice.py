@@ -88,6 +88,14 @@ def test_pattern_preview_lists_conflicts_and_saves_nothing(backoffice_client, em
     assert Shift.objects.count() == 1
 
 
+def test_pattern_preview_names_people_who_join_later(backoffice_client, pattern):
+    EmployeeFactory(name="Kumar Raman", join_date=parse_date(29))
+
+    response = backoffice_client.post(reverse("roster-pattern"), pattern)
+
+    assert "before their join date are left out for: Kumar Raman." in response.text
+
+
 @pytest.mark.usefixtures("colleague")
 def test_pattern_is_saved_for_the_ticked_people(backoffice_client, employee, pattern):
     url = reverse("roster-pattern", query={"employee": employee.id})

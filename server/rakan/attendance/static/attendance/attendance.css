@@ -10,9 +10,6 @@
   width: 38px;
   padding: 0;
 }
-.attendance-progress {
-  accent-color: var(--rk-accent);
-}
 .attendance-number {
   font-size: 12px;
   font-weight: 400;

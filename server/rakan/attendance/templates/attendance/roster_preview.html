@@ -33,6 +33,9 @@
   {% if plan.extra_shift_count %}
     <p class="rk-notice rk-warning">{{ plan.extra_shift_count|intcomma }} of these shifts {{ plan.extra_shift_count|pluralize:"falls,fall" }} on a day when the person already has another shift. Both will apply. To replace shifts, remove the old ones first.</p>
   {% endif %}
+  {% if later_joiner_names %}
+    <p class="rk-notice rk-warning">Dates before their join date are left out for: {{ later_joiner_names }}.</p>
+  {% endif %}
   {% if names_without_site %}
     <p class="rk-notice rk-warning">Left out because they have no home site: {{ names_without_site }}. Choose a site for the pattern to include them.</p>
   {% endif %}

@@ -11,8 +11,8 @@
 
   <div hx-get="{% url 'timesheet-open-items' %}?month={{ month|date:'Y-m' }}" hx-trigger="load" hx-swap="outerHTML"
        hx-on::after-request="this.textContent = 'The check failed. Reload the page before you download this month.'"
-       class="rk-card rk-row rk-spread attendance-progress" role="status">
-    Checking what can still change this month…<progress aria-label="Checking"></progress>
+       class="rk-notice rk-info" role="status">
+    Checking what can still change this month…
   </div>
 
   <div class="rk-grid rk-grid-wide">

@@ -7,6 +7,8 @@
     /* Publishing waits while a ZIP is chosen but not yet uploaded. */
     body:has([name="archive_file"]:valid) #publish,
     body:has([name="archive_file"]:invalid) #upload-reminder { display: none; }
+    /* Only the upload button requires the ZIP, so its label has no asterisk. */
+    label[for="id_archive_file"] span { display: none; }
   </style>
 {% endblock %}
 
