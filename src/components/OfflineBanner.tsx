@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useNow';
 import { getHomeQueryKey } from '@/services/generated/@tanstack/react-query.gen';
@@ -15,7 +16,10 @@ export function OfflineBanner() {
   const styles = useStyles();
   const { formatTime, formatDateTime, getCompanyDate } = useFormatters();
   const today = useToday();
-  const updatedAtMs = useQueryClient().getQueryState(getHomeQueryKey())?.dataUpdatedAt ?? 0;
+  // The sign-in screen appears before the previous employee's cache has been cleared.
+  const isSignedIn = useAppSelector((state) => state.session.status === 'signedIn');
+  const homeState = useQueryClient().getQueryState(getHomeQueryKey());
+  const updatedAtMs = isSignedIn && homeState ? homeState.dataUpdatedAt : 0;
   const formatUpdate = getCompanyDate(updatedAtMs) === today ? formatTime : formatDateTime;
 
   return (

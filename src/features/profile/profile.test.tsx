@@ -112,3 +112,15 @@ test('sign-out leaves no file or cached response on the phone', async () => {
   const storedValues = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(storedValues)).not.toMatch(/Aisyah|Daniel/);
 });
+
+test("during an offline sign-out the banner does not show the employee's last update", async () => {
+  const { controls, device, services } = await openProfile();
+  await screen.findByText('Daniel Tan');
+  act(() => controls.updateSettings({ isOnline: false }));
+  jest.spyOn(device.secureStorage, 'removeItem').mockReturnValue(new Promise(() => undefined));
+
+  await act(async () => void services.session.signOut());
+
+  await screen.findByLabelText('Password');
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
