@@ -33,6 +33,8 @@ export function getUploadedFile({ file, upload }: Attachment): MediaFile | null 
   return 'url' in file ? file : (upload?.file ?? null);
 }
 
+const isWaiting = (item: Attachment) => !getUploadedFile(item) && !item.errorCode;
+
 function dropExpiredUpload(item: Attachment): Attachment {
   const isExpired = item.upload && Date.now() - item.upload.completedAtMs > UPLOAD_LIFETIME_MS;
   return isExpired ? { ...item, upload: null } : item;
@@ -94,7 +96,10 @@ export class AttachmentList {
       });
       this.updateItem(id, { upload: { file, completedAtMs: Date.now() } });
     } catch (error) {
-      this.updateItem(id, { errorCode: getErrorCode(error) });
+      const errorCode = getErrorCode(error);
+      // Each waiting file would stall too, and keep the form busy for another 15 s.
+      const failedItems = errorCode === 'timeout' ? this.snapshot.items.filter(isWaiting) : [item];
+      for (const failedItem of failedItems) this.updateItem(failedItem.id, { errorCode });
     }
     this.updateSnapshot({ active: null });
   }

@@ -12,6 +12,9 @@ export function getApiError(error: unknown): ApiError | null {
   return { status, code: data.code, detail: data.detail, fields: data.fields };
 }
 
+/** The codes of a request that got no answer from the API. */
+export const CONNECTION_ERROR_CODES = ['network', 'timeout', 'server_error'];
+
 /** Returns the server's error code, or `timeout`, `network`, `server_error` or `unknown`. */
 export function getErrorCode(error: unknown): string {
   const apiError = getApiError(error);
@@ -19,4 +22,8 @@ export function getErrorCode(error: unknown): string {
   if (!isAxiosError(error)) return 'unknown';
   if (error.code === 'ETIMEDOUT' || error.code === 'ECONNABORTED') return 'timeout';
   return (error.response?.status ?? 0) >= 500 ? 'server_error' : 'network';
+}
+
+export function isConnectionFailure(error: unknown): boolean {
+  return CONNECTION_ERROR_CODES.includes(getErrorCode(error));
 }

@@ -10,7 +10,7 @@ import { getErrorCode } from './apiErrors';
 import { type Attachment, AttachmentList, createAttachment } from './AttachmentList';
 import type { MediaFile } from './generated/types.gen';
 import { downloadMedia, removeOfflineMedia } from './mediaFiles';
-import { createNetworkError, createResponseError } from './requestErrors';
+import { createNetworkError, createResponseError, createTimeoutError } from './requestErrors';
 import { runWithStallTimeout, type TransferOptions } from './stallTimeout';
 import { uploadFile } from './uploads';
 
@@ -188,6 +188,16 @@ describe('an attachment list', () => {
 
     expect(listUploadedNames()).toEqual(['a', 'b', 'b']);
     expect(list.getSnapshot().items.map((item) => item.errorCode)).toEqual(['file_damaged', null]);
+  });
+
+  it('fails the waiting files together with one that times out', async () => {
+    const { list, upload } = createList(createItem('a'), createItem('b'), createItem('c'));
+    upload.mockResolvedValueOnce(UPLOADED_FILE).mockRejectedValueOnce(createTimeoutError());
+
+    await list.uploadWaitingItems();
+
+    const errorCodes = list.getSnapshot().items.map((item) => item.errorCode);
+    expect(errorCodes).toEqual([null, 'timeout', 'timeout']);
   });
 
   it('cancels the upload of a removed file', async () => {

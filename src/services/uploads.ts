@@ -2,12 +2,13 @@ import { HttpStatusCode } from 'axios';
 
 import type { LocalFile } from '@/device/files';
 
+import { CONNECTION_ERROR_CODES } from './apiErrors';
 import type { AppServices } from './appServices';
 import type { MediaFile } from './generated/types.gen';
 import { createResponseError } from './requestErrors';
 import { runWithStallTimeout, type TransferOptions } from './stallTimeout';
 
-const RETRYABLE_CODES = ['network', 'timeout', 'server_error', 'unknown'];
+const RETRYABLE_CODES = [...CONNECTION_ERROR_CODES, 'unknown'];
 
 type UploadServices = Pick<AppServices, 'apiUrl' | 'device' | 'http'>;
 
