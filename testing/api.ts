@@ -72,3 +72,13 @@ export const failWithNetworkError = (): Response => HttpResponse.error();
 export function createPage<Item>(results: Item[], nextCursor: string | null = null) {
   return { results, nextCursor };
 }
+
+/** Holds back the response of `path`, and returns a function that fails it like a lost connection. */
+export function mockPendingEndpoint(method: Method, path: string): () => void {
+  let failRequest = () => {};
+  const response = new Promise<Response>((resolve) => {
+    failRequest = () => resolve(failWithNetworkError());
+  });
+  mockEndpoint(method, path, () => response);
+  return failRequest;
+}

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,16 +17,30 @@ type FormScreenProps = Omit<ScreenProps, 'footer'> & {
   buttons: ReactNode;
   /** A failure that belongs to no field. It is shown above the buttons. */
   error?: string;
+  /** Locks the fields, because an edit would be missing from the values that are being sent. */
+  isSaving?: boolean;
   /** Pass false while saving and after a save, so that the screen can close itself. */
   hasUnsavedChanges?: boolean;
   onDiscard?: () => void;
 };
 
 export function FormScreen(props: FormScreenProps) {
-  const { buttons, error, hasUnsavedChanges = false, onDiscard, children, ...screenProps } = props;
+  const {
+    buttons,
+    error,
+    isSaving,
+    hasUnsavedChanges = false,
+    onDiscard,
+    children,
+    ...screenProps
+  } = props;
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    if (isSaving) Keyboard.dismiss();
+  }, [isSaving]);
 
   const footer = (
     <KeyboardStickyView
@@ -49,7 +63,7 @@ export function FormScreen(props: FormScreenProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {children}
+        <View style={[styles.fields, isSaving && styles.lockedFields]}>{children}</View>
       </KeyboardAwareScrollView>
       <DiscardPrompt hasUnsavedChanges={hasUnsavedChanges} onDiscard={onDiscard} />
     </Screen>
@@ -57,6 +71,8 @@ export function FormScreen(props: FormScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 14, paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+  fields: { gap: 14 },
+  lockedFields: { pointerEvents: 'none', opacity: 0.6 },
   error: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
