@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +16,14 @@ import {
   listClaimsInfiniteOptions,
 } from '@/services/generated/@tanstack/react-query.gen';
 import type { ClaimListItem, OwnClaimTotals } from '@/services/generated/types.gen';
+import { listItems } from '@/services/pagedData';
 import { CURSOR_PAGING } from '@/services/queryClient';
 
 import { AmountText } from './AmountText';
 import { getAppearance, useClaimLabels } from './presentation';
 import { StatusChip } from './StatusChip';
 import { TotalCard, TotalCardSkeleton } from './TotalCard';
+import { UnfinishedClaimNotice } from './UnfinishedClaimNotice';
 
 const FILTERS = ['all', 'draft', 'submitted', 'approved', 'reimbursed', 'rejected'] as const;
 
@@ -65,6 +67,7 @@ function OwnTotalCard({ totals: { approved, submitted } }: { totals: OwnClaimTot
 export function ClaimsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { formatDate } = useFormatters();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const totals = useQuery(getClaimTotalsOptions());
@@ -77,7 +80,7 @@ export function ClaimsScreen() {
   const hasNoClaims = filter === 'all' && claims.data?.pages[0]?.results.length === 0;
   const newClaim = { label: t('claims.new'), onPress: () => navigation.navigate('NewClaim') };
 
-  const header = (
+  const summary = (
     <>
       {totals.data && <OwnTotalCard totals={totals.data} />}
       {totals.isLoading && <TotalCardSkeleton />}
@@ -101,7 +104,12 @@ export function ClaimsScreen() {
       <PagedList
         query={claims}
         onRefresh={() => Promise.all([claims.refetch(), totals.refetch()])}
-        header={!hasNoClaims && header}
+        header={
+          <>
+            {isFocused && <UnfinishedClaimNotice claims={listItems(claims.data)} />}
+            {!hasNoClaims && summary}
+          </>
+        }
         getSectionLabel={(claim) => formatDate(claim.date, 'monthYear')}
         renderItem={(claim) => <ClaimRow claim={claim} />}
         empty={

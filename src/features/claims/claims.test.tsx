@@ -1,52 +1,15 @@
 import { createPage, failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
+import { COMPANY, createClaim, TRIP } from '@testing/claimFixtures';
 import { createEmployee } from '@testing/fixtures';
 import { isRerenderedBy, pressButton, pressControl, typeText } from '@testing/interactions';
 import { launchSignedInApp, restartApp } from '@testing/renderApp';
 import { screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import type { Claim, Company } from '@/services/generated/types.gen';
-
-const COMPANY: Company = {
-  name: 'Seri Maju',
-  utcOffsetMinutes: 480,
-  mileageRate: { minorUnits: 60, currency: 'MYR' },
-  claimCategories: [
-    { id: 'meals', icon: 'meals', names: { en: 'Meals', ms: 'Makan', zh: '餐费' } },
-  ],
-};
-const TRIP = { fromPlace: 'HQ', toPlace: 'Seremban', distanceKm: 125, description: 'Stock count' };
 const MANAGER_HOME = {
   employee: createEmployee({ id: 'manager-1', role: 'manager' }),
   claims: { waitingCount: 2, toReimburseCount: 0 },
 };
-
-function createClaim(overrides: Partial<Claim> = {}): Claim {
-  return {
-    ...TRIP,
-    id: 'claim-1',
-    employeeId: 'employee-1',
-    employee: { id: 'employee-1', name: 'Nur Aisyah Rahman', dept: 'Sales', photoUrl: null },
-    kind: 'mileage',
-    status: 'submitted',
-    title: 'HQ → Seremban',
-    category: null,
-    categoryNames: null,
-    categoryIcon: null,
-    date: '2025-03-15',
-    amount: { minorUnits: 7500, currency: 'MYR' },
-    ratePerKm: COMPANY.mileageRate,
-    submittedAt: '2025-03-15T18:12:00+08:00',
-    batchId: null,
-    receiptUrls: [],
-    receipts: [],
-    history: [],
-    approvers: [],
-    duplicateWarnings: [],
-    availableAction: null,
-    ...overrides,
-  };
-}
 
 describe('the claim form', () => {
   async function openMileageForm(draft = createClaim({ status: 'draft' })) {

@@ -41,7 +41,7 @@ export type ClaimFormProps = {
 };
 
 export function ClaimForm(props: ClaimFormProps) {
-  const { savedInput, isEditing, showsErrors } = props;
+  const { title, savedInput, isEditing, showsErrors } = props;
   const { t, i18n } = useTranslation();
   const isOnline = useIsOnline();
   const { translateCode } = useErrorMessages('claims');
@@ -61,7 +61,8 @@ export function ClaimForm(props: ClaimFormProps) {
   const receipts = attachments.items;
   const unsavedInput = useUnsavedInput({ form, claimId, receipts, savedInput, isSaved: isEditing });
   const onError = useFormErrors(form, 'claims');
-  const saving = useSaveClaim({ claimId, attachments, unsavedInput, isEditing, onError });
+  const saving = useSaveClaim({ title, claimId, attachments, unsavedInput, isEditing, onError });
+  const isConnected = isOnline && !saving.hasConnectionError;
 
   const findCodes = (intent: SaveIntent) =>
     findErrorCodes(form.getValues(), { intent, receiptCount: receipts.length });
@@ -119,10 +120,11 @@ export function ClaimForm(props: ClaimFormProps) {
 
   return (
     <FormScreen
-      title={props.title}
+      title={title}
+      isSaving={saving.pendingIntent !== null}
       error={summarizeErrors()}
-      // Offline nothing can be saved, so leaving keeps the input instead of asking to discard it.
-      hasUnsavedChanges={unsavedInput.hasChanges && isOnline && !saving.pendingIntent}
+      // Without a connection nothing can be saved, so leaving keeps the input without a prompt.
+      hasUnsavedChanges={unsavedInput.hasChanges && isConnected && !saving.pendingIntent}
       onDiscard={unsavedInput.clearStoredInput}
       buttons={
         <>
@@ -139,7 +141,7 @@ export function ClaimForm(props: ClaimFormProps) {
         </>
       }
     >
-      {!isOnline && (
+      {!isConnected && (
         <Notice tone="info" icon="phone-portrait-outline" title={t('claims.form.offline')} />
       )}
       {restoredInput && unsavedInput.hasChanges && (

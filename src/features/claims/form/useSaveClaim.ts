@@ -4,11 +4,13 @@ import { HttpStatusCode } from 'axios';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFailureToast } from '@/components/form/useFailureToast';
 import type { Attachments } from '@/components/media/useAttachments';
 import { isConflict } from '@/components/review/isConflict';
 import { showToast } from '@/components/Toast';
 import { useInvalidateTags } from '@/hooks/useInvalidateTags';
 import { useDevice } from '@/hooks/useServices';
+import { CONNECTION_ERROR_CODES, isConnectionFailure } from '@/services/apiErrors';
 import { createClaim, submitClaim, updateClaim } from '@/services/generated/sdk.gen';
 import type { Claim, DuplicateWarning, NewClaimRequest } from '@/services/generated/types.gen';
 
@@ -17,6 +19,7 @@ import { convertValuesToRequest, type SaveIntent } from './formValues';
 import type { useUnsavedInput } from './useUnsavedInput';
 
 type SaveOptions = {
+  title: string;
   claimId: string;
   attachments: Attachments;
   unsavedInput: ReturnType<typeof useUnsavedInput>;
@@ -38,6 +41,7 @@ async function saveDraft(id: string, body: NewClaimRequest, isSaved: boolean): P
 
 /** Uploads the receipts, saves the draft and submits it. Any step can be retried safely. */
 export function useSaveClaim({
+  title,
   claimId: id,
   attachments,
   unsavedInput,
@@ -66,6 +70,7 @@ export function useSaveClaim({
       if (intent === 'draft' || needsConfirmation) return draft;
       return (await submitClaim({ path: { id } })).data;
     },
+    onError: useFailureToast(title, 'claims'),
     onSettled: (claim) => (claim ? updateCache(claim) : invalidateQueries()),
   });
 
@@ -97,7 +102,13 @@ export function useSaveClaim({
     showClaim();
   }
 
+  const hasFailedUpload = attachments.items.some(
+    ({ errorCode }) => errorCode && CONNECTION_ERROR_CODES.includes(errorCode),
+  );
+
   return {
+    /** Whether the latest save or an upload failed to reach the server. */
+    hasConnectionError: isConnectionFailure(saving.error) || hasFailedUpload,
     pendingIntent: saving.isPending ? saving.variables.intent : null,
     duplicateWarnings,
     dismissWarnings: () => setDuplicateWarnings([]),
