@@ -8,13 +8,14 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/TextField';
+import { useFailureToast } from '@/components/form/useFailureToast';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/Toast';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useEmployee } from '@/hooks/useEmployee';
 import { useFormErrors } from '@/hooks/useFormErrors';
 import { useNow } from '@/hooks/useNow';
-import { useDevice } from '@/hooks/useServices';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { postAnnouncementMutation } from '@/services/generated/@tanstack/react-query.gen';
 
 import { AddPhotoButton, PHOTO_UPLOAD_KEY } from './AddPhotoButton';
@@ -32,8 +33,8 @@ export function PostAnnouncementScreen() {
   const navigation = useNavigation();
   const author = useEmployee();
   const nowMs = useNow();
-  const { system } = useDevice();
-  const [id] = useState(() => system.createUuid());
+  const getRequestId = useRequestIds();
+  const showFailureToast = useFailureToast(t('announcements.post.title'), 'announcements');
   const [preview, setPreview] = useState<AnnouncementValues | null>(null);
   const form = useForm<AnnouncementValues>({ defaultValues: { title: '', bodyMd: '' } });
   const { errors, isDirty } = useFormState({ control: form.control });
@@ -50,6 +51,7 @@ export function PostAnnouncementScreen() {
     onError(error) {
       setPreview(null);
       showErrors(error);
+      showFailureToast(error);
     },
   });
   useAndroidBack(preview !== null && !post.isPending, () => setPreview(null));
@@ -84,7 +86,7 @@ export function PostAnnouncementScreen() {
               label={t('announcements.post.submit')}
               requiresNetwork
               isBusy={post.isPending}
-              onPress={() => post.mutate({ body: { id, ...preview } })}
+              onPress={() => post.mutate({ body: { id: getRequestId(preview), ...preview } })}
               style={{ flex: 2 }}
             />
           </>

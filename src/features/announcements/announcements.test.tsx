@@ -34,6 +34,19 @@ describe('posting an announcement', () => {
     expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
   });
 
+  it('sends text that was edited after a failure with a new id', async () => {
+    const requests = mockEndpoint('post', '/announcements', failWithNetworkError);
+    await openForm();
+    await previewAnnouncement('Town hall on Friday');
+    await pressButton('Post to everyone');
+
+    await previewAnnouncement('Town hall on Monday');
+    await pressButton('Post to everyone');
+
+    await screen.findByText(/Can’t reach Rakan/);
+    expect(new Set(requests.map(({ body }) => (body as { id: string }).id)).size).toBe(2);
+  });
+
   it('retries a failed post with the same text and id', async () => {
     const requests = mockEndpoint('post', '/announcements', failWithNetworkError);
     await openForm();

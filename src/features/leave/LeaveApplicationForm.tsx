@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -9,6 +10,7 @@ import { useAttachments } from '@/components/media/useAttachments';
 import { Notice } from '@/components/Notice';
 import { Column } from '@/components/Stack';
 import { useErrorMessages } from '@/hooks/useErrorMessages';
+import { isConnectionFailure } from '@/services/apiErrors';
 import type { LeaveType } from '@/services/generated/types.gen';
 import { getYear } from '@/utils/dates';
 
@@ -44,13 +46,17 @@ export function LeaveApplicationForm({ leaveTypes, defaultType, defaultDate }: F
   };
   const submission = useSubmitLeave(attachments);
   const isSending = submission.isPending || Boolean(submission.data);
-  // Once stored, the request would overlap itself in a new preview.
-  const preview = useLeavePreview(selection, { isEnabled: !isSending });
+  const isAwaitingRetry =
+    isConnectionFailure(submission.error) &&
+    shallowEqual({ ...selection, reason: submission.variables?.reason }, submission.variables);
+  // Once stored, also without a response, the request would overlap itself in a new preview.
+  const preview = useLeavePreview(selection, { isEnabled: !isSending && !isAwaitingRetry });
   const lacksAttachment = leaveType.needsAttachment && !hasAttachment;
 
   return (
     <FormScreen
       title={t('leave.apply.title')}
+      isSaving={isSending}
       hasUnsavedChanges={!isSending && (chosenPeriod !== undefined || hasReason || hasAttachment)}
       error={
         submission.error && preview.isAcceptable ? getErrorMessage(submission.error) : undefined

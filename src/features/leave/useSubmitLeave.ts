@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFailureToast } from '@/components/form/useFailureToast';
 import type { Attachments } from '@/components/media/useAttachments';
 import { showToast } from '@/components/Toast';
 import { useInvalidateTags } from '@/hooks/useInvalidateTags';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { useDevice } from '@/hooks/useServices';
 import { createLeaveRequest } from '@/services/generated/sdk.gen';
 import type { LeaveApplicationRequest } from '@/services/generated/types.gen';
@@ -17,9 +18,9 @@ import { useLeaveTexts } from './useLeaveTexts';
 export function useSubmitLeave(attachments: Attachments) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { haptics, system } = useDevice();
+  const { haptics } = useDevice();
   const { formatApprovers } = useLeaveTexts();
-  const [idsByContent] = useState(() => new Map<string, string>());
+  const getRequestId = useRequestIds();
 
   return useMutation({
     /** Gives null when the upload failed, which `attachments` has already reported. */
@@ -27,12 +28,11 @@ export function useSubmitLeave(attachments: Attachments) {
       const files = await attachments.uploadAll();
       if (!files) return null;
       const application = { ...values, attachmentUrl: files[0]?.url };
-      const content = JSON.stringify(application);
-      const id = idsByContent.get(content) ?? system.createUuid();
-      idsByContent.set(content, id);
+      const id = getRequestId(application);
       const { data } = await createLeaveRequest({ body: { ...application, id } });
       return data;
     },
+    onError: useFailureToast(t('leave.apply.title'), 'leave'),
     onSettled: useInvalidateTags(LEAVE_TAGS),
     onSuccess(request) {
       if (!request) return;

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
+import { useFailureToast } from '@/components/form/useFailureToast';
 import { AttachmentField } from '@/components/media/AttachmentField';
 import { useAttachments } from '@/components/media/useAttachments';
 import { Column, Row } from '@/components/Stack';
@@ -56,11 +57,11 @@ function PostForm({ initialDraft, saveDraft }: PostFormProps) {
   const { system } = useDevice();
   const { formatNumber } = useFormatters();
   const { getErrorMessage } = useErrorMessages('moments');
-  const [id] = useState(() => initialDraft?.id ?? system.createUuid());
+  const [id, setId] = useState(() => initialDraft?.id ?? system.createUuid());
   const [text, setText] = useState(initialDraft?.text ?? '');
   const attachments = useAttachments({
     initialItems: initialDraft?.photos,
-    onChange: (photos) => void saveDraft({ id, text, photos }),
+    onChange: changePhotos,
   });
   const characterCount = countCharacters(text);
   const photoCount = attachments.items.length;
@@ -77,6 +78,7 @@ function PostForm({ initialDraft, saveDraft }: PostFormProps) {
       });
       return data;
     },
+    onError: useFailureToast(t('moments.newPost'), 'moments'),
     onSuccess(post) {
       if (!post) return;
       void saveDraft(null);
@@ -86,15 +88,28 @@ function PostForm({ initialDraft, saveDraft }: PostFormProps) {
     },
   });
 
+  /** A failed attempt can have been stored, and the server would answer its id with that post. */
+  function renewId(): string {
+    const newId = system.createUuid();
+    setId(newId);
+    return newId;
+  }
+
   function changeText(newText: string) {
     setText(newText);
-    void saveDraft({ id, text: newText, photos: attachments.items });
+    void saveDraft({ id: renewId(), text: newText, photos: attachments.items });
+  }
+
+  /** Also called when an upload ends, which is no edit. */
+  function changePhotos(photos: Attachment[]) {
+    void saveDraft({ id: photos.length === photoCount ? id : renewId(), text, photos });
   }
 
   return (
     <FormScreen
       title={t('moments.newPost')}
       error={creation.error ? getErrorMessage(creation.error) : undefined}
+      isSaving={creation.isPending}
       hasUnsavedChanges={!isEmpty && !creation.isPending && !creation.data}
       onDiscard={() => void saveDraft(null)}
       buttons={

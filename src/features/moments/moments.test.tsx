@@ -179,6 +179,19 @@ describe('the composer', () => {
     await waitFor(() => expect(requests).toHaveLength(2));
     expect(requests[1]?.body).toEqual(requests[0]?.body);
   });
+
+  it('sends a post that was edited after a failure with a new id', async () => {
+    const requests = mockEndpoint('post', '/posts', failWithNetworkError);
+    await composePost('Hello');
+    await pressButton('Post');
+    await screen.findByText(/^Can’t reach Rakan/);
+    await typeText('What would you like to share?', 'Good morning');
+
+    await pressButton('Post');
+
+    await waitFor(() => expect(requests).toHaveLength(2));
+    expect(new Set(requests.map(({ body }) => (body as Post).id)).size).toBe(2);
+  });
 });
 
 it.each([1, 2, 3, 4, 5, 6, 7, 8, 9])('lays out all of %i photos in order', (photoCount) => {

@@ -135,6 +135,7 @@ export function CorrectionForm({ title, prefill, log }: CorrectionFormProps) {
     <FormScreen
       title={title}
       error={errors.root?.message === preview.refusal ? undefined : errors.root?.message}
+      isSaving={isSending}
       hasUnsavedChanges={isDirty && !isSending}
       buttons={
         <Button
