@@ -32,8 +32,15 @@ const device = createFakeDevice(
   { blobStore: new BrowserBlobStore(), chooseFiles: chooseBrowserFiles },
 );
 
-function exposeLocaleSwitch({ store }: AppServices): void {
+function connectBrowser({ store }: AppServices): void {
   globalThis.switchLocale = (locale) => store.dispatch(updateSessionEmployee({ locale }));
+  // The address is the preview's launch link, which would reopen Profile after the next sign-in.
+  let previousEmployee = store.getState().session.employee;
+  store.subscribe(() => {
+    const { employee } = store.getState().session;
+    if (previousEmployee && !employee) history.replaceState(null, '', '/');
+    previousEmployee = employee;
+  });
 }
 
 // On a phone a multiline input grows with its text, and a switch keeps `thumbColor` while on.
@@ -51,7 +58,7 @@ const styles = StyleSheet.create({
 
 registerRootComponent(() => (
   <View style={styles.phone}>
-    <App apiUrl={apiUrl} device={device} onLaunch={exposeLocaleSwitch} />
+    <App apiUrl={apiUrl} device={device} onLaunch={connectBrowser} />
     {!navigator.webdriver && <DevPanel controls={controls} />}
   </View>
 ));
