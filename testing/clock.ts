@@ -1,4 +1,5 @@
 import type { ClockEvent, OpenWorkSession, Shift } from '@/services/generated/types.gen';
+import type { QueuedClockEvent } from '@/store/clockQueue';
 
 /** 09:00 to 18:00 on Tuesday 16 March 2027. */
 export const DAY_SHIFT: Shift = {
@@ -57,4 +58,17 @@ export const STORED_CLOCK_IN: ClockEvent = {
   lateMinutes: 0,
   isReplaced: false,
   source: 'online',
+};
+
+export const QUEUED_CLOCK_IN: QueuedClockEvent = {
+  id: STORED_CLOCK_IN.id,
+  employeeId: 'employee-1',
+  type: 'in',
+  at: STORED_CLOCK_IN.at,
+  date: '2027-03-16',
+  lat: 3.1106,
+  lng: 101.6654,
+  accuracyM: 12,
+  isMocked: false,
+  refusalCode: null,
 };

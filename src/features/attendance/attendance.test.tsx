@@ -1,6 +1,12 @@
 import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
 import { createDailyLog, createDay, createInstant } from '@testing/attendance';
-import { DAY_SHIFT, NIGHT_SHIFT, OPEN_WORK_SESSION, STORED_CLOCK_IN } from '@testing/clock';
+import {
+  DAY_SHIFT,
+  NIGHT_SHIFT,
+  OPEN_WORK_SESSION,
+  QUEUED_CLOCK_IN,
+  STORED_CLOCK_IN,
+} from '@testing/clock';
 import { createAttendanceSummary } from '@testing/fixtures';
 import { pressButton, typeText } from '@testing/interactions';
 import { launchSignedInApp } from '@testing/renderApp';
@@ -13,18 +19,6 @@ const ANNUAL_LEAVE = { en: 'Annual leave', ms: 'Cuti tahunan', zh: '年假' };
 const HARI_RAYA = { en: 'Hari Raya Aidilfitri', ms: 'Hari Raya Aidilfitri', zh: '开斋节' };
 const LOG_PATH = 'attendance?segment=log&date=2027-03-16';
 
-const QUEUED_CLOCK_IN: QueuedClockEvent = {
-  id: STORED_CLOCK_IN.id,
-  employeeId: 'employee-1',
-  type: 'in',
-  at: createInstant('08:56'),
-  date: '2027-03-16',
-  lat: 3.1106,
-  lng: 101.6654,
-  accuracyM: 12,
-  isMocked: false,
-  refusalCode: null,
-};
 const REFUSED_CLOCK_IN = { ...QUEUED_CLOCK_IN, refusalCode: 'clock_event_too_old' };
 const REFUSED_CLOCK_OUT: QueuedClockEvent = {
   ...REFUSED_CLOCK_IN,
@@ -173,6 +167,15 @@ describe('the daily log', () => {
     await pressButton(/1 clock record needs attention/);
 
     expect(await screen.findByText('Clocked in · 08:56')).toBeOnTheScreen();
+  });
+
+  it('offers only the prefilled correction on a day with a refused event', async () => {
+    mockEndpoint('get', '/attendance/daily-log', createDailyLog());
+    await launchAt(LOG_PATH, { localEvents: [REFUSED_CLOCK_IN] });
+    await screen.findByText('Shift 09:00 – 18:00');
+
+    expect(screen.getByRole('button', { name: 'Send a correction' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Request a correction' })).toBeNull();
   });
 
   it('removes a refused event after a confirmation', async () => {

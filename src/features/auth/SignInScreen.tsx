@@ -20,6 +20,7 @@ import { spacing } from '@/theme';
 
 import { EmailField } from './EmailField';
 import { LanguagePicker } from './LanguagePicker';
+import { QueuedEventsNotice } from './QueuedEventsNotice';
 import { Wordmark } from './Wordmark';
 
 /** Keeps the Sign in button visible between the password field and the keyboard. */
@@ -61,7 +62,11 @@ export function SignInScreen() {
         {hasExpired && !signIn.error && (
           <Notice isAlert tone="info" title={t('auth.sessionExpired')} />
         )}
-        {signIn.error && <Notice isAlert tone="danger" title={getErrorMessage(signIn.error)} />}
+        {signIn.error ? (
+          <Notice isAlert tone="danger" title={getErrorMessage(signIn.error)} />
+        ) : (
+          <QueuedEventsNotice />
+        )}
         <EmailField
           control={control}
           name="email"

@@ -1,9 +1,11 @@
 import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
+import { QUEUED_CLOCK_IN } from '@testing/clock';
 import { createEmployee, createHome } from '@testing/fixtures';
 import { pressButton } from '@testing/interactions';
 import { launchApp, launchSignedInApp, restartApp } from '@testing/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { addClockEvent } from '@/store/clockQueue';
 import { setBiometricsEnabled } from '@/store/session';
 
 const SIGN_IN_RESULT = {
@@ -21,6 +23,14 @@ async function submitCredentials() {
 const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
 
 describe('signing in', () => {
+  it('is urged while the phone holds a queued clock event', async () => {
+    const { services } = await launchApp();
+
+    await act(async () => void services.store.dispatch(addClockEvent(QUEUED_CLOCK_IN)));
+
+    expect(await screen.findByText('1 clock record hasn’t been sent')).toBeOnTheScreen();
+  });
+
   it('opens Home', async () => {
     mockEndpoint('post', '/auth/login', SIGN_IN_RESULT);
     mockEndpoint('get', '/home', createHome());

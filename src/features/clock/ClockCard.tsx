@@ -66,8 +66,9 @@ function listClockTypes(mode: ClockCardMode, isStateKnown: boolean): ClockType[]
   return [mode.name === 'working' ? 'out' : 'in'];
 }
 
-function getLabelKey(mode: ClockCardMode, hasSchedule: boolean) {
-  if (mode.name === 'clockedOut' && !mode.shift) return 'finished';
+function getLabelKey(mode: ClockCardMode, hasSchedule: boolean, today: string) {
+  if (mode.name === 'clockedOut' && !mode.shift && mode.nextShift?.date !== today)
+    return 'finished';
   if (mode.name === 'noShift' && !hasSchedule) return 'unknown';
   if (mode.name === 'noShift' && mode.missedShift) return 'missedShift';
   return mode.name;
@@ -81,7 +82,7 @@ export function ClockCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useNow();
-  const { utcOffsetMinutes } = useFormatters();
+  const { utcOffsetMinutes, getCompanyDate } = useFormatters();
   const { state, hasQueuedEvents, hasSchedule } = useClockState();
   const flow = useClockFlow(state);
   const mode = getClockCardMode(state, nowMs, utcOffsetMinutes);
@@ -93,7 +94,7 @@ export function ClockCard() {
       <HeroCard>
         <Row wrap gap="sm" justify="space-between" style={styles.header}>
           <AppText role="heading" variant="label" color="onHeroMuted">
-            {t(`clock.labels.${getLabelKey(mode, hasSchedule)}`)}
+            {t(`clock.labels.${getLabelKey(mode, hasSchedule, getCompanyDate(nowMs))}`)}
           </AppText>
           {shift && (
             <Row gap="xs" style={styles.site}>

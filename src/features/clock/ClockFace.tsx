@@ -49,6 +49,8 @@ export function ClockFace({ mode, nowMs, hasQueuedEvents, hasSchedule }: ClockFa
   const timeOffName = useTimeOffName();
   const formatDayAndTime = (instant: string) =>
     `${formatDate(getCompanyDate(instant), 'weekdayDayMonth')}, ${formatTime(instant)}`;
+  const describeNextShift = (shift: Shift) =>
+    t('clock.nextShift', { time: formatDayAndTime(shift.startAt) });
 
   function describeShiftStart(shift: Shift): string {
     const minutes = Math.ceil(
@@ -79,14 +81,15 @@ export function ClockFace({ mode, nowMs, hasQueuedEvents, hasSchedule }: ClockFa
       case 'beforeShift':
         return [describeShiftStart(mode.shift)];
       case 'clockedOut':
-        return [t('clock.workedUntil', { time: formatTime(mode.day.lastOutAt) })];
+        return [
+          t('clock.workedUntil', { time: formatTime(mode.day.lastOutAt) }),
+          mode.nextShift && describeNextShift(mode.nextShift),
+        ];
       case 'noShift':
         if (!hasSchedule) return [t('clock.scheduleUnknown')];
         return [
           timeOffName,
-          mode.nextShift
-            ? t('clock.nextShift', { time: formatDayAndTime(mode.nextShift.startAt) })
-            : t('clock.noNextShift'),
+          mode.nextShift ? describeNextShift(mode.nextShift) : t('clock.noNextShift'),
         ];
     }
   }

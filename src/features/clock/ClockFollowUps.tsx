@@ -14,9 +14,11 @@ export function ClockFollowUps() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { formatDate, formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime, getCompanyDate } = useFormatters();
   const { translateCode } = useErrorMessages('clock');
-  const refusedEvent = useLocalClockEvents().refusedEvents.at(-1);
+  const { refusedEvents } = useLocalClockEvents();
+  // The first refusal of a date is the cause of the later ones.
+  const refusedEvent = refusedEvents.find(({ date }) => date === refusedEvents.at(-1)?.date);
   const missingClockOut = useHome().data?.attendance.missingClockOut;
 
   return (
@@ -43,7 +45,10 @@ export function ClockFollowUps() {
           tone="warning"
           icon="help-circle-outline"
           title={t('clock.missing.title', {
-            date: formatDate(missingClockOut.date, 'weekdayDayMonth'),
+            date: formatDate(
+              missingClockOut.endAt ? getCompanyDate(missingClockOut.endAt) : missingClockOut.date,
+              'weekdayDayMonth',
+            ),
           })}
           message={t('clock.missing.message')}
           onPress={() =>

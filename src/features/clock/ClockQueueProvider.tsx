@@ -2,6 +2,7 @@ import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-q
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
 import { useEmployee } from '@/hooks/useEmployee';
+import { useHome } from '@/hooks/useHome';
 import { useServices } from '@/hooks/useServices';
 import {
   getHomeQueryKey,
@@ -49,7 +50,7 @@ async function refetchAttendance(queryClient: QueryClient): Promise<void> {
   await invalidateTags(queryClient, ATTENDANCE_TAGS);
 }
 
-/** Runs the signed-in employee's queue: at sign-in, on reconnect and in the foreground. */
+/** Runs the signed-in employee's queue: at sign-in, on reconnect, in the foreground and after /home. */
 export function ClockQueueProvider({ children }: { children: ReactNode }) {
   const { store, flushStore, queryClient } = useServices();
   const { id: employeeId } = useEmployee();
@@ -82,6 +83,10 @@ export function ClockQueueProvider({ children }: { children: ReactNode }) {
       queue.stop();
     };
   }, [queue]);
+
+  // A weak signal recovers without a network event, and a /home response is the evidence of that.
+  const homeUpdatedAtMs = useHome().dataUpdatedAt;
+  useEffect(() => void queue.sync(), [queue, homeUpdatedAtMs]);
 
   return <ClockQueueContext value={{ queue, lastStoredEvent }}>{children}</ClockQueueContext>;
 }

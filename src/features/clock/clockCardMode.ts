@@ -7,7 +7,7 @@ export type ClockCardMode =
   | { name: 'working'; workSession: OpenWorkSession; shift?: Shift }
   | { name: 'stale'; workSession: OpenWorkSession; shift?: Shift }
   | { name: 'beforeShift'; shift: Shift }
-  | { name: 'clockedOut'; day: DayTotals & { lastOutAt: string }; shift?: Shift }
+  | { name: 'clockedOut'; day: DayTotals & { lastOutAt: string }; shift?: Shift; nextShift?: Shift }
   | { name: 'noShift'; shift?: undefined; missedShift?: Shift; nextShift?: Shift };
 
 function findWorkedShift(
@@ -46,11 +46,14 @@ export function getClockCardMode(
     lastOutAt && matchingShift && Date.parse(lastOutAt) > Date.parse(matchingShift.startAt);
   if (matchingShift && !hasWorkedMatchingShift)
     return { name: 'beforeShift', shift: matchingShift };
-  if (lastOutAt && (matchingShift || toCalendarDate(lastOutAt, utcOffsetMinutes) === today)) {
-    return { name: 'clockedOut', day: { ...currentDay, lastOutAt }, shift: matchingShift };
-  }
 
   const nextShift = findUnfinishedShift(expectedShifts, nowMs);
+  if (lastOutAt && (matchingShift || toCalendarDate(lastOutAt, utcOffsetMinutes) === today)) {
+    const day = { ...currentDay, lastOutAt };
+    return matchingShift
+      ? { name: 'clockedOut', day, shift: matchingShift }
+      : { name: 'clockedOut', day, nextShift };
+  }
   if (nextShift?.date === today) return { name: 'beforeShift', shift: nextShift };
   return {
     name: 'noShift',

@@ -68,6 +68,9 @@ export function DayLog({ query, date, isOwn }: DayLogProps) {
   const hasQueuedEvents = entries.some(
     (entry) => entry.kind === 'local' && entry.event.refusalCode === null,
   );
+  // A refused event has a button of its own, which prefills the correction with its time.
+  const canRequestCorrection =
+    isOwn && date <= today && !refusedEvents.some((event) => event.date === date);
   return (
     <>
       <DayNotices log={log} isOwn={isOwn} hasQueuedEvents={hasQueuedEvents} />
@@ -98,7 +101,7 @@ export function DayLog({ query, date, isOwn }: DayLogProps) {
           </RowCard>
         </>
       )}
-      {isOwn && date <= today && (
+      {canRequestCorrection && (
         <Button
           variant="secondary"
           icon="create-outline"
