@@ -17,8 +17,8 @@ from rakan.core.admin import ModelAdmin, action
 from rakan.core.admin_forms import MoneyFormField
 
 SITE_HELP_TEXTS = {
-    "lat": "In decimal degrees, as a map shows them: the first number of 3.1106, 101.6654.",
-    "lng": "The second number. Moving a site does not change past clock events.",
+    "lat": "Paste a position from a map, such as 3.1106, 101.6654, to fill in both numbers.",
+    "lng": "Moving a site does not change past clock events.",
     "radius_m": "Clocking further away is still recorded, and flagged for the manager.",
     "state": "Decides which state holidays are offered.",
 }
@@ -36,6 +36,7 @@ class SiteAdmin(ModelAdmin):
     form = SiteForm
     list_display = ("name", "state", "lat", "lng", "radius_m", "show_employee_count")
     search_fields = ("name",)
+    search_help_text = "Name"
     ordering = ("name",)
     actions = ("export_selected",)
     actions_list = ("import_file",)

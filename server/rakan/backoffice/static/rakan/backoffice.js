@@ -89,6 +89,19 @@ document.addEventListener('change', ({ target: input }) => {
   }
 });
 
+// A map copies a position as "3.1106, 101.6654", which a number input would run together.
+document.addEventListener('paste', (event) => {
+  if (!event.target.matches?.('#id_lat, #id_lng')) return;
+  const text = event.clipboardData.getData('text');
+  const [, lat, lng] = text.match(/(-?\d+\.\d+)\s*[, ]\s*(-?\d+\.\d+)/) ?? [];
+  if (!lat) return;
+  event.preventDefault();
+  const { elements } = event.target.form;
+  // Six decimals are a tenth of a metre.
+  elements.lat.value = Number(Number(lat).toFixed(6));
+  elements.lng.value = Number(Number(lng).toFixed(6));
+});
+
 // Select2 replaces an autocomplete's <select> with elements that its <label> does not name.
 window.addEventListener('load', () => {
   window.django?.jQuery?.(() => {

@@ -4,7 +4,11 @@ const PREVIEW_DELAY_MS = 300;
 
 function initializeMarkdownEditor(editor) {
   const textarea = editor.querySelector('textarea');
-  const fileInput = editor.querySelector('input[type=file]');
+  // Kept out of the document: unfold's listener on every file input throws without its own markup.
+  const fileInput = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+  });
   const status = editor.querySelector('[role=status]');
   const preview = editor.querySelector('.rk-markdown');
   let previewTimer;

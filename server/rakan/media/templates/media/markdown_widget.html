@@ -3,7 +3,6 @@
     {% include "django/forms/widgets/textarea.html" %}
     <div class="rk-row">
       <button type="button" class="rk-button">Add picture</button>
-      <input type="file" accept="image/*" aria-label="Picture file" hidden>
       <span role="status" class="rk-muted"></span>
     </div>
   </div>
