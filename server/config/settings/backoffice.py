@@ -12,7 +12,10 @@ UNFOLD = {
     "SITE_FAVICONS": [{"rel": "icon", "href": lambda request: static("rakan/mark.svg")}],
     "SHOW_VIEW_ON_SITE": False,
     "BORDER_RADIUS": "10px",
-    "STYLES": [lambda request: static("rakan/backoffice.css")],
+    "STYLES": [
+        lambda request: static("rakan/theme.css"),
+        lambda request: static("rakan/backoffice.css"),
+    ],
     "SCRIPTS": [lambda request: static("rakan/backoffice.js")],
     "COLORS": {
         "base": {

@@ -38,6 +38,7 @@ class AnnouncementAdmin(ModelAdmin):
     list_select_related = ("author",)
     ordering = ("-published_at",)
     search_fields = ("title", "body_md")
+    search_help_text = "Title or message"
     actions_detail = ("show_unread",)
 
     def get_fieldsets(self, request: HttpRequest, obj: Any = None) -> Any:

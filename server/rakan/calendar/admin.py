@@ -14,6 +14,7 @@ class CompanyEventAdmin(ModelAdmin):
     list_display = ("title", "date", "format_time", "location")
     fields = ("title", "date", "start_time", "end_time", "location", "description")
     search_fields = ("title",)
+    search_help_text = "Title"
     ordering = ("-date", "start_time")
 
     @display(description="Time")

@@ -14,7 +14,7 @@ from rakan.claims import batches, exports
 from rakan.claims.duplicates import build_duplicate_filter
 from rakan.claims.models import MAX_REFERENCE_LENGTH, BatchStatus, Claim, ReimbursementBatch
 from rakan.claims.selectors import compute_claim_total, list_claims_to_reimburse
-from rakan.core.admin import confirm_action, render_page
+from rakan.core.admin import confirm_action, render_record_page
 from rakan.core.admin_forms import PageForm
 from rakan.core.errors import ConflictError
 from rakan.core.money import format_money
@@ -22,7 +22,7 @@ from rakan.core.money import format_money
 STATUS_TONES: dict[str, str] = {
     BatchStatus.OPEN: "warning",
     BatchStatus.PAID: "success",
-    BatchStatus.CANCELLED: "danger",
+    BatchStatus.CANCELLED: "neutral",
 }
 
 
@@ -58,10 +58,10 @@ def describe_claims(claims: QuerySet[Claim]) -> dict[str, Any]:
 
 
 def render_batch_page(request: HttpRequest, batch: ReimbursementBatch) -> HttpResponse:
-    return render_page(
+    return render_record_page(
         request,
         "claims/batch.html",
-        title=str(batch),
+        batch,
         batch=batch,
         tone=STATUS_TONES[batch.status],
         total=format_money(batch.total_minor_units),

@@ -14,7 +14,7 @@ from rakan.claims.details import get_claim_detail
 from rakan.claims.exports import get_category_label
 from rakan.claims.models import MAX_NOTE_LENGTH, MAX_REFERENCE_LENGTH, Claim, ClaimStatus
 from rakan.claims.selectors import get_visible_claim
-from rakan.core.admin import confirm_action, render_page
+from rakan.core.admin import confirm_action, render_record_page
 from rakan.core.admin_forms import PageForm
 from rakan.core.money import format_money
 
@@ -59,10 +59,10 @@ def list_claim_facts(claim: Claim) -> list[tuple[str, object]]:
 
 
 def render_claim_page(request: HttpRequest, claim: Claim) -> HttpResponse:
-    return render_page(
+    return render_record_page(
         request,
         "claims/claim.html",
-        title=f"Claim by {claim.employee.name}",
+        claim,
         claim=claim,
         tone=STATUS_TONES[claim.status],
         facts=list_claim_facts(claim),

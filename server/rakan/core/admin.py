@@ -74,6 +74,15 @@ def render_page(
     )
 
 
+def render_record_page(
+    request: HttpRequest, template_name: str, record: models.Model, **context: Any
+) -> HttpResponse:
+    """Render the page of one `record`, with a breadcrumb that leads back to its list."""
+    return render_page(
+        request, template_name, title=str(record), opts=record._meta, object=record, **context
+    )
+
+
 def confirm_action(
     request: HttpRequest,
     *,
@@ -151,6 +160,13 @@ class ModelAdmin(UnfoldModelAdmin):
         # Bulk deletion would bypass delete_model() and the service that it calls.
         actions = super().get_actions(request)
         return {name: action for name, action in actions.items() if name != "delete_selected"}
+
+    def get_changelist_instance(self, request: HttpRequest) -> Any:
+        changelist = super().get_changelist_instance(request)
+        # Without a full count, unfold heads even an unfiltered list with "results (Show all)".
+        if not changelist.query and not changelist.get_filters_params():
+            changelist.full_result_count = changelist.result_count
+        return changelist
 
     def lookup_allowed(self, lookup: str, value: str, request: HttpRequest) -> bool:
         # PostgreSQL rejects a NUL character in a query parameter.

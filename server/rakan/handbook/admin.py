@@ -49,6 +49,7 @@ class DocumentAdmin(ModelAdmin):
     list_display = ("title", "category", "get_format", "version", "updated_at")
     list_filter = ("category",)
     search_fields = ("title", "plain_text")
+    search_help_text = "Title or text"
     readonly_fields = ("get_pdf_link", "version")
 
     def get_fields(self, request: HttpRequest, obj: Document | None = None) -> list[Any]:

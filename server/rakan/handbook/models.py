@@ -21,6 +21,7 @@ class Document(Record):
     updated_at = models.DateTimeField("updated on", default=timezone.now, editable=False)
 
     class Meta:
+        verbose_name = "handbook document"
         ordering = ("category", "title")
         constraints = (
             models.CheckConstraint(

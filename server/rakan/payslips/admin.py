@@ -12,7 +12,7 @@ from rakan.core.admin import ReadOnlyModelAdmin, action, confirm_action
 from rakan.core.errors import ConflictError
 from rakan.core.money import format_money
 from rakan.media.downloads import create_content_response
-from rakan.payslips.admin_pages import render_entry_page, render_payslip_page
+from rakan.payslips.admin_pages import STATUS_TONES, render_entry_page, render_payslip_page
 from rakan.payslips.forms import create_period_choice
 from rakan.payslips.models import Payslip, PayslipStatus
 from rakan.payslips.services import delete_drafts, publish_payslips, withdraw_payslips
@@ -43,6 +43,7 @@ class PayslipAdmin(ReadOnlyModelAdmin):
     list_select_related = ("employee",)
     ordering = ("-period", "employee__name", "-created_at")
     search_fields = ("employee__name", "employee__employee_number", "title")
+    search_help_text = "Name, employee number or title"
     actions = ("publish_selected", "withdraw_selected", "delete_selected_drafts")
     # payslip.html links to these; unfold supplies their URLs.
     actions_detail: Any = ("edit_payslip", "show_pdf")
@@ -58,10 +59,7 @@ class PayslipAdmin(ReadOnlyModelAdmin):
     def get_month(self, payslip: Payslip) -> str:
         return f"{payslip.period:%b %Y}"
 
-    @display(
-        description="Status",
-        label={PayslipStatus.DRAFT: "warning", PayslipStatus.PUBLISHED: "success"},
-    )
+    @display(description="Status", label=STATUS_TONES)
     def get_status(self, payslip: Payslip) -> tuple[str, str]:
         return payslip.status, payslip.get_status_display()
 

@@ -7,7 +7,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 
 from rakan.accounts.admin_requests import get_signed_in_admin
-from rakan.core.admin import render_page
+from rakan.core.admin import render_page, render_record_page
 from rakan.core.admin_forms import add_domain_error
 from rakan.core.errors import DomainError
 from rakan.core.money import format_money
@@ -16,6 +16,11 @@ from rakan.payslips.models import PayLine, Payslip, PayslipStatus
 from rakan.payslips.selectors import index_counterparts
 from rakan.payslips.services import enter_draft
 
+STATUS_TONES: dict[str, str] = {
+    PayslipStatus.DRAFT: "warning",
+    PayslipStatus.PUBLISHED: "success",
+    PayslipStatus.WITHDRAWN: "neutral",
+}
 IDENTITY_FIELDS = ("employee", "period", "title")
 FORM_FIELDS = (*IDENTITY_FIELDS, "gross_minor_units", "net_minor_units")
 SUGGESTED_EARNINGS = [{"label": "Basic salary"}]
@@ -89,10 +94,11 @@ def build_preview(draft: Payslip) -> dict[str, Any]:
 
 
 def render_payslip_page(request: HttpRequest, payslip: Payslip) -> HttpResponse:
-    return render_page(
+    return render_record_page(
         request,
         "payslips/payslip.html",
-        title=str(payslip),
+        payslip,
         payslip=payslip,
+        tone=STATUS_TONES[payslip.status],
         preview=build_preview(payslip) if payslip.is_draft else None,
     )

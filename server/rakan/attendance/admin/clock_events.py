@@ -13,7 +13,7 @@ from rakan.attendance.admin.formatting import format_count, format_distance, for
 from rakan.attendance.clocking import review_clock_event
 from rakan.attendance.models import ClockEvent, ClockFlag
 from rakan.attendance.selectors import load_dated_clock_event
-from rakan.core.admin import ReadOnlyModelAdmin, render_page
+from rakan.core.admin import ReadOnlyModelAdmin, render_record_page
 
 
 class FlagFilter(admin.SimpleListFilter):
@@ -81,10 +81,10 @@ class ClockEventAdmin(ReadOnlyModelAdmin):
             review_clock_event(actor=actor, event_id=event.id)
             self.message_user(request, "Marked as reviewed.")
             return redirect(request.path)
-        return render_page(
+        return render_record_page(
             request,
             "attendance/clock_event.html",
-            title=str(event),
+            event,
             event=event,
             flag_labels=list_flag_labels(event),
             facts=list_event_facts(event),

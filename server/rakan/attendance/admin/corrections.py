@@ -20,7 +20,7 @@ from rakan.attendance.corrections import (
 )
 from rakan.attendance.models import AttendanceCorrection, CorrectionStatus
 from rakan.attendance.work_sessions import WorkSession
-from rakan.core.admin import ReadOnlyModelAdmin, confirm_action, render_page
+from rakan.core.admin import ReadOnlyModelAdmin, confirm_action, render_record_page
 from rakan.core.admin_forms import PageForm, SupportedDateField, add_domain_error
 from rakan.core.errors import DomainError
 
@@ -28,6 +28,7 @@ STATUS_TONES: dict[str, str] = {
     CorrectionStatus.PENDING: "warning",
     CorrectionStatus.APPROVED: "success",
     CorrectionStatus.REJECTED: "danger",
+    CorrectionStatus.CANCELLED: "neutral",
 }
 
 
@@ -152,12 +153,12 @@ class CorrectionAdmin(ReadOnlyModelAdmin):
                 self.message_user(request, f"Correction {correction.status}.")
                 return redirect(request.path)
         is_pending = correction.status == CorrectionStatus.PENDING
-        return render_page(
+        return render_record_page(
             request,
             "attendance/correction.html",
-            title=str(correction),
+            correction,
             correction=correction,
-            tone=STATUS_TONES.get(correction.status),
+            tone=STATUS_TONES[correction.status],
             facts=list_correction_facts(correction),
             form=form,
             can_decide=is_pending and can_decide(actor=actor, owner=correction.employee),

@@ -148,12 +148,15 @@ class ShiftAdmin(ModelAdmin):
     def remove_selected(self, request: HttpRequest, shifts: QuerySet[Shift]) -> HttpResponseBase:
         return confirm_removal(request, shifts, self.get_changelist_url())
 
-    @action(description="Excuse", url_path="excuse")
+    @action(description="Excuse", url_path="excuse", icon="event_available")
     def excuse_shift(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
         return confirm_excuse(request, *self.select_shift(request, object_id))
 
     @action(
-        description="Withdraw excuse", url_path="withdraw-excuse", permissions=["withdraw_excuse"]
+        description="Withdraw excuse",
+        url_path="withdraw-excuse",
+        icon="undo",
+        permissions=["withdraw_excuse"],
     )
     def withdraw_excuse(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
         shifts, return_url = self.select_shift(request, object_id)
@@ -172,6 +175,6 @@ class ShiftAdmin(ModelAdmin):
             return_url=return_url,
         )
 
-    @action(description="Remove", url_path="remove")
+    @action(description="Remove", url_path="remove", icon="delete")
     def remove_shift(self, request: HttpRequest, object_id: str) -> HttpResponseBase:
         return confirm_removal(request, *self.select_shift(request, object_id))

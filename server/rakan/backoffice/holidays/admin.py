@@ -62,6 +62,7 @@ class PublicHolidayAdmin(ModelAdmin):
     list_display = ("name_en", "format_date", "format_sites")
     date_hierarchy = "date"
     search_fields = ("name_en", "name_ms", "name_zh")
+    search_help_text = "Name"
     actions_list = ("load", "import_file")
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[PublicHoliday]:

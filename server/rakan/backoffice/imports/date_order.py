@@ -66,7 +66,7 @@ def create_order_error(cell: DateCell, column_name: str, cause: str) -> RowError
         cell.row_number,
         column_name,
         f"“{cell.text}” could be {format_day(cell.value)} or {format_day(swapped_value)}, "
-        f"because {cause}. Write every date as 2027-08-31.",
+        f"because {cause}. Write every date in the form 2027-08-31.",
     )
 
 

@@ -115,7 +115,7 @@ def create_date_error(text: str, problem: str) -> ValidationError:
     if value := find_month_first_date(text):
         problem = (
             "has the month first, so the file's other dates could be misread. "
-            f"Write every date as {value}, or with the day first"
+            f"Write every date in the form {value}, or with the day first"
         )
     return create_cell_error(text, problem)
 

@@ -33,9 +33,9 @@ def test_month_first_file_lists_every_date_that_needs_correcting():
 
     assert get_messages_by_row(report) == {
         3: "“05/01/2027” could be 5 January or 1 May, because “12/25/2027” has the month first. "
-        "Write every date as 2027-08-31.",
+        "Write every date in the form 2027-08-31.",
         4: "“12/25/2027” has the month first, so the file's other dates could be misread. "
-        "Write every date as 2027-12-25, or with the day first.",
+        "Write every date in the form 2027-12-25, or with the day first.",
     }
 
 

@@ -90,3 +90,10 @@ def test_autocomplete_ignores_a_nul_character(backoffice_client):
     response = backoffice_client.get("/admin/autocomplete/", query | {"term": "Ai\0na"})
 
     assert [result["text"] for result in response.json()["results"]] == ["Aina Yusof"]
+
+
+@pytest.mark.parametrize(("query", "is_offered"), [({}, False), ({"q": "Ali"}, True)])
+def test_show_all_is_offered_only_on_a_filtered_list(backoffice_client, query, is_offered):
+    page = backoffice_client.get("/admin/attendance/shift/", query)
+
+    assert ("Show all</a>)" in page.text) == is_offered

@@ -18,7 +18,9 @@ class YearField(forms.IntegerField):
 
 class FileLeaveForm(PageForm):
     employee = EmployeeChoiceField(
-        list_active_employees().order_by("name"), widget=UnfoldAdminSelect2Widget
+        list_active_employees().order_by("name"),
+        empty_label="Choose a person",
+        widget=UnfoldAdminSelect2Widget,
     )
     leave_type = forms.ModelChoiceField(LeaveType.objects.filter(is_active=True), empty_label=None)
     start = SupportedDateField(label="First date")

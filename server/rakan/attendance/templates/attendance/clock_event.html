@@ -9,7 +9,6 @@
     <div class="rk-row">
       {% if can_review %}<button type="submit" class="rk-button rk-button-primary">Mark as reviewed</button>{% endif %}
       <a href="{% url 'admin:attendance_attendancecorrection_add' %}?employee={{ event.employee_id }}&amp;date={{ event.work_session_start_at|date:'Y-m-d' }}&amp;start_at={{ event.work_session_start_at|time:'H:i' }}" class="rk-button">File a correction</a>
-      <a href="{% url 'admin:attendance_clockevent_changelist' %}" class="rk-button">All clock events</a>
     </div>
   </form>
 {% endblock %}

@@ -9,7 +9,7 @@
     {% if leave %}
       <span class="roster-note rk-info">{{ leave.type_names.en }}{% if leave.portion != "full" %}, {{ leave.portion }}{% endif %}</span>
     {% endif %}
-    {% if holiday_names %}<span class="roster-note rk-success">{{ holiday_names.en }}</span>{% endif %}
+    {% if holiday_names %}<span class="roster-note rk-pink">{{ holiday_names.en }}</span>{% endif %}
   {% endwith %}
   <a href="{{ cell.add_url }}" class="roster-add" aria-label="Add a shift for {{ row.employee.name }} on {{ cell.day.date|date:'l j F' }}">+</a>
 </div>

@@ -1,43 +1,4 @@
 /* Parts for custom pages. unfold's compiled Tailwind holds only the classes that unfold uses. */
-:root {
-  --rk-card: #ffffff;
-  --rk-fill: #f2f3f6;
-  --rk-border: #e1e3ea;
-  --rk-text: #0f172a;
-  --rk-muted: #5b6577;
-  --rk-accent: #4f46e5;
-  --rk-on-accent: #ffffff;
-  --rk-accent-tint: #eef0ff;
-  --rk-accent-text: #4338ca;
-  --rk-success-tint: #e7f9f0;
-  --rk-success-text: #047857;
-  --rk-warning-tint: #fff5e0;
-  --rk-warning-text: #a14a06;
-  --rk-danger-tint: #fef0f0;
-  --rk-danger-text: #b91c1c;
-  --rk-info-tint: #eaf3ff;
-  --rk-info-text: #1d4ed8;
-}
-:root.dark {
-  color-scheme: dark;
-  --rk-card: #15171f;
-  --rk-fill: #1e212c;
-  --rk-border: #262a35;
-  --rk-text: #f1f5f9;
-  --rk-muted: #9aa6ba;
-  --rk-accent: #8f98fa;
-  --rk-on-accent: #0b0d12;
-  --rk-accent-tint: #22244a;
-  --rk-accent-text: #b4bcfd;
-  --rk-success-tint: #122e2a;
-  --rk-success-text: #6ee7b7;
-  --rk-warning-tint: #33291a;
-  --rk-warning-text: #fcd34d;
-  --rk-danger-tint: #361b22;
-  --rk-danger-text: #fca5a5;
-  --rk-info-tint: #18263f;
-  --rk-info-text: #93c5fd;
-}
 
 /* Layout */
 .rk-stack {
@@ -174,6 +135,10 @@ a.rk-card:hover {
   --rk-tone-tint: var(--rk-info-tint);
   --rk-tone-text: var(--rk-info-text);
 }
+.rk-pink {
+  --rk-tone-tint: var(--rk-pink-tint);
+  --rk-tone-text: var(--rk-pink-text);
+}
 .rk-chip,
 .rk-notice,
 .rk-icon {
@@ -211,7 +176,7 @@ a.rk-card:hover {
   gap: 6px;
   min-height: 38px;
   padding: 0 14px;
-  border: 1px solid var(--rk-border);
+  border: 1px solid var(--rk-control-border);
   border-radius: 10px;
   color: var(--rk-text);
   font-weight: 600;
@@ -257,7 +222,7 @@ a.rk-card:hover {
 .rk-table td {
   padding: 10px 14px;
   text-align: left;
-  vertical-align: top;
+  vertical-align: baseline;
 }
 .rk-table th {
   color: var(--rk-text);
@@ -308,33 +273,6 @@ a.rk-card:hover {
   font-size: 28px;
 }
 
-/* Adjustments to unfold's own pages */
-#nav-sidebar-apps ol a {
-  height: 32px;
-}
-#result_list .sortremove,
-#result_list .sortpriority {
-  display: none;
-}
-#result_list :is(.field-at, .field-type) {
-  white-space: nowrap;
-}
-/* unfold keeps these light-theme shades in the dark theme, where they lack contrast. */
-.dark body {
-  --color-base-500: #9aa6ba;
-  --color-base-700: #475063;
-}
-.dark .text-primary-600 {
-  color: var(--rk-accent);
-}
-#submit-row > div,
-#main .lg\:backdrop-blur-xs {
-  background: var(--rk-card);
-}
-#changelist .rk-empty {
-  border-radius: 0 0 10px 10px;
-}
-
 /* backoffice.js shows this while a form or download is in progress. */
 .rk-progress {
   position: fixed;
@@ -365,11 +303,4 @@ a.rk-card:hover {
 #main [aria-busy='true'] {
   cursor: progress;
   opacity: 0.7;
-}
-
-@media print {
-  #page > :not(#main),
-  #header-inner .rk-row {
-    display: none;
-  }
 }

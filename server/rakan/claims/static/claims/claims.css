@@ -26,6 +26,10 @@
 }
 #result_list :is(.field-get_amount, .field-get_total) {
   font-variant-numeric: tabular-nums;
+  text-align: right;
+}
+#result_list :is(.column-get_amount, .column-get_total) > div {
+  justify-content: flex-end;
 }
 #result_list .field-employee {
   max-width: 220px;

@@ -39,5 +39,4 @@
       {% include "claims/employee_totals.html" %}
     </section>
   {% endif %}
-  <p><a href="{% url 'admin:claims_reimbursementbatch_changelist' %}" class="rk-link">All batches</a></p>
 {% endblock %}

@@ -68,5 +68,4 @@
       </div>
     </section>
   </div>
-  <p><a href="{% url 'admin:claims_claim_changelist' %}" class="rk-link">All claims</a></p>
 {% endblock %}

@@ -2,10 +2,10 @@
 
 {% block page %}
   <div class="rk-card rk-stack rk-narrow">
+    <p><span class="rk-chip rk-{{ tone }}">{{ payslip.get_status_display }}</span></p>
     <dl class="rk-facts">
       <dt>Employee</dt><dd>{{ payslip.employee.name }} ({{ payslip.employee.employee_number }})</dd>
       <dt>Month</dt><dd>{{ payslip.period|date:"F Y" }}{% if payslip.title %}, {{ payslip.title }}{% endif %}</dd>
-      <dt>Status</dt><dd>{{ payslip.get_status_display }}</dd>
       {% if payslip.published_at %}<dt>Published</dt><dd>{{ payslip.published_at }}{% if payslip.published_by %} by {{ payslip.published_by }}{% endif %}</dd>{% endif %}
       {% if payslip.withdrawn_at %}<dt>Withdrawn</dt><dd>{{ payslip.withdrawn_at }} by {{ payslip.withdrawn_by }}</dd>{% endif %}
       {% if preview and payslip.pdf %}<dt>PDF</dt><dd><a class="rk-link" target="_blank" href="{% url 'admin:payslips_payslip_show_pdf' payslip.id %}">{{ payslip.pdf.name }}</a></dd>{% endif %}
