@@ -27,10 +27,7 @@ test('a team that comes in pages', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Previous' }).click();
   await page.getByRole('checkbox', { name: /^In:/ }).click();
-  await page
-    .getByRole('button', { name: /On time$/ })
-    .first()
-    .waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
   await captureScreen(page, 'attendance-team-filtered');
   await page.getByRole('checkbox', { name: /^In:/ }).click();
 
