@@ -4041,6 +4041,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WorkSession'
+        correctedWorkSessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkSession'
         approvers:
           type: array
           items:
@@ -4068,6 +4072,7 @@ components:
       - before
       - canCancel
       - canDecide
+      - correctedWorkSessions
       - createdAt
       - date
       - decidedAt
@@ -4106,6 +4111,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/WorkSession'
+        correctedWorkSessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkSession'
         approvers:
           type: array
           items:
@@ -4115,6 +4124,7 @@ components:
       - after
       - approvers
       - before
+      - correctedWorkSessions
       - recordedWorkSessions
     CredentialsRequest:
       type: object

@@ -10,7 +10,7 @@ import { hasTag } from './queryClient';
 const MAX_CACHE_BYTES = 900_000;
 
 /** Increase when a response changes shape, so that an upgraded app drops the older cache. */
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 

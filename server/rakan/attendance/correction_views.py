@@ -38,6 +38,7 @@ def describe_effect(effect: CorrectionEffect, *, owner: Employee) -> dict[str, A
         "before": effect.before,
         "after": effect.after,
         "recorded_work_sessions": effect.before.work_sessions,
+        "corrected_work_sessions": effect.after.work_sessions,
         "approvers": list_approvers(owner=owner),
     }
 

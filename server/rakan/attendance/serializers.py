@@ -183,6 +183,7 @@ class CorrectionPreviewSerializer(Serializer):
     before = DayTotalsSerializer()
     after = DayTotalsSerializer()
     recorded_work_sessions = WorkSessionSerializer(many=True)
+    corrected_work_sessions = WorkSessionSerializer(many=True)
     approvers = ColleagueSerializer(many=True, help_text="Empty when no approver is set.")
 
 

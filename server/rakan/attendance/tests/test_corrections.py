@@ -124,6 +124,18 @@ def test_preview_stores_nothing():
     assert not AttendanceCorrection.objects.exists()
 
 
+def test_preview_lists_the_work_sessions_that_the_correction_keeps(employee, create_client_at):
+    create_events(employee, "15 09:30", "15 12:00", "15 13:00", "15 18:00")
+    query = {"startAt": format_instant("15 09:00"), "endAt": format_instant("15 12:00")}
+
+    response = create_client_at(employee, "16 09:00").get("/attendance-corrections/preview", query)
+
+    assert [session["startAt"] for session in response.json()["correctedWorkSessions"]] == [
+        format_instant("15 09:00"),
+        format_instant("15 13:00"),
+    ]
+
+
 def test_approved_correction_still_shows_the_day_before_it(employee, apply_correction):
     create_events(employee, "15 09:00", "15 12:00")
 

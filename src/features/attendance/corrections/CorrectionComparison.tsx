@@ -3,25 +3,46 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { CorrectionPreview, DayTotals } from '@/services/generated/types.gen';
+import type { CorrectionPreview, DayTotals, WorkSession } from '@/services/generated/types.gen';
 import { createStyles, radius, spacing } from '@/theme';
 
 import { StatusChip } from '../StatusChip';
 import { useAttendanceText } from '../useAttendanceText';
 
-type SideProps = { label: string; periods: string[]; day: DayTotals; isRequested?: boolean };
+type SideProps = {
+  label: string;
+  workSessions: WorkSession[];
+  day: DayTotals;
+  /** Marks the side as the requested one, and highlights the work session that starts then. */
+  requestedStartAt?: string;
+};
 
-function Side({ label, periods, day, isRequested = false }: SideProps) {
+function Side({ label, workSessions, day, requestedStartAt }: SideProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const { formatPeriod } = useAttendanceText();
   const styles = useStyles();
+  const isRequested = requestedStartAt !== undefined;
+  const isHighlighted = ({ startAt }: WorkSession) =>
+    isRequested && Date.parse(startAt) === Date.parse(requestedStartAt);
   return (
     <Column accessible fill gap="sm" style={[styles.side, isRequested && styles.requestedSide]}>
       <Column align="flex-start" style={styles.periods}>
         <AppText variant="label" tone={isRequested ? 'accent' : 'neutral'}>
           {label}
         </AppText>
-        <AppText variant="bodyStrong">{periods.join('\n') || t('attendance.log.empty')}</AppText>
+        {workSessions.map((workSession) => (
+          <AppText
+            key={workSession.startAt}
+            variant="bodyStrong"
+            tone={isHighlighted(workSession) ? 'accent' : undefined}
+          >
+            {formatPeriod(workSession)}
+          </AppText>
+        ))}
+        {workSessions.length === 0 && (
+          <AppText variant="bodyStrong">{t('attendance.log.empty')}</AppText>
+        )}
         <StatusChip status={day.status} />
       </Column>
       <Column>
@@ -39,21 +60,20 @@ type CorrectionComparisonProps = {
   effect: CorrectionPreview;
 };
 
-/** The recorded times beside the requested ones, each with the day's total and status. */
+/** The day's work sessions, total and status, without and with the requested `period`. */
 export function CorrectionComparison({ period, effect }: CorrectionComparisonProps) {
   const { t } = useTranslation();
-  const { formatPeriod } = useAttendanceText();
   return (
     <Row gap="sm" align="stretch">
       <Side
         label={t('attendance.corrections.recorded')}
-        periods={effect.recordedWorkSessions.map(formatPeriod)}
+        workSessions={effect.recordedWorkSessions}
         day={effect.before}
       />
       <Side
-        isRequested
+        requestedStartAt={period.startAt}
         label={t('attendance.corrections.requested')}
-        periods={[formatPeriod(period)]}
+        workSessions={effect.correctedWorkSessions}
         day={effect.after}
       />
     </Row>

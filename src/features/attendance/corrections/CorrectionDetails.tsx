@@ -51,15 +51,15 @@ export function CorrectionDetails({ correction, isOwn }: CorrectionDetailsProps)
       <Card style={{ gap: spacing.md }}>
         {!isOwn && <RequesterRow person={correction.employee} submittedAt={correction.createdAt} />}
         <Column gap="xs">
+          <AppText variant="heading">{formatDate(correction.date, 'full')}</AppText>
           <Row wrap gap="xs" justify="space-between">
-            <AppText variant="heading">{formatDate(correction.date, 'full')}</AppText>
+            <AppText variant="small" color="muted">
+              {correction.shifts.length > 0
+                ? t('attendance.log.shift', { times: formatShifts(correction.shifts) })
+                : t('attendance.noShift')}
+            </AppText>
             <CorrectionStatusChip status={correction.status} />
           </Row>
-          <AppText variant="small" color="muted">
-            {correction.shifts.length > 0
-              ? t('attendance.log.shift', { times: formatShifts(correction.shifts) })
-              : t('attendance.noShift')}
-          </AppText>
         </Column>
         <AppText>{t('approvals.quote', { text: correction.reason })}</AppText>
       </Card>
