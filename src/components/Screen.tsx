@@ -5,18 +5,14 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStyles, sizes, spacing } from '@/theme';
 
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
+import { ScreenTitle } from './ScreenTitle';
 import { Column, Row } from './Stack';
 import { useRefreshControl } from './useRefreshControl';
-
-/** A title of this length no longer fits on one line between two buttons. */
-const LONG_TITLE_LENGTHS = { regular: 18, narrow: 13 };
 
 export type ScreenProps = {
   /** A string is set as the heading. Without a title the screen has no header. */
@@ -43,7 +39,6 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const longTitleLength = LONG_TITLE_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
@@ -51,20 +46,7 @@ export function Screen(props: ScreenProps) {
       {title !== undefined && (
         <Row gap="md" style={styles.header}>
           {hasBackButton && <BackButton />}
-          <Column fill>
-            {typeof title === 'string' ? (
-              <AppText
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                style={title.length >= longTitleLength && styles.longTitle}
-              >
-                {title}
-              </AppText>
-            ) : (
-              title
-            )}
-          </Column>
+          <Column fill>{typeof title === 'string' ? <ScreenTitle title={title} /> : title}</Column>
           {actions ? <Row gap="sm">{actions}</Row> : null}
         </Row>
       )}
@@ -111,7 +93,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  longTitle: { fontSize: 21, lineHeight: 26 },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: {

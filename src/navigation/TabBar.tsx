@@ -126,5 +126,5 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   selectedIndicator: { backgroundColor: tones.accent.background },
   badge: { position: 'absolute', top: -5, right: -2 },
-  label: { fontSize: 11 },
+  label: { fontSize: 11, paddingHorizontal: 3 },
 }));

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
+import { ScreenTitle } from '@/components/ScreenTitle';
 import { Touchable } from '@/components/Touchable';
 import { useEmployee } from '@/hooks/useEmployee';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useHome } from '@/hooks/useHome';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNow } from '@/hooks/useNow';
 import { sizes } from '@/theme';
 import { toWallClock } from '@/utils/dates';
@@ -23,15 +25,15 @@ export function Greeting() {
   const { name, preferredName } = useEmployee();
   const { formatDate, getCompanyDate, utcOffsetMinutes } = useFormatters();
   const nowMs = useNow();
+  const isNarrow = useIsNarrowWindow();
+  const date = formatDate(getCompanyDate(nowMs), 'weekdayDayMonth');
   const greeting = t(`home.greetings.${getDayPart(toWallClock(nowMs, utcOffsetMinutes).hour())}`);
   return (
     <>
       <AppText variant="small" color="muted">
-        {`${greeting} · ${formatDate(getCompanyDate(nowMs), 'weekdayDayMonth')}`}
+        {isNarrow ? date : `${greeting} · ${date}`}
       </AppText>
-      <AppText role="heading" variant="title" numberOfLines={1}>
-        {preferredName || name}
-      </AppText>
+      <ScreenTitle title={preferredName || name} />
     </>
   );
 }

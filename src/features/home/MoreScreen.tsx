@@ -8,7 +8,7 @@ import { Screen, ScrollContent } from '@/components/Screen';
 import { useEmployee } from '@/hooks/useEmployee';
 import { useHome } from '@/hooks/useHome';
 
-import { type Link, LinkTiles } from './LinkTiles';
+import { type Link, LinkSection } from './LinkSection';
 
 const PERSONAL_LINKS: Link[] = [
   { route: 'Leave', icon: 'airplane-outline', tone: 'info' },
@@ -75,15 +75,19 @@ export function MoreScreen() {
             onPress={() => navigation.navigate('Profile')}
           />
         </RowCard>
-        <LinkTiles label={t('home.sections.personal')} links={PERSONAL_LINKS} onOpen={openRoute} />
-        <LinkTiles label={t('home.sections.company')} links={companyLinks} onOpen={openRoute} />
-        <LinkTiles
+        <LinkSection
+          label={t('home.sections.personal')}
+          links={PERSONAL_LINKS}
+          onOpen={openRoute}
+        />
+        <LinkSection label={t('home.sections.company')} links={companyLinks} onOpen={openRoute} />
+        <LinkSection
           label={t(isApprover ? 'home.sections.inboxAndTeam' : 'home.sections.inbox')}
           links={isApprover ? [inboxLink, ...approverLinks] : [inboxLink]}
           onOpen={openRoute}
         />
         {employee.role === 'admin' && (
-          <LinkTiles label={t('home.sections.admin')} links={adminLinks} onOpen={openRoute} />
+          <LinkSection label={t('home.sections.admin')} links={adminLinks} onOpen={openRoute} />
         )}
       </ScrollContent>
     </Screen>

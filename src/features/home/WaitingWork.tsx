@@ -1,15 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { RowCard } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { Pill } from '@/components/Pills';
+import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
 import type { Home } from '@/services/generated/types.gen';
-import { spacing } from '@/theme';
+import { createStyles, radius, spacing } from '@/theme';
 
 type WaitingKind = { kind: 'leave' | 'claims' | 'corrections'; count: number };
+
+const KIND_LABEL_KEYS = {
+  leave: 'approvals.tabs.leave',
+  claims: 'approvals.tabs.claims',
+  corrections: 'attendance.team.tabs.corrections',
+} as const;
 
 function listWaitingKinds({ leave, claims, attendance }: Home): WaitingKind[] {
   const kinds: WaitingKind[] = [
@@ -24,6 +31,7 @@ function listWaitingKinds({ leave, claims, attendance }: Home): WaitingKind[] {
 function WaitingApprovals({ kinds }: { kinds: WaitingKind[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const [firstKind] = kinds;
   if (!firstKind) return null;
 
@@ -43,15 +51,21 @@ function WaitingApprovals({ kinds }: { kinds: WaitingKind[] }) {
         onPress={() => openKind(firstKind)}
       />
       {kinds.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.shortcuts}
-        >
+        <Row wrap align="stretch" style={styles.shortcuts}>
           {kinds.map((kind) => (
-            <Pill key={kind.kind} label={describeKind(kind)} onPress={() => openKind(kind)} />
+            <Touchable
+              key={kind.kind}
+              aria-label={describeKind(kind)}
+              onPress={() => openKind(kind)}
+              style={styles.shortcut}
+            >
+              <AppText variant="heading">{kind.count}</AppText>
+              <AppText variant="caption" color="muted">
+                {t(KIND_LABEL_KEYS[kind.kind])}
+              </AppText>
+            </Touchable>
           ))}
-        </ScrollView>
+        </Row>
       )}
     </>
   );
@@ -87,10 +101,15 @@ export function WaitingWork({ home }: { home: Home }) {
   );
 }
 
-const styles = StyleSheet.create({
-  shortcuts: {
-    columnGap: 6,
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
+const useStyles = createStyles(({ colors }) => ({
+  shortcuts: { gap: 6, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.input,
+    backgroundColor: colors.fill,
   },
-});
+}));
