@@ -14,7 +14,7 @@ type ListRowProps = {
   leading?: ReactNode;
   /** Replaces the chevron of a row that has `onPress`. */
   trailing?: ReactNode;
-  /** A Chip, in place of `trailing`. In a narrow window it moves below the texts. */
+  /** A Chip or an amount, in place of `trailing`. In a narrow window it moves below the texts. */
   status?: ReactNode;
   titleVariant?: 'body' | 'bodyStrong' | 'button';
   titleTone?: Tone;
@@ -26,7 +26,8 @@ export function ListRow(props: ListRowProps) {
   const isNarrow = useIsNarrowWindow();
   // Large text gets more lines, so that a row shows as many words as at the default size.
   const lineCount = Math.ceil(2 * Math.max(useWindowDimensions().fontScale, 1));
-  const trailing = isNarrow ? props.trailing : (status ?? props.trailing);
+  const trailing = status ?? props.trailing;
+  const isStatusBelow = isNarrow && Boolean(status);
   const content = (
     <>
       {leading}
@@ -39,13 +40,10 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </AppText>
         ) : null}
-        {isNarrow && status ? <View style={styles.status}>{status}</View> : null}
+        {isStatusBelow && <View style={styles.status}>{status}</View>}
       </View>
-      {trailing === undefined ? (
-        onPress && <Icon name="chevron-forward" size={18} color="muted" />
-      ) : (
-        <View style={styles.trailing}>{trailing}</View>
-      )}
+      {trailing === undefined && onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+      {trailing !== undefined && !isStatusBelow && <View style={styles.trailing}>{trailing}</View>}
     </>
   );
   return onPress ? (
@@ -57,8 +55,19 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
+/** A longer value is a sentence, which reads better below its label than beside it. */
+const MAX_INLINE_VALUE_LENGTH = 40;
+
 /** A label and its value, for a RowCard of facts. */
 export function DetailRow({ label, value, tone }: { label: string; value: string; tone?: Tone }) {
+  if (value.length > MAX_INLINE_VALUE_LENGTH) {
+    return (
+      <View accessible style={styles.stackedDetailRow}>
+        <AppText color="muted">{label}</AppText>
+        <AppText tone={tone}>{value}</AppText>
+      </View>
+    );
+  }
   return (
     <View accessible style={[styles.row, styles.detailRow]}>
       <AppText color="muted" style={styles.detailLabel}>
@@ -81,8 +90,16 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
-  status: { alignItems: 'flex-start', paddingTop: spacing.xs },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
   detailRow: { minHeight: 46, alignItems: 'flex-start' },
+  stackedDetailRow: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   detailLabel: { maxWidth: '55%' },
 });

@@ -28,7 +28,7 @@ export const DEFAULT_REVIEW_FILTER: ReviewFilter = { state: 'waiting', scope: 'r
 const STATES = ['waiting', 'decided'] as const;
 const AVATAR_SIZE = 42;
 
-export type RequestSummary = { person: Colleague; subtitle: string; trailing?: ReactNode };
+export type RequestSummary = { person: Colleague; subtitle: string; status?: ReactNode };
 
 type ReviewListProps<Item> = BulkApprovalOptions & {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>, unknown>;
@@ -88,7 +88,7 @@ export function ReviewList<Item extends { id: string }>(props: ReviewListProps<I
         title={summary.person.name}
         subtitle={summary.subtitle}
         leading={<Avatar person={summary.person} size={AVATAR_SIZE} />}
-        trailing={summary.trailing}
+        status={summary.status}
         onPress={() => onOpen(item)}
       />
     );

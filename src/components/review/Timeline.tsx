@@ -92,7 +92,13 @@ export function useWaitingStep(): (approvers: readonly { name: string }[]) => Ti
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  connector: { flex: 1, width: 2, marginVertical: 3, backgroundColor: colors.border },
+  connector: {
+    flexGrow: 1,
+    width: 2,
+    minHeight: spacing.md,
+    marginVertical: 3,
+    backgroundColor: colors.border,
+  },
   heading: { columnGap: spacing.sm },
   spaced: { paddingBottom: spacing.lg },
 }));

@@ -15,7 +15,7 @@ export function useClaimSummary({ showsStatus }: { showsStatus: boolean }) {
   return (claim: ClaimReviewItem): RequestSummary => ({
     person: claim.employee,
     subtitle: `${formatDate(claim.date)} · ${claim.title}`,
-    trailing: (
+    status: (
       <>
         <AmountText money={claim.amount} />
         {showsStatus && <StatusChip status={claim.status} />}

@@ -24,7 +24,7 @@ export function LeaveApprovalList() {
       summarizeRequest={(request) => ({
         person: request.employee,
         subtitle: `${formatTypeAndDays(request)}\n${formatPeriod(request)}`,
-        trailing:
+        status:
           request.status === 'pending' ? undefined : <LeaveStatusChip status={request.status} />,
       })}
       onOpen={({ id }) => navigation.navigate('LeaveRequest', { id, scope: filter.scope })}

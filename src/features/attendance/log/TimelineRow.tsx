@@ -7,6 +7,7 @@ import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createStyles, sizes, spacing, type Tone } from '@/theme';
 
 export const EVENT_MARKERS = {
@@ -29,6 +30,14 @@ type TimelineRowProps = {
 export function TimelineRow(props: TimelineRowProps) {
   const { marker, title, detail, chips, isLast, onPress, children } = props;
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const chipRow = chips.length > 0 && (
+    <Row wrap gap="xs" style={[styles.chips, isNarrow && styles.chipsBelow]}>
+      {chips.map((chip) => (
+        <Chip key={chip.label} {...chip} />
+      ))}
+    </Row>
+  );
   const content = (
     <Row gap="md" align="stretch" style={styles.row}>
       <Column align="center">
@@ -38,17 +47,14 @@ export function TimelineRow(props: TimelineRowProps) {
       <Column fill style={!isLast && styles.spaced}>
         <Row wrap justify="space-between" style={styles.heading}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <Row wrap gap="xs" style={styles.chips}>
-            {chips.map((chip) => (
-              <Chip key={chip.label} {...chip} />
-            ))}
-          </Row>
+          {!isNarrow && chipRow}
         </Row>
         {detail ? (
           <AppText variant="small" color="muted">
             {detail}
           </AppText>
         ) : null}
+        {isNarrow && chipRow}
         {children}
       </Column>
     </Row>
@@ -62,4 +68,5 @@ const useStyles = createStyles(({ colors }) => ({
   spaced: { paddingBottom: spacing.lg },
   heading: { columnGap: spacing.sm, rowGap: 2 },
   chips: { flexShrink: 1 },
+  chipsBelow: { paddingTop: spacing.xs },
 }));

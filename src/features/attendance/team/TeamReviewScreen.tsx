@@ -33,7 +33,7 @@ function CorrectionApprovalList() {
       summarizeRequest={({ employee, date, status, ...period }) => ({
         person: employee,
         subtitle: joinDetails(formatDate(date, 'weekdayDayMonth'), formatPeriod(period)),
-        trailing: status === 'pending' ? undefined : <CorrectionStatusChip status={status} />,
+        status: status === 'pending' ? undefined : <CorrectionStatusChip status={status} />,
       })}
       onOpen={({ id }) => navigation.navigate('Correction', { id, scope: filter.scope })}
       approveRequest={(id) => approveCorrection({ path: { id } })}

@@ -11,6 +11,7 @@ import { RequesterRow } from '@/components/review/RequesterRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Claim } from '@/services/generated/types.gen';
 import { spacing } from '@/theme';
 
@@ -25,6 +26,7 @@ type ClaimContentProps = { claim: Claim; isOwner: boolean };
 function SummaryCard({ claim, isOwner }: ClaimContentProps) {
   const { formatDate } = useFormatters();
   const { getTitle, getCategory } = useClaimLabels();
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   return (
     <Card style={{ gap: spacing.md }}>
       {!isOwner && claim.submittedAt ? (
@@ -35,7 +37,7 @@ function SummaryCard({ claim, isOwner }: ClaimContentProps) {
           <Column fill>
             <AppText variant="bodyStrong">{getTitle(claim)}</AppText>
             <AppText variant="small" color="muted">
-              {getCategory(claim)} · {formatDate(claim.date, 'dayMonthYear')}
+              {[getCategory(claim), formatDate(claim.date, 'dayMonthYear')].join(separator)}
             </AppText>
           </Column>
         </Row>
