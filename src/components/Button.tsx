@@ -64,10 +64,14 @@ export function Button(props: ButtonProps) {
   );
 }
 
-export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {
+export function TextButton({
+  label,
+  onPress,
+  style,
+}: Pick<ButtonProps, 'label' | 'onPress' | 'style'>) {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onPress()} style={styles.textButton}>
+    <Touchable onPress={() => onPress()} style={[styles.textButton, style]}>
       <AppText variant="smallStrong" tone="accent" style={styles.textButtonLabel}>
         {label}
       </AppText>

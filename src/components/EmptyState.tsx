@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { radius, spacing, type Tone, useTheme } from '@/theme';
+import { createStyles, radius, spacing, type Tone, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { Icon, type IconName } from './Icon';
+
+/** Below this window height the top padding shrinks, so that `action` shows without scrolling. */
+const MIN_TALL_WINDOW_HEIGHT = 720;
 
 export type EmptyStateProps = {
   icon: IconName;
@@ -17,13 +19,17 @@ export type EmptyStateProps = {
 
 export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps) {
   const { tones } = useTheme();
+  const styles = useStyles();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const haloColor = { backgroundColor: tones[tone].background };
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTall && styles.tallContainer]}>
       <View style={styles.illustration}>
         <View style={[styles.halo, styles.outerHalo, haloColor]} />
         <View style={[styles.halo, styles.innerHalo, haloColor]} />
-        <IconTile icon={icon} tone={tone} size={72} />
+        <View style={styles.tile}>
+          <Icon name={icon} tone={tone} size={34} />
+        </View>
       </View>
       <AppText role="heading" variant="heading" align="center">
         {title}
@@ -38,8 +44,9 @@ export function EmptyState({ icon, title, message, tone = 'accent', action }: Em
   );
 }
 
-const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg, paddingTop: 48 },
+const useStyles = createStyles(({ colors }) => ({
+  container: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+  tallContainer: { paddingTop: 64 },
   illustration: {
     width: 148,
     height: 148,
@@ -48,8 +55,17 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
   },
   halo: { position: 'absolute', borderRadius: radius.pill },
-  outerHalo: { width: 148, height: 148, opacity: 0.25 },
-  innerHalo: { width: 112, height: 112, opacity: 0.35 },
+  outerHalo: { width: 148, height: 148, opacity: 0.45 },
+  innerHalo: { width: 116, height: 116 },
+  tile: {
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
   message: { maxWidth: 290 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
-});
+}));

@@ -52,7 +52,8 @@ export function Notice({ tone, title, message, icon, isAlert, trailing, onPress 
           </AppText>
         ) : null}
       </Column>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone={tone} />)}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {onPress && !trailing && <Icon name="chevron-forward" size={18} tone={tone} />}
     </View>
   );
   return onPress ? (
@@ -73,4 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.button,
   },
+  // The control's 44-point touch target overlaps the notice's padding.
+  trailing: { marginVertical: -spacing.md, marginHorizontal: -spacing.xs },
 });

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
@@ -6,15 +7,19 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+/** How much of the row stays visible before the selected pill, to show that it scrolls. */
+const SCROLL_MARGIN = 72;
+
 type PillProps = {
   label: string;
   onPress: () => void;
   icon?: IconName;
   /** Makes the pill a radio button. Leave it out for a plain action. */
   isSelected?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
 };
 
-export function Pill({ label, onPress, icon, isSelected }: PillProps) {
+export function Pill({ label, onPress, icon, isSelected, onLayout }: PillProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
   return (
@@ -22,6 +27,7 @@ export function Pill({ label, onPress, icon, isSelected }: PillProps) {
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.touchTarget}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
@@ -45,6 +51,15 @@ export type ChoiceProps<Value> = {
 /** One choice among pills: a row that scrolls to the page's edges, or with `wrap` several rows. */
 export function PillGroup<Value>(props: ChoiceProps<Value> & { wrap?: boolean }) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsByValue[String(props.value)];
+
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
+  }, [selectedOffset]);
+
   const group = (
     <View
       role="radiogroup"
@@ -58,6 +73,9 @@ export function PillGroup<Value>(props: ChoiceProps<Value> & { wrap?: boolean })
           icon={icon}
           isSelected={value === props.value}
           onPress={() => props.onChange(value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsByValue((offsets) => ({ ...offsets, [String(value)]: layout.x }))
+          }
         />
       ))}
     </View>
@@ -65,6 +83,7 @@ export function PillGroup<Value>(props: ChoiceProps<Value> & { wrap?: boolean })
   if (props.wrap) return group;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -7,8 +7,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { getApiError } from '@/services/apiErrors';
 import type { Tone } from '@/theme';
 
-import { TextButton } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
@@ -74,7 +74,14 @@ export function QueryFallback({ query, skeleton, isCompact }: QueryFallbackProps
   if (!failure) return <Skeleton>{skeleton ?? <SkeletonRows />}</Skeleton>;
   if (!isCompact) return <EmptyState {...failure} />;
   const { action, ...notice } = failure;
-  return <Notice {...notice} trailing={action && <TextButton {...action} />} />;
+  return (
+    <Notice
+      {...notice}
+      trailing={
+        action && <IconButton icon="refresh" label={action.label} onPress={action.onPress} />
+      }
+    />
+  );
 }
 
 type QueryViewProps<Data> = QueryFallbackProps & {

@@ -14,7 +14,7 @@ export function SectionLabel({ label, action }: SectionLabelProps) {
       <AppText role="heading" variant="label" color="muted" style={styles.label}>
         {label}
       </AppText>
-      {action && <TextButton {...action} />}
+      {action && <TextButton {...action} style={styles.action} />}
     </Row>
   );
 }
@@ -24,4 +24,5 @@ const styles = StyleSheet.create({
   // The action's 44-point touch target overlaps the gaps around the row.
   withAction: { paddingHorizontal: spacing.xs, marginTop: -6, marginBottom: -spacing.md },
   label: { flex: 1 },
+  action: { alignItems: 'flex-end' },
 });

@@ -38,7 +38,7 @@ export function SegmentedControl<Value>(props: ChoiceProps<Value>) {
   );
 }
 
-const useStyles = createStyles(({ colors, scheme }) => ({
+const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.input, backgroundColor: colors.fill },
   touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: {
@@ -48,7 +48,7 @@ const useStyles = createStyles(({ colors, scheme }) => ({
     borderRadius: radius.input - 3,
   },
   selectedSegment: {
-    backgroundColor: scheme === 'dark' ? colors.border : colors.card,
+    backgroundColor: colors.raised,
     boxShadow: `0 1px 3px ${colors.shadow}`,
   },
 }));

@@ -47,26 +47,27 @@ export function AttachmentField(props: AttachmentFieldProps) {
     setIsChoosing(true);
   }
 
+  const addTile = (
+    <Touchable
+      aria-label={addLabel}
+      onPress={chooseSource}
+      style={[styles.addTile, Boolean(error) && styles.invalidAddTile]}
+    >
+      <Icon name="camera-outline" tone="accent" size={26} />
+      <AppText variant="caption" tone="accent" align="center" maxFontSizeMultiplier={1.3}>
+        {addLabel}
+      </AppText>
+    </Touchable>
+  );
+
   return (
     <Field label={label} hint={hint} error={uploadErrors[0] ?? error}>
       <Row wrap gap="sm">
         {attachments.items.map((item) => (
           <AttachmentTile key={item.id} item={item} attachments={attachments} />
         ))}
-        {remainingCount > 0 && (
-          <GridCell>
-            <Touchable
-              aria-label={addLabel}
-              onPress={chooseSource}
-              style={[styles.addTile, Boolean(error) && styles.invalidAddTile]}
-            >
-              <Icon name="camera-outline" tone="accent" size={26} />
-              <AppText variant="caption" tone="accent" align="center" maxFontSizeMultiplier={1.3}>
-                {addLabel}
-              </AppText>
-            </Touchable>
-          </GridCell>
-        )}
+        {remainingCount > 0 &&
+          (attachments.items.length > 0 ? <GridCell>{addTile}</GridCell> : addTile)}
       </Row>
       <MediaSourceSheet
         isOpen={isChoosing}
@@ -83,6 +84,7 @@ export function AttachmentField(props: AttachmentFieldProps) {
 const useStyles = createStyles(({ colors, tones }) => ({
   addTile: {
     flex: 1,
+    minHeight: 80,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
