@@ -87,6 +87,8 @@ test('the daily log and the correction form', async ({ page }) => {
   await captureWhenShown(page, 'First in', 'log');
   await pressButton(page, 'Request a correction');
   await captureWhenShown(page, 'Day total', 'correction-form');
+  await pressButton(page, 'Send request');
+  await captureWhenShown(page, 'Say why the times', 'correction-form-refused');
 
   await openDay(page, missingDate);
   await captureWhenShown(page, 'First in', 'log-missing-clock-out');
@@ -96,6 +98,9 @@ test('the daily log and the correction form', async ({ page }) => {
   await pressButton(page, /Pending/);
   await page.getByText('Correction sent').waitFor({ state: 'hidden' });
   await captureWhenShown(page, 'Day total', 'correction-pending');
+  await pressButton(page, 'Cancel request');
+  await captureWhenShown(page, 'Cancel this correction?', 'correction-cancellation');
+  await pressButton(page, 'Keep it');
 
   await setAirplaneMode(page, true);
   await storeLocalClockEvents(page, employee, [
@@ -103,9 +108,13 @@ test('the daily log and the correction form', async ({ page }) => {
     { date, time: '17:30', type: 'in', refusalCode: null },
   ]);
   await openDay(page, date);
-  await captureWhenShown(page, 'Queued', 'log-queued');
+  await captureScreen(page, 'attendance-log-queued', {
+    scrollTarget: page.getByText('Saved on this phone'),
+  });
   await pressButton(page, /needs attention/);
   await captureWhenShown(page, 'Not recorded', 'log-refused');
+  await pressButton(page, 'Dismiss');
+  await captureWhenShown(page, 'Dismiss this record?', 'log-dismissal');
 });
 
 test('a long name and a split shift with half a day of leave', async ({ page }) => {
@@ -113,20 +122,25 @@ test('a long name and a split shift with half a day of leave', async ({ page }) 
   const name = 'Tengku Nur Sharifah Aleeya Maisarah binti Tengku Abdul Rahman';
   const employee = await createEmployee({ name, manager });
   const date = getCompanyDate(-1);
+  const site = await createRecord('company.SiteFactory', { name: 'Mid Valley shop' });
   for (const [start, end] of [
     ['09:00', '13:00'],
     ['17:00', '21:00'],
   ]) {
-    await createRecord('attendance.ShiftFactory', { employee, date, start, end });
+    await createRecord('attendance.ShiftFactory', { employee, site, date, start, end });
   }
   await createRecord('leave.ApprovedLeaveRequestFactory', {
     employee,
     start: date,
     end: date,
     half_day: 'am',
+    leave_type__name_en: 'Replacement',
+    leave_type__name_ms: 'Cuti gantian',
+    leave_type__name_zh: '补假',
   });
   await createRecord('attendance.ClockEventFactory', {
     employee,
+    site,
     at: toCompanyInstant(date, '17:30'),
   });
   await signIn(page, manager, '/team');

@@ -39,3 +39,9 @@ test('one-time password', async ({ page }) => {
   await signIn(page, await createEmployee({ must_change_password: true }));
   await captureScreen(page, 'one-time-password');
 });
+
+test('changing the password', async ({ page }) => {
+  await signIn(page, await createEmployee(), '/change-password');
+  await page.getByLabel('Current password').waitFor();
+  await captureScreen(page, 'change-password');
+});

@@ -3,7 +3,13 @@ import type { Page } from '@playwright/test';
 import { createPhoto, pickFiles } from '../support/media';
 import { setAirplaneMode, signIn } from '../support/phone';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
-import { createTeam, getDemoAccount, seedDemoCompany } from '../support/server';
+import {
+  createRecord,
+  createTeam,
+  getCompanyDate,
+  getDemoAccount,
+  seedDemoCompany,
+} from '../support/server';
 import { test } from '../support/test';
 
 const pressButton = (page: Page, name: string | RegExp) =>
@@ -38,6 +44,9 @@ test('an employee’s claims', async ({ page }) => {
   await page.getByRole('tab', { name: 'Mileage' }).click();
   await pressButton(page, /HQ → Seremban · 125 km/);
   await captureWhenShown(page, '125 km × 0.60 MYR', 'claim-form-mileage');
+  await captureScreen(page, 'claim-form-mileage-total', {
+    scrollTarget: page.getByText('You’ll claim'),
+  });
 
   await pressButton(page, 'Submit');
   await page.getByText('Draft created').waitFor();
@@ -59,6 +68,40 @@ test('an employee’s claims', async ({ page }) => {
   await captureQueryStates(page, 'claims', '/claims');
 });
 
+test('a draft claim', async ({ page }) => {
+  await seedDemoCompany();
+  await signIn(page, getDemoAccount('aisyah'), '/claims');
+  await pressButton(page, /Printer toner/);
+  await pressButton(page, 'Delete draft');
+  await captureWhenShown(page, 'Delete this draft?', 'claim-deletion');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Edit');
+  await captureWhenShown(page, 'Entertainment', 'claim-form-edit');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('131.50');
+  await pressButton(page, 'Back');
+  await captureWhenShown(page, 'Discard your changes?', 'claim-form-discard');
+});
+
+test('claims offline, and a filter without matches', async ({ page }) => {
+  const { employee } = await createTeam();
+  await createRecord('claims.ClaimFactory', {
+    employee,
+    date: getCompanyDate(-2),
+    amount_minor_units: 18640,
+    category__name_en: 'Client meals',
+    category__name_ms: 'Makan bersama pelanggan',
+    category__name_zh: '客户餐费',
+  });
+  await signIn(page, employee, '/claims');
+  await page.getByText('Approved, to be paid').waitFor();
+  await page.getByRole('radio', { name: 'Rejected' }).click();
+  await captureWhenShown(page, 'No claims with this status', 'claims-no-match');
+  await pressButton(page, 'Show all claims');
+  await setAirplaneMode(page, true);
+  await captureWhenShown(page, 'Offline', 'claims-offline');
+});
+
 test('approving and reimbursing claims', async ({ openPhone }) => {
   await seedDemoCompany();
   const page = await openPhone(getDemoAccount('daniel'), '/approvals?tab=claims');
@@ -70,6 +113,9 @@ test('approving and reimbursing claims', async ({ openPhone }) => {
 
   await pressButton(page, /Tan Mei Ling/);
   await captureWhenShown(page, 'Possible duplicate', 'claim-review');
+  await pressButton(page, 'Add a comment');
+  await captureWhenShown(page, 'Approve with a comment', 'claim-approval-comment');
+  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 8, y: 8 } });
   await pressButton(page, 'Reject');
   await pressButton(page, 'Reject request');
   await captureWhenShown(page, 'Add a comment to say why.', 'claim-rejection');

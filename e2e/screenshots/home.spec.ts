@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { storeLocalClockEvents } from '../support/attendance';
 import { createClockEventMinutesAgo, createShiftFromNow } from '../support/clocking';
 import { setAirplaneMode, signIn, updatePhone } from '../support/phone';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
-import { createEmployee, getDemoAccount, seedDemoCompany } from '../support/server';
+import { createEmployee, getCompanyDate, getDemoAccount, seedDemoCompany } from '../support/server';
 import { test } from '../support/test';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -104,4 +105,25 @@ test('a forgotten clock-out', async ({ page }) => {
   await getButton(page, 'Clock In').click();
   await page.getByText('When did you leave').waitFor();
   await captureScreen(page, 'clock-missing-clock-out');
+});
+
+test('a queued clock event that the server refused', async ({ page }) => {
+  const employee = await createAisyah();
+  await createShiftFromNow(employee, -40);
+  await signIn(page, employee);
+  await storeLocalClockEvents(page, employee, [
+    { date: getCompanyDate(-2), time: '08:58', type: 'in', refusalCode: 'clock_event_too_old' },
+  ]);
+  await page.reload();
+  await page.getByText('Your shift started').waitFor();
+  await captureScreen(page, 'clock-refused');
+});
+
+test('an on-time clock-in', async ({ page }) => {
+  const employee = await createAisyah();
+  await createShiftFromNow(employee, 4);
+  await signIn(page, employee);
+  await getButton(page, 'Clock In').click();
+  await page.getByText('Clocked in at').waitFor();
+  await captureScreen(page, 'clock-working-on-time');
 });

@@ -8,6 +8,7 @@ test('profile', async ({ page }) => {
   const employee = await createEmployee({
     name: 'Nur Aisyah Humaira binti Abdul Rahman Al-Haj',
     preferred_name: 'Aisyah',
+    email: 'aisyah@serimaju.example',
     manager: await createEmployee({ name: 'Daniel Tan', role: 'manager' }),
     join_date: '2024-03-01',
     birthday: '1995-07-21',
@@ -18,10 +19,16 @@ test('profile', async ({ page }) => {
   await page.getByText('Daniel Tan').waitFor();
   await captureScreen(page, 'profile');
 
-  await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile-security');
+  const signOutButton = page.getByRole('button', { name: 'Sign out' });
+  await captureScreen(page, 'profile-security', { scrollTarget: signOutButton });
+
+  await signOutButton.click();
+  await captureScreen(page, 'profile-sign-out');
+  await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByLabel('Phone', { exact: true }).waitFor();
+  await captureScreen(page, 'profile-edit');
   await page.getByLabel('Phone', { exact: true }).fill('12345');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByText('Enter a valid number').waitFor();

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { type Locale, LOCALES } from '@/i18n/locales';
 
@@ -64,15 +64,28 @@ async function expectNoConsoleWarnings(page: Page, name: string): Promise<void> 
   expect.soft([...warnings, ...errors], `console of ${name}`).toEqual([]);
 }
 
+type CaptureOptions = {
+  /** Scrolled into view in each variant, for a state that is below the first screenful. */
+  scrollTarget?: Locator;
+};
+
 /** Saves the current state as screenshots/<variant>/<name>.png in each variant, and audits it. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  options: CaptureOptions = {},
+): Promise<void> {
+  const scrollTarget = await options.scrollTarget?.elementHandle();
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await page.screenshot({
       path: `screenshots/${getVariantName(variant)}/${name}.png`,
       animations: 'disabled',
     });
   }
+  await applyVariant(page, { ...DEFAULT_VARIANT, colorScheme: 'dark' });
+  await expectNoSeriousViolations(page, `${name} in the dark theme`);
   await applyVariant(page, DEFAULT_VARIANT);
   await expectNoSeriousViolations(page, name);
   await expectNoConsoleWarnings(page, name);
