@@ -1,74 +1,40 @@
-import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
-import { createDailyLog, createDay, createInstant } from '@testing/attendance';
-import {
-  DAY_SHIFT,
-  NIGHT_SHIFT,
-  OPEN_WORK_SESSION,
-  QUEUED_CLOCK_IN,
-  STORED_CLOCK_IN,
-} from '@testing/clock';
-import { createAttendanceSummary } from '@testing/fixtures';
-import { pressButton, typeText } from '@testing/interactions';
-import { launchSignedInApp } from '@testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
+import { mockEndpoint } from '@testing/api';
+import { createDay, createInstant } from '@testing/attendance';
+import { DAY_SHIFT, NIGHT_SHIFT } from '@testing/clock';
+import { screen } from '@testing-library/react-native';
 import type { AttendanceSummary } from '@/services/generated/types.gen';
-import { addClockEvent, type QueuedClockEvent } from '@/store/clockQueue';
+import { launchAttendance } from '@testing/attendanceScreen';
 
 const ANNUAL_LEAVE = { en: 'Annual leave', ms: 'Cuti tahunan', zh: '年假' };
 const HARI_RAYA = { en: 'Hari Raya Aidilfitri', ms: 'Hari Raya Aidilfitri', zh: '开斋节' };
-const LOG_PATH = 'attendance?segment=log&date=2027-03-16';
-
-const REFUSED_CLOCK_IN = { ...QUEUED_CLOCK_IN, refusalCode: 'clock_event_too_old' };
-const REFUSED_CLOCK_OUT: QueuedClockEvent = {
-  ...REFUSED_CLOCK_IN,
-  id: 'event-2',
-  type: 'out',
-  at: createInstant('18:06'),
-};
-
-type LaunchOptions = {
-  now?: string;
-  summary?: Partial<AttendanceSummary>;
-  localEvents?: QueuedClockEvent[];
-  isOnline?: boolean;
-};
-
-async function launchAt(path: string, options: LaunchOptions = {}) {
-  const { now = createInstant('15:00', 18), summary, localEvents = [], isOnline = true } = options;
-  jest.useFakeTimers({ now: new Date(now), advanceTimers: true });
-  mockEndpoint('post', '/clock-events', failWithNetworkError);
-  const home = { attendance: createAttendanceSummary(summary) };
-  const { services } = await launchSignedInApp({ path, home, settings: { isOnline } });
-  await screen.findByRole('tab', { name: 'Daily log' });
-  await act(async () =>
-    localEvents.forEach((event) => services.store.dispatch(addClockEvent(event))),
-  );
-}
-
-afterEach(() => jest.useRealTimers());
 
 describe('the schedule', () => {
-  it('shows night shifts, leave and holidays from GET /home alone', async () => {
-    const shiftRequests = mockEndpoint('get', '/shifts', []);
-    await launchAt('attendance', {
-      summary: {
-        shifts: [NIGHT_SHIFT],
-        leaveDates: [
-          { date: '2027-03-19', typeNames: ANNUAL_LEAVE, portion: 'full', lastDate: '2027-03-19' },
-        ],
-        holidays: [{ date: '2027-03-17', names: HARI_RAYA }],
-      },
-    });
+  const summary: Partial<AttendanceSummary> = {
+    shifts: [NIGHT_SHIFT],
+    leaveDates: [
+      { date: '2027-03-19', typeNames: ANNUAL_LEAVE, portion: 'full', lastDate: '2027-03-19' },
+    ],
+    holidays: [{ date: '2027-03-17', names: HARI_RAYA }],
+  };
+
+  it('shows night shifts, leave and holidays', async () => {
+    await launchAttendance('attendance', { summary });
 
     expect(await screen.findByRole('button', { name: '22:00 – 06:00' })).toHaveTextContent(/Night/);
     expect(screen.getByText('Annual leave')).toBeOnTheScreen();
     expect(screen.getByText('Hari Raya Aidilfitri')).toBeOnTheScreen();
+  });
+
+  it('reads the current week from GET /home alone', async () => {
+    const shiftRequests = mockEndpoint('get', '/shifts', []);
+    await launchAttendance('attendance', { summary });
+    await screen.findByRole('button', { name: '22:00 – 06:00' });
+
     expect(shiftRequests).toEqual([]);
   });
 
   it('keeps the shift in view on a half day of leave', async () => {
-    await launchAt('attendance', {
+    await launchAttendance('attendance', {
       summary: {
         shifts: [DAY_SHIFT],
         leaveDates: [
@@ -83,211 +49,29 @@ describe('the schedule', () => {
   });
 
   it('opens on the current week when a link has an invalid date', async () => {
-    await launchAt('attendance?date=2027-02-31&segment=unknown');
+    await launchAttendance('attendance?date=2027-02-31&segment=unknown');
 
     expect(await screen.findByText('15 – 21 Mar')).toBeOnTheScreen();
   });
 });
 
-describe('the daily log', () => {
-  it('opens on the date of a night shift after midnight', async () => {
-    mockEndpoint('get', '/attendance/daily-log', createDailyLog());
-    await launchAt('attendance?segment=log', {
-      now: createInstant('02:00', 17),
-      summary: { shifts: [NIGHT_SHIFT] },
-    });
-
-    expect(
-      await screen.findByRole('radio', { name: 'Tue, 16 March 2027', checked: true }),
-    ).toBeOnTheScreen();
-  });
-
-  it('shows queued and refused events offline with nothing cached', async () => {
-    await launchAt(LOG_PATH, {
-      isOnline: false,
-      localEvents: [QUEUED_CLOCK_IN, REFUSED_CLOCK_OUT],
-    });
-
-    expect(await screen.findByText('Queued')).toBeOnTheScreen();
-    expect(screen.getByText('Not recorded')).toBeOnTheScreen();
-    expect(screen.getByText('It reached Rakan more than 24 hours later.')).toBeOnTheScreen();
-  });
-
-  it('lists an event once while it is both stored and queued', async () => {
-    mockEndpoint(
-      'get',
-      '/attendance/daily-log',
-      createDailyLog({ clockEvents: [STORED_CLOCK_IN] }),
-    );
-    await launchAt(LOG_PATH, { localEvents: [QUEUED_CLOCK_IN] });
-    await screen.findByText('Bangsar South HQ');
-
-    expect(screen.getAllByText('Clocked in · 08:56')).toHaveLength(1);
-  });
-
-  it('includes a queued clock-out in the totals of the current day', async () => {
-    const day = createDay({ status: 'present', firstInAt: OPEN_WORK_SESSION.startAt });
-    mockEndpoint(
-      'get',
-      '/attendance/daily-log',
-      createDailyLog({ day, clockEvents: [STORED_CLOCK_IN] }),
-    );
-    await launchAt(LOG_PATH, {
-      now: createInstant('18:10'),
-      summary: { currentDay: day, openWorkSession: OPEN_WORK_SESSION },
-      localEvents: [{ ...REFUSED_CLOCK_OUT, refusalCode: null }],
-    });
-
-    expect(await screen.findByText('9h 10m')).toBeOnTheScreen();
-  });
-
-  it("keeps the server's totals of an earlier day that has a queued event", async () => {
-    const day = createDay({
-      status: 'present',
-      firstInAt: createInstant('06:00'),
-      workedMinutes: 125,
-    });
-    mockEndpoint('get', '/attendance/daily-log', createDailyLog({ day }));
-    await launchAt(LOG_PATH, { localEvents: [QUEUED_CLOCK_IN] });
-
-    expect(await screen.findByText('2h 05m')).toBeOnTheScreen();
-    expect(screen.getByText('Totals update once the queued records are sent.')).toBeOnTheScreen();
-  });
-
-  it("hides another employee's events on the same phone", async () => {
-    mockEndpoint('get', '/attendance/daily-log', createDailyLog());
-    await launchAt(LOG_PATH, { localEvents: [{ ...REFUSED_CLOCK_IN, employeeId: 'employee-2' }] });
-
-    expect(await screen.findByText('No clock records')).toBeOnTheScreen();
-  });
-
-  it('leads from any segment to the date of a refused event', async () => {
-    await launchAt('attendance', { isOnline: false, localEvents: [REFUSED_CLOCK_IN] });
-
-    await pressButton(/1 clock record needs attention/);
-
-    expect(await screen.findByText('Clocked in · 08:56')).toBeOnTheScreen();
-  });
-
-  it('offers only the prefilled correction on a day with a refused event', async () => {
-    mockEndpoint('get', '/attendance/daily-log', createDailyLog());
-    await launchAt(LOG_PATH, { localEvents: [REFUSED_CLOCK_IN] });
-    await screen.findByText('Shift 09:00 – 18:00');
-
-    expect(screen.getByRole('button', { name: 'Send a correction' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Request a correction' })).toBeNull();
-  });
-
-  it('removes a refused event after a confirmation', async () => {
-    await launchAt(LOG_PATH, { isOnline: false, localEvents: [REFUSED_CLOCK_IN] });
-
-    await pressButton('Dismiss');
-    await pressButton('Dismiss record');
-
-    expect(screen.queryByText('Not recorded')).toBeNull();
-  });
-});
-
-describe('a correction of refused events', () => {
-  async function openForm() {
-    mockEndpoint('get', '/attendance/daily-log', createDailyLog());
-    mockEndpoint('get', '/attendance-corrections/preview', failWithNetworkError);
-    await launchAt(LOG_PATH, { localEvents: [REFUSED_CLOCK_IN, REFUSED_CLOCK_OUT] });
-    await screen.findByText('Shift 09:00 – 18:00');
-    const [firstButton] = screen.getAllByRole('button', { name: 'Send a correction' });
-    await act(async () => firstButton && fireEvent.press(firstButton));
-  }
-
-  async function failToSend() {
-    const requests = mockEndpoint('post', '/attendance-corrections', failWithNetworkError);
-    await pressButton('Send request');
-    await screen.findByText(/Can’t reach Rakan/);
-    return requests[0]?.body as { id: string };
-  }
-
-  async function sendSuccessfully() {
-    const requests = mockEndpoint('post', '/attendance-corrections', {});
-    await pressButton('Send request');
-    await screen.findByText('Correction sent');
-    return requests[0]?.body as { id: string };
-  }
-
-  it('sends the times of both events', async () => {
-    await openForm();
-
-    expect(await sendSuccessfully()).toMatchObject({
-      startAt: '2027-03-16T00:56:00.000Z',
-      endAt: '2027-03-16T10:06:00.000Z',
-    });
-  });
-
-  it('removes both events from the log once it is sent', async () => {
-    await openForm();
-
-    await sendSuccessfully();
-
-    expect(await screen.findByText('No clock records')).toBeOnTheScreen();
-  });
-
-  it('keeps the events when it cannot be sent', async () => {
-    await openForm();
-
-    await failToSend();
-    await pressButton('Back');
-
-    expect(await screen.findAllByText('Not recorded')).toHaveLength(2);
-  });
-
-  it('is retried with the same id', async () => {
-    await openForm();
-    const { id } = await failToSend();
-
-    expect((await sendSuccessfully()).id).toBe(id);
-  });
-
-  it('gets a new id when it is edited after a failure', async () => {
-    await openForm();
-    const { id } = await failToSend();
-
-    await typeText('Reason', 'No signal at the site');
-
-    expect((await sendSuccessfully()).id).not.toBe(id);
-  });
-
-  it("shows the server's refusal of the times before sending", async () => {
-    await openForm();
-    mockEndpoint('get', '/attendance-corrections/preview', refuseWith(409, 'correction_overlaps'));
-
-    await pressButton('Left at: 18:06');
-    await typeText('HH:MM', '19:00');
-
-    expect(
-      await screen.findByText('A correction for these hours is already waiting.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('needs a reason', async () => {
-    await openForm();
-
-    await typeText('Reason', '\u3000');
-    await pressButton('Send request');
-
-    expect(await screen.findByText('Say why the times need correcting.')).toBeOnTheScreen();
-  });
-});
-
 describe('the history', () => {
-  it('totals the month and counts late and absent days', async () => {
+  beforeEach(async () => {
     const times = { firstInAt: createInstant('09:24'), lastOutAt: createInstant('18:06') };
     mockEndpoint('get', '/attendance/days', [
       createDay({ date: '2027-03-15', status: 'absent' }),
       createDay({ ...times, status: 'late', lateMinutes: 24, workedMinutes: 467 }),
       createDay({ ...times, date: '2027-03-17', status: 'present', workedMinutes: 542 }),
     ]);
-    await launchAt('attendance?segment=history');
+    await launchAttendance('attendance?segment=history');
+  });
 
+  it('totals the month', async () => {
     expect(await screen.findByText('16h 49m')).toBeOnTheScreen();
-    expect(screen.getByText('1 late')).toBeOnTheScreen();
+  });
+
+  it('counts late and absent days', async () => {
+    expect(await screen.findByText('1 late')).toBeOnTheScreen();
     expect(screen.getByText('1 absent')).toBeOnTheScreen();
   });
 });

@@ -15,7 +15,7 @@ describe('source', () => {
   const listSources = (requests: RecordedRequest[]) =>
     requests.map((request) => getBody(request).source);
 
-  it('is online for a prompt first attempt', async () => {
+  it('is online for an immediate first attempt', async () => {
     const requests = mockEndpoint('post', '/clock-events', storeEvent);
     const queue = await (await launchPhone()).signIn('aisyah');
 

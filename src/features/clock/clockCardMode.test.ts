@@ -53,7 +53,7 @@ it('shows the night shift in progress after midnight', () => {
   expect(mode).toMatchObject({ name: 'working', shift: NIGHT_SHIFT });
 });
 
-it('adds up queued work sessions around a break', () => {
+it('sums queued work sessions around a break', () => {
   const events = [
     createEvent('in', '16 09:00:00'),
     createEvent('out', '16 12:30:00'),

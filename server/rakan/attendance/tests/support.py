@@ -3,12 +3,16 @@
 from datetime import date, datetime, time
 from zoneinfo import ZoneInfo
 
+from django.urls import reverse
+
 from rakan.attendance.tests.factories import ClockEventFactory, ShiftFactory
 from rakan.leave.tests.factories import ApprovedLeaveRequestFactory
 
 COMPANY_ZONE = ZoneInfo("Asia/Kuala_Lumpur")
 SITE_POSITION = {"lat": 3.1106, "lng": 101.6654}
 DISTANT_POSITION = {"lat": 3.1322, "lng": 101.6654}
+# Answers the confirmation page of a back-office action.
+CONFIRMED = {"_confirmed": "1"}
 
 
 def parse_date(day):
@@ -70,3 +74,9 @@ def summarize_day(day):
 
 def get_refusal(response):
     return response.status_code, response.json()["code"]
+
+
+def build_admin_url(model, action, record=None):
+    return reverse(
+        f"admin:attendance_{model._meta.model_name}_{action}", args=[record.id] if record else []
+    )
