@@ -40,15 +40,6 @@ NO_EFFECT_MESSAGE = (
     "the earlier values from the date of that change."
 )
 
-# The employee can change these in the app while HR has the form open.
-SELF_SERVICE_FIELD_NAMES = (
-    "preferred_name",
-    "phone",
-    "locale",
-    "emergency_contact_name",
-    "emergency_contact_phone",
-)
-
 
 class InlineCheckboxesWidget(UnfoldAdminCheckboxSelectMultipleWidget):
     def get_context(self, *args: Any, **kwargs: Any) -> dict[str, Any]:
@@ -93,7 +84,7 @@ class EmployeeForm(forms.ModelForm[Employee]):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        for name in SELF_SERVICE_FIELD_NAMES:
+        for name in HR_FIELD_NAMES:
             self.fields[name].show_hidden_initial = True
         self.placement_history = self.instance.get_placement_history()
         is_new = self.instance._state.adding
@@ -102,8 +93,8 @@ class EmployeeForm(forms.ModelForm[Employee]):
             self.fields["applies_from"].help_text = NEW_EMPLOYEE_DATE_HELP_TEXT
 
     def clean(self) -> dict[str, Any] | None:
-        """Keep the stored value of each self-service field that HR left as the form showed it."""
-        for name in SELF_SERVICE_FIELD_NAMES:
+        """Keep the stored value of each untouched field, which someone may have changed meanwhile."""
+        for name in HR_FIELD_NAMES:
             if name not in self.changed_data:
                 self.cleaned_data[name] = getattr(self.instance, name)
         if not self.errors:
