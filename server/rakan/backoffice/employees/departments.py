@@ -1,18 +1,18 @@
-from collections.abc import Iterable
-
 from rakan.accounts.models import Employee
 
 
-class DepartmentLookup:
-    """Reuses a department's spelling, so that "sales" does not split "Sales".
+def resolve_departments(typed_names: dict[Employee, str]) -> dict[Employee, str]:
+    """Give each changed name the spelling in use, so that "sales" does not split "Sales".
 
-    The stored spellings of `edited_employees` do not count, so a whole department can be renamed.
+    The old spellings of the changed employees do not count, so a whole department can be respelled.
     """
-
-    def __init__(self, edited_employees: Iterable[Employee]) -> None:
-        others = Employee.objects.exclude(id__in=[employee.id for employee in edited_employees])
-        names = others.order_by("dept").values_list("dept", flat=True).distinct()
-        self.names_by_key = {name.casefold(): name for name in names}
-
-    def resolve_name(self, name: str) -> str:
-        return self.names_by_key.setdefault(name.casefold(), name)
+    changed_names = {
+        employee: name for employee, name in typed_names.items() if name != employee.dept
+    }
+    others = Employee.objects.exclude(id__in=[employee.id for employee in changed_names])
+    stored_names = others.order_by("dept").values_list("dept", flat=True).distinct()
+    spellings = {name.casefold(): name for name in stored_names}
+    return typed_names | {
+        employee: spellings.setdefault(name.casefold(), name)
+        for employee, name in changed_names.items()
+    }

@@ -16,7 +16,7 @@ from unfold.widgets import (
 from rakan.accounts.models import Employee, get_default_weekend_days
 from rakan.accounts.phone_numbers import normalize_phone_number
 from rakan.accounts.placements import BEGINNING, Placement, PlacementHistory
-from rakan.backoffice.employees.departments import DepartmentLookup
+from rakan.backoffice.employees.departments import resolve_departments
 from rakan.backoffice.employees.placements import get_default_effective_date
 from rakan.backoffice.employees.services import HR_FIELD_NAMES
 from rakan.backoffice.imports.lookups import EmployeeLookup
@@ -134,7 +134,8 @@ class EmployeeForm(forms.ModelForm[Employee]):
         return str(self.cleaned_data["email"]).lower()
 
     def clean_dept(self) -> str:
-        return DepartmentLookup([self.instance]).resolve_name(self.cleaned_data["dept"])
+        names = {self.instance: self.cleaned_data["dept"]}
+        return resolve_departments(names)[self.instance]
 
     def clean_employee_number(self) -> str:
         number: str = self.cleaned_data["employee_number"]

@@ -48,3 +48,10 @@ def test_import_of_a_whole_department_changes_its_spelling():
     import_departments("IT", "IT")
 
     assert list_departments() == ["IT", "IT"]
+
+
+def test_unchanged_department_keeps_its_spelling():
+    import_departments("Warehouse")
+    EmployeeFactory(dept="warehouse")
+
+    assert import_departments("Warehouse").unchanged_count == 1

@@ -5,7 +5,7 @@ from django.core.exceptions import ValidationError
 
 from rakan.accounts.models import Employee, Role
 from rakan.backoffice.audit.values import FieldChange
-from rakan.backoffice.employees.departments import DepartmentLookup
+from rakan.backoffice.employees.departments import resolve_departments
 from rakan.backoffice.employees.rules import find_violations, get_manager_ids, load_directory
 from rakan.backoffice.employees.services import save_employees
 from rakan.backoffice.imports.importer import Column, Importer, ParsedRow, assign_values
@@ -38,9 +38,11 @@ class EmployeeImporter(Importer):
         roles: dict[UUID, str | None] = {}
         fields: dict[UUID, list[FieldChange]] = {}
         placement_planner = PlacementPlanner()
-        departments = DepartmentLookup(employee for _, employee in matches)
+        departments = resolve_departments(
+            {employee: row.values["dept"] for row, employee in matches}
+        )
         for row, employee in matches:
-            row.values["dept"] = departments.resolve_name(row.values["dept"])
+            row.values["dept"] = departments[employee]
             directory[employee.id] = employee
             roles[employee.id] = row.values.pop("role", None)
             placement_changes = placement_planner.consume_cells(employee, row.values)
