@@ -6,6 +6,7 @@ from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.http import HttpRequest
 from django.utils import timezone
+from simple_history.utils import bulk_update_with_history
 
 from rakan.accounts.emails import queue_account_emails
 from rakan.accounts.models import AccountEmailKind, DeviceSession, Employee
@@ -33,7 +34,14 @@ def request_password_reset(*, email: str) -> None:
 def store_password(employee: Employee, password: str) -> None:
     employee.set_password(password)
     employee.must_change_password = False
-    employee.save(update_fields=["password", "must_change_password"])
+    # The audit trail omits the password, so without a reason its entry would be empty.
+    bulk_update_with_history(
+        [employee],
+        Employee,
+        ["password", "must_change_password"],
+        default_user=employee,
+        default_change_reason="Chose a password",
+    )
 
 
 @transaction.atomic

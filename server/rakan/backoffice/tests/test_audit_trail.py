@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 
+from rakan.accounts.passwords import reset_password
 from rakan.accounts.tests.factories import EmployeeFactory
 from rakan.attendance.models import Shift
 from rakan.attendance.roster import remove_shifts
@@ -40,6 +41,14 @@ def test_import_names_the_admin_and_the_file(hr_admin, list_entries, kind, model
     entry = list_entries(kind=model_name)[0]
 
     assert (entry.actor, entry.reason) == (hr_admin, "Imported from staff.csv")
+
+
+def test_chosen_password_is_named_with_its_owner(employee, list_entries):
+    reset_password(employee=employee, password="teh-tarik-kurang")
+
+    entry = list_entries(kind="employee", record=employee.id)[0]
+
+    assert (entry.actor, entry.reason) == (employee, "Chose a password")
 
 
 def test_changed_relation_is_shown_by_name(employee, colleague, list_entries):

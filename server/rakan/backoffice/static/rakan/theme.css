@@ -60,6 +60,10 @@
 #main .checked\:bg-green-500:checked {
   background: var(--color-primary-600);
 }
+/* Tailwind's border reset turns off the browser's own animated bar. */
+progress {
+  border: revert;
+}
 #main .bg-red-600 {
   background: #b91c1c;
 }
