@@ -108,16 +108,32 @@ def choose_current_date(
     return today
 
 
+def has_correction(session: WorkSession, corrections: Sequence[AttendanceCorrection]) -> bool:
+    """Return whether an approved correction replaces `session` or a pending one overlaps it."""
+    return session.is_replaced or any(
+        item.status == CorrectionStatus.PENDING and session.overlaps(item.start_at, item.end_at)
+        for item in corrections
+    )
+
+
+def find_open_work_session(
+    last_session: WorkSession | None, corrections: Sequence[AttendanceCorrection]
+) -> WorkSession | None:
+    """A stale work session with a correction needs no "out": the next "in" closes it."""
+    if last_session is None or last_session.period.end_at is not None:
+        return None
+    is_corrected = last_session.is_stale and has_correction(last_session, corrections)
+    return None if is_corrected else last_session
+
+
 def find_missing_clock_out(
     sessions: Sequence[WorkSession], corrections: Sequence[AttendanceCorrection]
 ) -> WorkSession | None:
-    pending = [item for item in corrections if item.status == CorrectionStatus.PENDING]
     for session in reversed(sessions):
         if (
             session.is_stale
             and session.period.end_at is not None
-            and not session.is_replaced
-            and not any(session.overlaps(item.start_at, item.end_at) for item in pending)
+            and not has_correction(session, corrections)
         ):
             return session
     return None
@@ -156,7 +172,6 @@ def get_attendance_summary(*, employee: Employee) -> dict[str, Any]:
 
     sessions = [item for item in records.build_work_sessions(now) if not item.period.is_correction]
     last_session = sessions[-1] if sessions else None
-    is_open = last_session is not None and last_session.period.end_at is None
     current_date = choose_current_date(
         schedule=records.schedule, last_session=last_session, now=now
     )
@@ -170,7 +185,7 @@ def get_attendance_summary(*, employee: Employee) -> dict[str, Any]:
         "holidays": [
             {"date": day, "names": names} for day, names in records.holiday_names_by_date.items()
         ],
-        "open_work_session": last_session if is_open else None,
+        "open_work_session": find_open_work_session(last_session, corrections),
         "current_day": compute_day(records, day=current_date, now=now),
         "last_clock_event_id": (
             all_periods[-1].clock_out_id or all_periods[-1].id if all_periods else None

@@ -149,6 +149,17 @@ def test_missing_clock_out_is_prompted_until_corrected(employee, get_summary, st
     assert (get_summary("16 09:00")["missingClockOut"] is not None) == is_prompted
 
 
+@pytest.mark.parametrize(
+    ("status", "is_open"), [("pending", False), ("approved", False), ("rejected", True)]
+)
+def test_stale_work_session_is_open_until_corrected(employee, get_summary, status, is_open):
+    create_shift(employee, 15)
+    [clock_in] = create_events(employee, "15 09:00")
+    AttendanceCorrectionFactory(employee=employee, start_at=clock_in.at, status=status)
+
+    assert (get_summary("16 08:00")["openWorkSession"] is not None) == is_open
+
+
 def test_approver_gets_the_counts_routed_to_them(employee, manager, hr_admin, get_summary):
     AttendanceCorrectionFactory(employee=employee)
     create_events(employee, "15 09:00", "15 18:00", flags=["outside_geofence"])
