@@ -6,6 +6,9 @@ import { signIn } from './support/phone';
 import { createApiClient, createRecord, createTeam } from './support/server';
 import { expect, test } from './support/test';
 
+/** FlashList picks its scroll anchor after two 100 ms debounces: the scroll view's and its own. */
+const SCROLL_END_DELAY_MS = 200;
+
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 const getPostInput = (page: Page) => page.getByLabel('What would you like to share?');
@@ -18,6 +21,31 @@ async function composePost(page: Page, text: string, photoCount: number): Promis
   await getPostInput(page).fill(text);
   await getButton(page, 'Add photos').click();
   await pickFiles(page.getByRole('button', { name: 'Choose from gallery' }), ...photos);
+}
+
+/** Opens a live feed of "Note 13" down to "Note 1", scrolled so that "Note 10" is at the top. */
+async function openScrolledFeed(page: Page) {
+  const { manager, employee } = await createTeam();
+  const callApi = await createApiClient(manager);
+  for (let index = 1; index <= 12; index += 1)
+    await createRecord('moments.PostFactory', { author: manager, text: `Note ${index}` });
+  const { id: newestPostId } = await callApi('POST', '/posts', { text: 'Note 13' });
+  await page.clock.install();
+  await signIn(page, employee, '/moments');
+  // The like arrives only once the socket is connected.
+  await callApi('PUT', `/posts/${newestPostId}/like`);
+  await expect(getButton(page, '1 like')).toBeVisible();
+
+  const visiblePost = page.getByText('Note 10', { exact: true });
+  await visiblePost.evaluate(
+    (element) =>
+      new Promise((resolve) => {
+        addEventListener('scroll', resolve, { capture: true, once: true });
+        element.scrollIntoView();
+      }),
+  );
+  await page.clock.runFor(SCROLL_END_DELAY_MS);
+  return { callApi, newestPostId, visiblePost };
 }
 
 test('check 11: a post with two photos appears, is liked and disappears for both users', async ({
@@ -46,25 +74,26 @@ test('check 11: a post with two photos appears, is liked and disappears for both
 });
 
 test('a new post is offered without moving the feed or reloading it', async ({ page }) => {
-  const { manager, employee } = await createTeam();
-  const callApi = await createApiClient(manager);
-  for (let index = 1; index <= 12; index += 1)
-    await createRecord('moments.PostFactory', { author: manager, text: `Note ${index}` });
-  const { id } = await callApi('POST', '/posts', { text: 'Note 13' });
-  await signIn(page, employee, '/moments');
-  await callApi('PUT', `/posts/${id}/like`);
-  await expect(getButton(page, '1 like')).toBeVisible();
-  const note = page.getByText('Note 8', { exact: true });
-  await note.scrollIntoViewIfNeeded();
-  const position = await note.boundingBox();
+  const { callApi, visiblePost } = await openScrolledFeed(page);
+  const position = await visiblePost.boundingBox();
   await page.route(`${API_URL}/posts`, (route) => route.abort());
 
   await callApi('POST', '/posts', { text: 'Fresh news' });
 
   await expect(getButton(page, 'New posts')).toBeVisible();
-  expect(await note.boundingBox()).toEqual(position);
+  expect(await visiblePost.boundingBox()).toEqual(position);
   await getButton(page, 'New posts').click();
   await expect(page.getByText('Fresh news')).toBeInViewport();
+});
+
+test('deleting a post above the visible ones does not move the feed', async ({ page }) => {
+  const { callApi, newestPostId, visiblePost } = await openScrolledFeed(page);
+  const position = await visiblePost.boundingBox();
+
+  await callApi('DELETE', `/posts/${newestPostId}`);
+
+  await expect(page.getByText('Note 13')).toHaveCount(0);
+  await expect.poll(() => visiblePost.boundingBox()).toEqual(position);
 });
 
 test('a comment and its deletion by an admin reach the other phone', async ({
