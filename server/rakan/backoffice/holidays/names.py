@@ -90,7 +90,7 @@ LABEL_PATTERNS = {
     "additional holiday": LocalizedText(
         en="{name} (extra day)", ms="{name} (cuti tambahan)", zh="{name}额外假期"
     ),
-    "observed": LocalizedText(en="{name} (in lieu)", ms="{name} (cuti gantian)", zh="{name}补假"),
+    "observed": LocalizedText(en="In lieu of {name}", ms="Cuti gantian {name}", zh="{name}补假"),
 }
 
 

@@ -82,8 +82,8 @@ def test_removing_a_holiday_can_make_a_balance_negative(employee):
         (
             date(2027, 2, 8),
             (
-                "Chinese New Year (day 2) (in lieu)",
-                "Tahun Baharu Cina (hari kedua) (cuti gantian)",
+                "In lieu of Chinese New Year (day 2)",
+                "Cuti gantian Tahun Baharu Cina (hari kedua)",
                 "农历新年第二天补假",
             ),
         ),
