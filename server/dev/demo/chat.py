@@ -6,7 +6,7 @@ from io import BytesIO
 
 from django.core.files.base import ContentFile
 from django.utils import timezone
-from PIL import Image
+from PIL import Image, ImageDraw, ImageFont
 
 from dev.demo.illustrations import draw_celebration_gif, draw_photo
 from dev.demo.people import DemoCompany
@@ -31,8 +31,18 @@ class DemoConversation:
 
 
 def draw_slides() -> "ContentFile[bytes]":
+    cover = Image.open(draw_photo("skyline"))
+    ImageDraw.Draw(cover).text((740, 110), "Town hall\nQ1", "white", ImageFont.load_default(88))
+    chart = Image.new("RGB", cover.size, "white")
+    canvas = ImageDraw.Draw(chart)
+    canvas.text((100, 80), "Sales last year (million MYR)", "#312e81", ImageFont.load_default(64))
+    for index, sales in enumerate([3.1, 3.6, 3.4, 4.5]):
+        left = 140 + 245 * index
+        canvas.rectangle((left, 740 - 110 * sales, left + 180, 740), "#4f46e5")
+        label = f"Q{index + 1}: {sales}"
+        canvas.text((left + 90, 790), label, "#334155", ImageFont.load_default(44), "mm")
     output = BytesIO()
-    Image.open(draw_photo("skyline")).save(output, "PDF")
+    cover.save(output, "PDF", save_all=True, append_images=[chart])
     return ContentFile(output.getvalue(), name="Town hall Q1.pdf")
 
 

@@ -1,4 +1,4 @@
-import io
+import math
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from decimal import Decimal
@@ -8,6 +8,7 @@ from django.utils import timezone
 from PIL import Image, ImageDraw, ImageFont
 
 from dev.demo.people import DemoCompany
+from dev.demo.receipts import INK_COLOR, PAPER_COLOR, photograph_paper
 from rakan.accounts.models import Employee, Role
 from rakan.accounts.working_days import is_working_day
 from rakan.approvals.routing import list_approvers
@@ -34,6 +35,7 @@ class DemoRequest:
 
 
 PENDING, REJECTED = LeaveStatus.PENDING, LeaveStatus.REJECTED
+UNPLANNED_TYPE_NAMES = ("Medical", "Emergency", "Compassionate")
 SEED_WINDOW = timedelta(days=150)
 
 REQUESTS = [
@@ -61,23 +63,29 @@ REQUESTS = [
 ]  # fmt: skip
 
 
-def draw_medical_certificate(*, patient: str, day: date) -> "ContentFile[bytes]":
-    image = Image.new("RGB", (900, 640), "#fdfcf7")
-    canvas = ImageDraw.Draw(image)
-    canvas.rectangle((24, 24, 876, 616), outline="#1d4ed8", width=3)
+def draw_medical_certificate(*, patient: str, period: LeavePeriod) -> "ContentFile[bytes]":
+    number = period.start.toordinal() % 10_000
+    paper = Image.new("RGB", (480, 560), PAPER_COLOR)
+    canvas = ImageDraw.Draw(paper)
+    canvas.rectangle((0, 0, 480, 96), "#0f766e")
+    canvas.text((240, 48), "KLINIK SERI BANGSAR", "white", ImageFont.load_default(32), "mm")
     lines = [
-        ("KLINIK SERI BANGSAR", 44, 90),
-        ("Sijil Cuti Sakit / Medical Certificate", 28, 150),
-        ("This is to certify that", 26, 260),
-        (patient, 38, 320),
-        (f"is unfit for duty from {day:%d/%m/%Y}.", 26, 380),
-        ("Dr. Lee Mun Hoe (sample document)", 24, 540),
+        ("Sijil Cuti Sakit / Medical Certificate", 23, 140),
+        (f"No. {number}", 17, 174),
+        ("I have examined", 19, 236),
+        (patient, 30, 278),
+        ("and find the patient unfit for duty from", 19, 322),
+        (f"{period.start:%d/%m/%Y} to {period.end:%d/%m/%Y}", 25, 362),
+        ("Dr. Lee Mun Hoe (sample document)", 17, 516),
     ]
     for text, size, top in lines:
-        canvas.text((450, top), text, "#1e293b", ImageFont.load_default(size), anchor="mm")
-    content = io.BytesIO()
-    image.save(content, "JPEG")
-    return ContentFile(content.getvalue(), name="medical-certificate.jpg")
+        canvas.text((240, top), text, INK_COLOR, ImageFont.load_default(size), "mm")
+    signature = [
+        (170 + 1.4 * step + 12 * math.cos(step / 3), 460 + (30 - step / 4) * math.sin(step / 3))
+        for step in range(100)
+    ]
+    canvas.line(signature, "#1d4ed8", 2)
+    return photograph_paper(paper, number=number)
 
 
 def choose_period(
@@ -101,7 +109,11 @@ def create_request(demo: DemoRequest, company: DemoCompany, holidays: HolidayCal
     leave_type = LeaveType.objects.get(name_en=demo.type_name)
     period = choose_period(demo, employee=employee, today=company.today, holidays=holidays)
     is_pending = demo.status == PENDING
-    created_on = min(period.start, company.today - timedelta(days=1 if is_pending else 6))
+    if demo.type_name in UNPLANNED_TYPE_NAMES:
+        created_on = period.start
+    else:
+        latest_date = company.today - timedelta(days=1 if is_pending else 6)
+        created_on = min(period.start - timedelta(weeks=1), latest_date)
     created_at = timezone.make_aware(datetime.combine(created_on, time(8, 40)))
     leave_request = LeaveRequest(
         employee=employee,
@@ -117,7 +129,7 @@ def create_request(demo: DemoRequest, company: DemoCompany, holidays: HolidayCal
         decision_note=demo.note,
     )
     if leave_type.needs_attachment:
-        certificate = draw_medical_certificate(patient=employee.name, day=period.start)
+        certificate = draw_medical_certificate(patient=employee.name, period=period)
         leave_request.attachment = attach_leave_file(
             uploader=employee,
             leave_type=leave_type,

@@ -14,7 +14,7 @@ from rakan.payslips.models import PayLine, Payslip, PayslipStatus
 from rakan.payslips.services import store_payslip_pdf
 
 MONTH_COUNT = 14
-PAY_DAY = 25
+ISSUE_DAY = 24
 CONTRIBUTION_CEILING = 600_000
 
 
@@ -22,7 +22,7 @@ def list_paid_periods(today: date) -> list[date]:
     periods = [today.replace(day=1)]
     while len(periods) <= MONTH_COUNT:
         periods.append((periods[-1] - timedelta(days=1)).replace(day=1))
-    return [period for period in periods if period.replace(day=PAY_DAY) < today][:MONTH_COUNT]
+    return [period for period in periods if period.replace(day=ISSUE_DAY) < today][:MONTH_COUNT]
 
 
 def create_lines(amounts: dict[str, int]) -> list[PayLine]:
@@ -46,7 +46,7 @@ def build_payslip(
         period=period,
         title=title,
         status=PayslipStatus.PUBLISHED,
-        published_at=timezone.make_aware(datetime.combine(period.replace(day=PAY_DAY), time(10))),
+        published_at=timezone.make_aware(datetime.combine(period.replace(day=ISSUE_DAY), time(9))),
         gross_minor_units=gross,
         net_minor_units=gross - sum(rounded_deductions.values()),
         earnings=create_lines(earnings),
@@ -71,14 +71,15 @@ def seed_payslips(company: DemoCompany) -> None:
     generator = random.Random(8)
     payslips = []
     for login, employee in company.employees.items():
+        is_sales = employee.dept == "Sales"
         is_warehouse = employee.dept == "Warehouse"
         salary = generator.randrange(24, 34) if is_warehouse else generator.randrange(38, 58)
         salary = (salary if employee.role == Role.EMPLOYEE else salary + 35) * 10_000
         for period in list_paid_periods(company.today):
             earnings = {
                 "Basic salary": salary,
-                "Travel allowance": 35_000 if employee.dept == "Sales" else 0,
-                "Commission": generator.randrange(12) * 4_500 if employee.dept == "Sales" else 0,
+                "Travel allowance": 35_000 if is_sales else 0,
+                "Commission": generator.randrange(15_000, 95_000, 50) if is_sales else 0,
                 "Overtime": generator.randrange(14) * 2_165 if is_warehouse else 0,
             }
             payslips.append(build_payslip(employee, period, earnings))

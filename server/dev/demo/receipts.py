@@ -57,14 +57,7 @@ def draw_paper(
     return paper
 
 
-def create_receipt_file(
-    *, merchant: str, day: date, lines: Sequence[ReceiptLine], number: int, is_pdf: bool
-) -> "ContentFile[bytes]":
-    paper = draw_paper(merchant=merchant, day=day, lines=lines, number=number)
-    output = io.BytesIO()
-    if is_pdf:
-        paper.save(output, "PDF")
-        return ContentFile(output.getvalue(), name=f"invoice-{number}.pdf")
+def photograph_paper(paper: Image.Image, *, number: int) -> "ContentFile[bytes]":
     generator = random.Random(number)
     photo = Image.new("RGB", PHOTO_SIZE, generator.choice(TABLE_COLORS))
     rotated_paper = paper.convert("RGBA").rotate(
@@ -72,5 +65,17 @@ def create_receipt_file(
     )
     offset = ((photo.width - rotated_paper.width) // 2, (photo.height - rotated_paper.height) // 2)
     photo.paste(rotated_paper, offset, rotated_paper)
+    output = io.BytesIO()
     photo.save(output, "JPEG", quality=80)
     return ContentFile(output.getvalue(), name=f"IMG_{number}.jpg")
+
+
+def create_receipt_file(
+    *, merchant: str, day: date, lines: Sequence[ReceiptLine], number: int, is_pdf: bool
+) -> "ContentFile[bytes]":
+    paper = draw_paper(merchant=merchant, day=day, lines=lines, number=number)
+    if not is_pdf:
+        return photograph_paper(paper, number=number)
+    output = io.BytesIO()
+    paper.save(output, "PDF")
+    return ContentFile(output.getvalue(), name=f"invoice-{number}.pdf")
