@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import {
   addDays,
   getMonth,
+  getYear,
   HOUR_MS,
   type Instant,
   MINUTE_MS,
@@ -41,7 +42,7 @@ export function createFormatters({ t, locale, utcOffsetMinutes }: FormatterOptio
   function formatRelativeDate(date: string, today: string): string {
     if (date === today) return t('common.today');
     if (date === addDays(today, -1)) return t('common.yesterday');
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
+    return formatDate(date, getYear(date) === getYear(today) ? 'dayMonth' : 'dayMonthYearShort');
   }
 
   return {
