@@ -9,7 +9,7 @@ test('calendar', async ({ page }) => {
   await page.getByRole('radio', { name: 'Company event' }).last().click();
   await captureScreen(page, 'calendar');
 
-  await page.getByRole('button', { name: 'Company event' }).first().click();
+  await page.getByRole('button', { name: 'Event ·' }).first().click();
   await captureScreen(page, 'calendar-event');
   await page.getByRole('button', { name: 'Done' }).click();
 

@@ -71,7 +71,7 @@ export function CalendarItemRow({ item, showsDate }: { item: CalendarItem; shows
     <>
       <ListRow
         title={title}
-        subtitle={[t(`calendar.kinds.${item.kind}`), detail].filter(Boolean).join(' · ')}
+        subtitle={[t(`calendar.legend.${item.kind}`), detail].filter(Boolean).join(' · ')}
         leading={
           showsDate ? (
             <DateTile date={item.date} tone={tone} />

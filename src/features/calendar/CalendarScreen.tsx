@@ -6,14 +6,12 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card, RowCard } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { PeriodSwitcher } from '@/components/PeriodSwitcher';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SkeletonRows } from '@/components/Skeleton';
-import { Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useNow';
 import { useWeekRowMargin } from '@/hooks/useWeekRowMargin';
@@ -22,15 +20,9 @@ import { spacing } from '@/theme';
 import { addMonths, getMonth } from '@/utils/dates';
 
 import { CalendarItemRow } from './CalendarItemRow';
-import {
-  type CalendarItem,
-  ITEM_KINDS,
-  KIND_STYLES,
-  listCalendarItems,
-  listLaterItems,
-} from './calendarItems';
+import { type CalendarItem, listCalendarItems, listLaterItems } from './calendarItems';
 import { HorizontalSwipe } from './HorizontalSwipe';
-import { MonthGrid } from './MonthGrid';
+import { Legend, MonthGrid } from './MonthGrid';
 
 const CARD_BORDER_WIDTH = 1;
 
@@ -119,17 +111,8 @@ export function CalendarScreen() {
               onSelect={setSelectedDate}
             />
           </HorizontalSwipe>
+          <Legend />
         </Card>
-        <Row wrap justify="center" style={styles.legend}>
-          {ITEM_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              icon="ellipse"
-              tone={KIND_STYLES[kind].tone}
-              label={t(`calendar.legend.${kind}`)}
-            />
-          ))}
-        </Row>
         <SectionLabel label={formatDate(selectedDate, 'full')} />
         {items ? (
           <Agenda items={items} date={selectedDate} />
@@ -142,6 +125,5 @@ export function CalendarScreen() {
 }
 
 const styles = StyleSheet.create({
-  monthCard: { padding: 0, paddingTop: spacing.xs, paddingBottom: spacing.sm, overflow: 'hidden' },
-  legend: { gap: spacing.xs },
+  monthCard: { padding: 0, paddingTop: spacing.xs, paddingBottom: spacing.md, overflow: 'hidden' },
 });

@@ -21,6 +21,14 @@ function listWeeks(month: string): string[][] {
   return weeks;
 }
 
+function KindDot({ kind }: { kind: CalendarItem['kind'] }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={[styles.dot, { backgroundColor: tones[KIND_STYLES[kind].tone].foreground }]} />
+  );
+}
+
 type MonthGridProps = {
   selectedDate: string;
   today: string;
@@ -37,7 +45,6 @@ function DayCell({
 }: MonthGridProps & { date: string }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { tones } = useTheme();
   const styles = useStyles();
   const isSelected = date === selectedDate;
   const isToday = date === today;
@@ -70,10 +77,7 @@ function DayCell({
       </View>
       <View style={styles.dots}>
         {kinds.map((kind) => (
-          <View
-            key={kind}
-            style={[styles.dot, { backgroundColor: tones[KIND_STYLES[kind].tone].foreground }]}
-          />
+          <KindDot key={kind} kind={kind} />
         ))}
       </View>
     </Touchable>
@@ -112,11 +116,30 @@ export function MonthGrid(props: MonthGridProps) {
   );
 }
 
+/** Hidden from screen readers, for which each date names its kinds. */
+export function Legend() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row aria-hidden wrap justify="center" style={styles.legend}>
+      {ITEM_KINDS.map((kind) => (
+        <Row key={kind} gap="xs">
+          <KindDot kind={kind} />
+          <AppText variant="caption" tone={KIND_STYLES[kind].tone}>
+            {t(`calendar.legend.${kind}`)}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = createStyles(({ colors, tones }) => ({
-  cell: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: 2 },
+  // The dots are nearer to their own date than to the date below.
+  cell: { flex: 1, alignItems: 'center', gap: 1, paddingBottom: 11 },
   circle: {
-    width: 36,
-    height: 36,
+    width: 32,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -126,4 +149,10 @@ const useStyles = createStyles(({ colors, tones }) => ({
   selected: { backgroundColor: colors.accent },
   dots: { height: 6, flexDirection: 'row', gap: 3 },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
+  legend: {
+    columnGap: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));
