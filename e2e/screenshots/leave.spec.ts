@@ -1,5 +1,6 @@
 import { API_URL } from '../support/environment';
 import { chooseLeaveDates, getLeaveType, listMarchWeekdays } from '../support/leave';
+import { createPhoto, pickFiles } from '../support/media';
 import { setAirplaneMode, signIn } from '../support/phone';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
 import {
@@ -82,6 +83,12 @@ test('applying for leave', async ({ page }) => {
   await page.getByRole('radio', { name: /^Medical/ }).click();
   await page.getByText('14 now, 10 after').waitFor();
   await captureScreen(page, 'leave-apply-attachment');
+
+  await page.getByRole('button', { name: 'Add attachment' }).click();
+  const gallery = page.getByRole('button', { name: 'Choose from gallery' });
+  await pickFiles(gallery, await createPhoto(page, 'MC.jpg'));
+  await page.getByRole('button', { name: 'Open MC.jpg' }).waitFor();
+  await captureScreen(page, 'leave-apply-attached');
 });
 
 test('an application that cannot be sent', async ({ page }) => {
@@ -99,7 +106,7 @@ test('an application that cannot be sent', async ({ page }) => {
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await chooseLeaveDates(page, wednesday);
-  await page.getByText('Couldn’t count the days').scrollIntoViewIfNeeded();
+  await page.getByText('Couldn’t count the days').waitFor();
   await captureScreen(page, 'leave-apply-count-failed');
 
   await setAirplaneMode(page, true);
@@ -120,6 +127,12 @@ test('leave without data', async ({ page }) => {
   await signIn(page, employee, `/leave/${employee.id}`);
   await page.getByText('No longer available').waitFor();
   await captureScreen(page, 'leave-request-missing');
+  await page.route(`${API_URL}/leave-balances?*`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [] }),
+  );
+  await page.goto('/leave/apply');
+  await page.getByText('No leave to apply for').waitFor();
+  await captureScreen(page, 'leave-apply-no-types');
   await captureQueryStates(page, 'leave', '/leave');
   await captureQueryStates(page, 'leave-apply', '/leave/apply');
 });

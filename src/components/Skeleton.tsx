@@ -53,3 +53,17 @@ export function SkeletonRows({ rowCount = 5 }: { rowCount?: number }) {
     </RowCard>
   );
 }
+
+/** In the shape of a RowCard of DetailRows. */
+export function SkeletonDetailRows({ rowCount }: { rowCount: number }) {
+  return (
+    <RowCard>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} justify="space-between" style={{ padding: spacing.lg }}>
+          <SkeletonBlock height={13} width={index % 2 === 0 ? '40%' : '30%'} />
+          <SkeletonBlock height={13} width="20%" />
+        </Row>
+      ))}
+    </RowCard>
+  );
+}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Card, RowCard } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
+import { DateTile } from '@/components/DateTile';
 import { DetailRow, ListRow } from '@/components/ListRow';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { Notice } from '@/components/Notice';
@@ -11,6 +11,7 @@ import { RequesterRow } from '@/components/review/RequesterRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Column, Row } from '@/components/Stack';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useToday } from '@/hooks/useNow';
 import type { LeaveRequestDetail, TeamAbsence } from '@/services/generated/types.gen';
 import { spacing } from '@/theme';
 
@@ -30,7 +31,7 @@ function Summary({ request, isOwner }: DetailsProps) {
     <Card style={{ gap: spacing.md }}>
       {!isOwner && <RequesterRow person={request.employee} submittedAt={request.createdAt} />}
       <Row gap="md">
-        <IconTile icon="airplane-outline" tone={getTypeTone(leaveType)} />
+        <DateTile date={request.start} caption="month" tone={getTypeTone(leaveType)} />
         <Column fill>
           <AppText variant="bodyStrong">{leaveType.names[locale]}</AppText>
           <AppText variant="small" color="muted">
@@ -116,6 +117,7 @@ function TeamAbsences({ absences }: { absences: readonly TeamAbsence[] }) {
 
 export function LeaveRequestDetails({ request, isOwner }: DetailsProps) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <>
       <Summary request={request} isOwner={isOwner} />
@@ -129,7 +131,7 @@ export function LeaveRequestDetails({ request, isOwner }: DetailsProps) {
       )}
       <SectionLabel label={t('approvals.timeline')} />
       <LeaveTimeline request={request} />
-      {isOwner && request.status === 'approved' && (
+      {isOwner && request.status === 'approved' && request.end >= today && (
         <AppText variant="small" color="muted" align="center">
           {t('leave.request.askHrToCancel')}
         </AppText>

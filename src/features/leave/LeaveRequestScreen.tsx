@@ -9,7 +9,7 @@ import { QueuePosition } from '@/components/review/QueuePosition';
 import type { ReviewScope } from '@/components/review/ScopeSwitch';
 import { useReviewQueue } from '@/components/review/useReviewQueue';
 import { Screen, ScrollContent } from '@/components/Screen';
-import { SkeletonBlock } from '@/components/Skeleton';
+import { SkeletonBlock, SkeletonDetailRows, SkeletonRows } from '@/components/Skeleton';
 import { useEmployee } from '@/hooks/useEmployee';
 import { getLeaveRequestOptions } from '@/services/generated/@tanstack/react-query.gen';
 import {
@@ -27,8 +27,8 @@ const DECISION_REQUESTS = { approve: approveLeaveRequest, reject: rejectLeaveReq
 const SKELETON = (
   <>
     <SkeletonBlock height={132} />
-    <SkeletonBlock height={116} />
-    <SkeletonBlock height={132} />
+    <SkeletonDetailRows rowCount={3} />
+    <SkeletonRows rowCount={2} />
   </>
 );
 

@@ -70,11 +70,12 @@ function RequestRow({ request }: { request: OwnLeaveRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPeriod, formatTypeAndDays } = useLeaveTexts();
-  const approver = request.managerName && t('leave.withApprover', { name: request.managerName });
+  const approver =
+    request.managerName && t('approvals.withApprovers', { names: request.managerName });
   return (
     <ListRow
       title={formatTypeAndDays(request)}
-      subtitle={[formatPeriod(request), approver].filter(Boolean).join(' · ')}
+      subtitle={[formatPeriod(request), approver].filter(Boolean).join('\n')}
       leading={
         <DateTile date={request.start} caption="month" tone={getTypeTone(request.leaveType)} />
       }
@@ -96,10 +97,11 @@ export function LeaveScreen() {
   });
   const refetchAll = () => Promise.all([balances.refetch(), requests.refetch()]);
   const applyAction = {
+    icon: 'add',
     label: t('leave.apply.title'),
     requiresNetwork: true,
     onPress: () => navigation.navigate('LeaveApplication'),
-  };
+  } as const;
   const balanceSkeleton = <BalanceGridSkeleton cardCount={VISIBLE_TYPE_COUNT} />;
 
   const header = (
@@ -124,10 +126,7 @@ export function LeaveScreen() {
   );
 
   return (
-    <Screen
-      title={t('leave.title')}
-      actions={<IconButton icon="add" variant="primary" {...applyAction} />}
-    >
+    <Screen title={t('leave.title')} actions={<IconButton variant="primary" {...applyAction} />}>
       {requests.data || balances.data ? (
         <PagedList
           query={requests}

@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TextButton } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { DetailRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
-import { useErrorMessages } from '@/hooks/useErrorMessages';
+import { Skeleton, SkeletonDetailRows } from '@/components/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { LeavePreview, LeaveType } from '@/services/generated/types.gen';
 
 import type { LeavePreviewState } from './useLeavePreview';
@@ -65,30 +61,13 @@ export function PreviewCard({
   state: LeavePreviewState;
   leaveType: LeaveType;
 }) {
-  const { t } = useTranslation();
-  const { getErrorMessage } = useErrorMessages('leave');
-  const isOnline = useIsOnline();
-  const { query, isCurrent, isInvalid } = state;
+  const { query, isCurrent, isInvalid, isUnavailable } = state;
 
-  if (isInvalid) return null;
-  if (!isCurrent && !isOnline) {
-    return <Notice tone="neutral" icon="cloud-offline-outline" title={t('leave.apply.offline')} />;
-  }
-  if (!isCurrent && query.error && !query.isFetching) {
-    return (
-      <Notice
-        isAlert
-        tone="warning"
-        title={t('leave.apply.previewFailed')}
-        message={getErrorMessage(query.error)}
-        trailing={<TextButton label={t('common.retry')} onPress={query.refetch} />}
-      />
-    );
-  }
+  if (isInvalid || isUnavailable) return null;
   if (!query.data) {
     return (
       <Skeleton>
-        <SkeletonBlock height={142} />
+        <SkeletonDetailRows rowCount={3} />
       </Skeleton>
     );
   }

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { TextButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useErrorMessages } from '@/hooks/useErrorMessages';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { LeavePreview } from '@/services/generated/types.gen';
 
 import type { LeavePreviewState } from './useLeavePreview';
@@ -12,7 +14,8 @@ export function RefusalNotice({ state }: { state: LeavePreviewState }) {
   const { t } = useTranslation();
   const { translateCode, getErrorMessage } = useErrorMessages('leave');
   const { formatPeriod, formatTypeAndDays } = useLeaveTexts();
-  const { data: preview, error } = state.query;
+  const isOnline = useIsOnline();
+  const { data: preview, error, refetch } = state.query;
 
   function getBalanceAdvice({ charges }: LeavePreview): string | undefined {
     const charge = charges.find(({ days, balance }) => days > 0 && days > balance.remaining);
@@ -36,6 +39,18 @@ export function RefusalNotice({ state }: { state: LeavePreviewState }) {
   }
 
   if (state.isInvalid) return <Notice isAlert tone="danger" title={getErrorMessage(error)} />;
+  if (state.isUnavailable) {
+    return isOnline ? (
+      <Notice
+        isAlert
+        tone="warning"
+        title={t('leave.apply.previewFailed')}
+        trailing={<TextButton label={t('common.retry')} onPress={refetch} />}
+      />
+    ) : (
+      <Notice tone="neutral" icon="cloud-offline-outline" title={t('leave.apply.offline')} />
+    );
+  }
   if (!state.isCurrent || !preview?.refusal) return null;
   return (
     <Notice

@@ -96,6 +96,17 @@ describe('applying', () => {
     expect(await screen.findByText('A request can cover at most a year')).toBeOnTheScreen();
   });
 
+  it('counts the days on retry after a network failure', async () => {
+    mockEndpoint('get', '/leave-requests/preview', failWithNetworkError);
+    await launchSignedInApp({ path: 'leave/apply' });
+    await screen.findByText('Couldn’t count the days');
+    mockEndpoint('get', '/leave-requests/preview', createLeavePreview());
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('14 now, 13 after')).toBeOnTheScreen();
+  });
+
   it('blocks the submission until a required attachment is added', async () => {
     await openApplication();
 
@@ -145,6 +156,17 @@ describe('a request', () => {
     await launchSignedInApp({ path: 'leave/request-1' });
 
     expect(await screen.findByText('“Stock count”')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2020-03-23', 0],
+    ['2099-03-23', 1],
+  ])('for approved leave on %s shows %i hints on cancelling', async (date, expectedCount) => {
+    mockEndpoint('get', PATH, createLeaveRequest({ status: 'approved', start: date, end: date }));
+    await launchSignedInApp({ path: 'leave/request-1' });
+    await screen.findByText('Approved');
+
+    expect(screen.queryAllByText(/^Plans changed/)).toHaveLength(expectedCount);
   });
 
   it('shows the approval that preceded a cancellation attempt', async () => {

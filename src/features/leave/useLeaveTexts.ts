@@ -6,6 +6,8 @@ import type { DateStyle } from '@/i18n/formatters';
 import type { Colleague, LeaveRequest } from '@/services/generated/types.gen';
 import { getYear } from '@/utils/dates';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export type LeavePeriod = Pick<LeaveRequest, 'start' | 'end' | 'halfDay'>;
 
 export function useLeaveTexts() {
@@ -16,18 +18,17 @@ export function useLeaveTexts() {
   const formatDays = (count: number) =>
     count === 0.5 ? t('leave.halfDay') : t('leave.days', { count });
 
-  /** "Morning", or "Morning of 24 Mar" when the period has several dates. */
+  /** "Morning", or "Until midday, 24 Mar" when the period has several dates. */
   function formatHalfDay({ start, end, halfDay }: LeavePeriod): string | undefined {
     if (halfDay === 'none') return undefined;
     if (start === end) return t(`leave.portion.${halfDay}`);
-    return t(`leave.portionOfDate.${halfDay}`, {
-      date: formatDate(halfDay === 'pm' ? start : end),
-    });
+    const date = formatDate(halfDay === 'pm' ? start : end).replace(' ', NO_BREAK_SPACE);
+    return t(`leave.portionOfDate.${halfDay}`, { date });
   }
 
   function formatDates({ start, end }: LeavePeriod): string {
     if (getYear(start) !== getYear(end)) {
-      return [start, end].map((date) => formatDate(date, 'dayMonthYear')).join(' – ');
+      return [start, end].map((date) => formatDate(date, 'dayMonthYearShort')).join(' – ');
     }
     const range = formatDateRange(start, end);
     const year = getYear(end);
@@ -39,7 +40,7 @@ export function useLeaveTexts() {
     formatHalfDay,
 
     getDateStyle: (date: string): DateStyle =>
-      getYear(date) === currentYear ? 'weekdayDayMonth' : 'dayMonthYear',
+      getYear(date) === currentYear ? 'weekdayDayMonth' : 'dayMonthYearShort',
 
     formatPeriod: (period: LeavePeriod) =>
       [formatDates(period), formatHalfDay(period)].filter(Boolean).join(' · '),
