@@ -1,6 +1,6 @@
 import { getMessageInput, interceptSocket, sendFile, sendText } from '../support/chat';
 import { API_URL } from '../support/environment';
-import { createPhoto } from '../support/media';
+import { createPhoto, waitForPdfPage } from '../support/media';
 import { setAirplaneMode, signIn } from '../support/phone';
 import { captureQueryStates, captureScreen } from '../support/screenshots';
 import { getDemoAccount, seedDemoCompany } from '../support/server';
@@ -30,6 +30,10 @@ test('conversations and threads', async ({ page }) => {
   await sendFile(page, 'Choose from gallery', await createPhoto(page));
   await page.getByText('Uploading').waitFor();
   await captureScreen(page, 'chat-thread-unsent');
+
+  await page.getByRole('button', { name: 'Delete unsent message' }).first().click();
+  await captureScreen(page, 'chat-delete-unsent');
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
 
   await getMessageInput(page).fill('A very long message. '.repeat(200));
   await captureScreen(page, 'chat-thread-too-long');
@@ -120,4 +124,18 @@ test('a direct conversation and searches', async ({ page }) => {
   await page.goto(`/chat/${crypto.randomUUID()}`);
   await page.getByText('No longer available').waitFor();
   await captureScreen(page, 'chat-thread-missing');
+});
+
+test('a PDF in a thread', async ({ page }) => {
+  await signIn(page, getDemoAccount('aisyah'), '/chat');
+  await page.getByRole('button', { name: /^Sales team/ }).click();
+  await page.route(`${API_URL}/media/*`, (route) => route.abort());
+  await page.getByRole('button', { name: 'Town hall Q1.pdf' }).click();
+  await page.getByText('Couldn’t load this').waitFor();
+  await captureScreen(page, 'chat-pdf-error');
+
+  await page.unroute(`${API_URL}/media/*`);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await waitForPdfPage(page.getByRole('document', { name: 'Town hall Q1.pdf' }));
+  await captureScreen(page, 'chat-pdf');
 });

@@ -18,6 +18,11 @@ test('feed, comments and likes', async ({ page }) => {
   await getButton('Photo 1 of 1').locator('img').waitFor();
   await captureScreen(page, 'moments-feed');
 
+  await getButton('Photo 1 of 2').click();
+  await page.getByRole('img', { name: 'shelves.jpg' }).locator('img').waitFor();
+  await captureScreen(page, 'moments-photo-viewer');
+
+  await getButton('Back').click();
   await getButton('3 comments').click();
   await page.getByText('Excellent work').waitFor();
   await captureScreen(page, 'moments-post');

@@ -8,7 +8,8 @@ import { MediaImage } from './media/MediaImage';
 
 const AVATAR_TONES: Tone[] = ['accent', 'success', 'warning', 'info', 'pink'];
 
-function chooseTone(name: string): Tone {
+/** A name has the same tone on every screen. */
+export function getNameTone(name: string): Tone {
   const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'accent';
 }
@@ -24,7 +25,7 @@ type AvatarProps = { person: Pick<Colleague, 'name' | 'photoUrl'>; size?: number
 
 export function Avatar({ person, size = 42 }: AvatarProps) {
   const { tones, fonts } = useTheme();
-  const tone = chooseTone(person.name);
+  const tone = getNameTone(person.name);
   return (
     <View
       aria-hidden

@@ -17,6 +17,7 @@ import { useEmployee } from '@/hooks/useEmployee';
 import { listAnnouncementsInfiniteOptions } from '@/services/generated/@tanstack/react-query.gen';
 import type { AnnouncementListItem } from '@/services/generated/types.gen';
 import { CURSOR_PAGING } from '@/services/queryClient';
+import { radius } from '@/theme';
 
 import { useAnnouncementCaption } from './useAnnouncementCaption';
 
@@ -52,6 +53,22 @@ function AnnouncementCard({ announcement }: { announcement: AnnouncementListItem
   );
 }
 
+function AnnouncementSkeleton() {
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <SkeletonBlock height={42} width={42} borderRadius={radius.input} />
+        <Column fill gap="md">
+          <SkeletonBlock height={15} width="70%" />
+          <SkeletonBlock height={11} />
+          <SkeletonBlock height={11} width="85%" />
+          <SkeletonBlock height={11} width="30%" />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
 export function AnnouncementsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -74,7 +91,7 @@ export function AnnouncementsScreen() {
         layout="cards"
         renderItem={(announcement) => <AnnouncementCard announcement={announcement} />}
         skeleton={[0, 1, 2, 3].map((index) => (
-          <SkeletonBlock key={index} height={116} />
+          <AnnouncementSkeleton key={index} />
         ))}
         empty={{
           icon: 'megaphone-outline',

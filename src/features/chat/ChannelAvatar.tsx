@@ -1,4 +1,4 @@
-import { Avatar } from '@/components/Avatar';
+import { Avatar, getNameTone } from '@/components/Avatar';
 import { IconTile } from '@/components/IconTile';
 import type { Channel } from '@/services/generated/types.gen';
 
@@ -10,6 +10,6 @@ export function ChannelAvatar({ channel, size }: { channel: Channel; size: numbe
   return channel.peer ? (
     <Avatar person={channel.peer} size={size} />
   ) : (
-    <IconTile icon="people-outline" tone="info" size={size} />
+    <IconTile icon="people-outline" tone={getNameTone(channel.name)} size={size} />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { getNameTone } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Stack';
@@ -48,7 +49,7 @@ export function DocumentRow({ item, savedVersion, terms }: DocumentRowProps) {
         {item.fileUrl ? (
           <IconTile icon="document-attach-outline" tone="danger" />
         ) : (
-          <IconTile icon="book-outline" tone="warning" />
+          <IconTile icon="book-outline" tone={getNameTone(item.category)} />
         )}
         <Column fill align="flex-start" gap="xs">
           <AppText variant="bodyStrong" numberOfLines={3}>

@@ -8,12 +8,26 @@ import { Notice } from '@/components/Notice';
 import { PillGroup } from '@/components/Pills';
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
-import { Skeleton, SkeletonRows } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonRows } from '@/components/Skeleton';
+import { Row } from '@/components/Stack';
 import type { DocumentListItem } from '@/services/generated/types.gen';
+import { radius } from '@/theme';
 
 import { DocumentRow } from './DocumentRow';
 import { useAllDocuments, useDocumentSearch } from './useDocumentList';
 import { useSavedDocuments } from './useSavedDocuments';
+
+const SKELETON = (
+  <>
+    <SkeletonBlock height={46} borderRadius={radius.input} />
+    <Row gap="sm">
+      {[48, 72, 120].map((width) => (
+        <SkeletonBlock key={width} height={38} width={width} />
+      ))}
+    </Row>
+    <SkeletonRows />
+  </>
+);
 
 const listCategories = (items: DocumentListItem[]) => [
   ...new Set(items.map(({ category }) => category)),
@@ -121,7 +135,7 @@ export function HandbookScreen() {
         />
       ) : (
         <ScrollContent onRefresh={query.refetch}>
-          <QueryView query={query}>
+          <QueryView query={query} skeleton={SKELETON}>
             {() => (
               <EmptyState
                 icon="book-outline"

@@ -23,12 +23,12 @@ export function CommentRow({ comment }: { comment: Comment }) {
     <Row gap="md" align="flex-start" style={styles.row}>
       <Avatar person={author} size={34} />
       <Column fill>
-        <AppText variant="smallStrong">
-          {author.name}
+        <Row accessible wrap align="baseline" style={styles.heading}>
+          <AppText variant="smallStrong">{author.name}</AppText>
           <AppText variant="small" color="muted">
-            {` · ${formatTimeAgo(createdAt, nowMs)}`}
+            {formatTimeAgo(createdAt, nowMs)}
           </AppText>
-        </AppText>
+        </Row>
         <AppText selectable>
           <LinkedText text={text} />
         </AppText>
@@ -48,5 +48,6 @@ export function CommentRow({ comment }: { comment: Comment }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  heading: { columnGap: spacing.sm },
   menu: { marginLeft: -spacing.md, marginRight: -10, marginVertical: -spacing.xs },
 });

@@ -10,7 +10,7 @@ import { DetailRow } from '@/components/ListRow';
 import { getVisibleData, QueryView } from '@/components/QueryView';
 import { Screen, ScreenFooter, ScrollContent } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
-import { SkeletonBlock } from '@/components/Skeleton';
+import { SkeletonBlock, SkeletonDetailRows } from '@/components/Skeleton';
 import { useFormatters } from '@/hooks/useFormatters';
 import {
   getPayslipOptions,
@@ -104,8 +104,8 @@ export function PayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
           skeleton={
             <>
               <SkeletonBlock height={NET_PAY_CARD_HEIGHT} />
-              <SkeletonBlock height={96} />
-              <SkeletonBlock height={188} />
+              <SkeletonDetailRows rowCount={2} />
+              <SkeletonDetailRows rowCount={4} />
             </>
           }
         >

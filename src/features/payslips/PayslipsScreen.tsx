@@ -40,7 +40,11 @@ function PayslipRow({ payslip }: { payslip: PayslipListItem }) {
       }
       title={formatDate(payslip.period, 'monthLong')}
       subtitle={payslip.title || t('payslips.salary')}
-      trailing={<AppText variant="bodyStrong">{formatPay(payslip.net.minorUnits)}</AppText>}
+      trailing={
+        <AppText variant="bodyStrong" style={{ fontVariant: ['tabular-nums'] }}>
+          {formatPay(payslip.net.minorUnits)}
+        </AppText>
+      }
       onPress={() => navigation.navigate('Payslip', { id: payslip.id })}
     />
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { getNameTone } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { LinkedText, listLinkUrls } from '@/components/LinkedText';
@@ -47,7 +48,7 @@ function useBubbleLabel(
 
 function SenderName({ entry }: { entry: ThreadEntry }) {
   return (
-    <AppText variant="smallStrong" tone="accent" numberOfLines={1}>
+    <AppText variant="smallStrong" tone={getNameTone(entry.sender.name)} numberOfLines={1}>
       {entry.sender.name}
     </AppText>
   );
@@ -204,7 +205,7 @@ const useStyles = createStyles(({ colors }) => {
     },
     ownBubble: { borderColor: colors.accent, backgroundColor: colors.accent },
     pressed: { opacity: 0.8 },
-    shrinking: { flexShrink: 1 },
+    shrinking: { flexShrink: 1, minWidth: 0 },
     textLine: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -21,7 +21,7 @@ function UploadProgress({ message }: { message: UnsentMessage }) {
   const outbox = useOutbox();
   const fraction = message.upload ? 1 : message.uploadFraction;
   return (
-    <Row justify="flex-end">
+    <Row justify="flex-end" style={styles.actions}>
       <Column gap="xs" style={styles.progress}>
         <AppText variant="small" color="muted" align="right">
           {t('chat.thread.uploading', { percent: Math.round(fraction * 100) })}
