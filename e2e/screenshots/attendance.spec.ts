@@ -87,8 +87,9 @@ test('the daily log and the correction form', async ({ page }) => {
   await captureWhenShown(page, 'First in', 'log');
   await pressButton(page, 'Request a correction');
   await captureWhenShown(page, 'Day total', 'correction-form');
-  await pressButton(page, 'Send request');
-  await captureWhenShown(page, 'Say why the times', 'correction-form-refused');
+  await captureScreen(page, 'attendance-correction-form-refused', {
+    submitButton: page.getByRole('button', { name: 'Send request' }),
+  });
 
   await openDay(page, missingDate);
   await captureWhenShown(page, 'First in', 'log-missing-clock-out');

@@ -30,9 +30,9 @@ test('profile', async ({ page }) => {
   await page.getByLabel('Phone', { exact: true }).waitFor();
   await captureScreen(page, 'profile-edit');
   await page.getByLabel('Phone', { exact: true }).fill('12345');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByText('Enter a valid number').waitFor();
-  await captureScreen(page, 'profile-edit-refused');
+  await captureScreen(page, 'profile-edit-refused', {
+    submitButton: page.getByRole('button', { name: 'Save' }),
+  });
 
   await page.goto('/profile');
   await page.getByRole('button', { name: 'Change photo' }).click();

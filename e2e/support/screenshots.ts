@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { type ElementHandle, expect, type Locator, type Page } from '@playwright/test';
 
 import { type Locale, LOCALES } from '@/i18n/locales';
 
@@ -64,9 +64,18 @@ async function expectNoConsoleWarnings(page: Page, name: string): Promise<void> 
   expect.soft([...warnings, ...errors], `console of ${name}`).toEqual([]);
 }
 
+async function submitForm(page: Page, button: ElementHandle<Element>): Promise<void> {
+  await button.click();
+  await waitForLayout(page);
+  await page.waitForFunction((element) => element.ariaBusy !== 'true', button);
+  await waitForLayout(page);
+}
+
 type CaptureOptions = {
   /** Scrolled into view in each variant, for a state that is below the first screenful. */
   scrollTarget?: Locator;
+  /** Pressed in each variant, because a form translates its errors when it is submitted. */
+  submitButton?: Locator;
 };
 
 /** Saves the current state as screenshots/<variant>/<name>.png in each variant, and audits it. */
@@ -75,9 +84,12 @@ export async function captureScreen(
   name: string,
   options: CaptureOptions = {},
 ): Promise<void> {
+  // A locator matches English text, so each is resolved before the language changes.
   const scrollTarget = await options.scrollTarget?.elementHandle();
+  const submitButton = await options.submitButton?.elementHandle();
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
+    if (submitButton) await submitForm(page, submitButton);
     await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await page.screenshot({
       path: `screenshots/${getVariantName(variant)}/${name}.png`,

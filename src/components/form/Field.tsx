@@ -44,7 +44,10 @@ export const useFieldStyles = createStyles(({ colors, tones, fonts }) => ({
     backgroundColor: colors.card,
   },
   focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
-  invalidBox: { borderColor: tones.danger.foreground },
+  invalidBox: {
+    borderColor: tones.danger.foreground,
+    boxShadow: `0 0 0 1px ${tones.danger.foreground}`,
+  },
   input: {
     ...fonts.regular,
     flex: 1,

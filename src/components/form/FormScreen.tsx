@@ -3,10 +3,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Notice } from '../Notice';
 import { Screen, ScreenFooter, type ScreenProps } from '../Screen';
+import { Column, Row } from '../Stack';
 import { DiscardPrompt } from './DiscardPrompt';
 
 /** Route options of a screen that renders FormScreen. */
@@ -34,7 +35,6 @@ export function FormScreen(props: FormScreenProps) {
     children,
     ...screenProps
   } = props;
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -47,12 +47,14 @@ export function FormScreen(props: FormScreenProps) {
       offset={{ opened: bottom }}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
-      {error ? (
-        <View style={[styles.error, { backgroundColor: colors.page }]}>
-          <Notice isAlert tone="danger" title={error} />
-        </View>
-      ) : null}
-      <ScreenFooter>{buttons}</ScreenFooter>
+      <ScreenFooter>
+        <Column fill gap="md">
+          {error ? <Notice isAlert tone="danger" title={error} /> : null}
+          <Row gap="md" align="stretch">
+            {buttons}
+          </Row>
+        </Column>
+      </ScreenFooter>
     </KeyboardStickyView>
   );
 
@@ -74,5 +76,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   fields: { gap: 14 },
   lockedFields: { pointerEvents: 'none', opacity: 0.6 },
-  error: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -36,7 +36,7 @@ function ClaimRow({ claim }: { claim: ClaimListItem }) {
       title={getTitle(claim)}
       subtitle={`${formatDate(claim.date)} · ${getSubject(claim)}`}
       leading={<IconTile {...getAppearance(claim)} />}
-      trailing={
+      status={
         <>
           <AmountText money={claim.amount} />
           <StatusChip status={claim.status} />

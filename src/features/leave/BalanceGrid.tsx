@@ -8,6 +8,7 @@ import { SkeletonBlock } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { LeaveBalance } from '@/services/generated/types.gen';
 import { spacing } from '@/theme';
 
@@ -18,6 +19,7 @@ type BalanceCardProps = { balance: LeaveBalance; showsUsage?: boolean };
 function BalanceCard({ balance, showsUsage }: BalanceCardProps) {
   const { t } = useTranslation();
   const { locale } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const { leaveType, remaining, entitled, taken, pending } = balance;
   const usage = [
     t('leave.balance.taken', { days: taken }),
@@ -28,7 +30,7 @@ function BalanceCard({ balance, showsUsage }: BalanceCardProps) {
     <Card style={styles.card}>
       <View style={styles.figures}>
         <AppText variant="smallStrong">{leaveType.names[locale]}</AppText>
-        <Row wrap align="baseline" style={styles.remaining}>
+        <Row wrap align="baseline" style={isNarrow ? styles.stackedRemaining : styles.remaining}>
           <AppText variant="title" tone={remaining < 0 ? 'danger' : undefined}>
             {remaining}
           </AppText>
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm, padding: 14 },
   figures: { flexGrow: 1, gap: 2 },
   remaining: { columnGap: spacing.xs },
+  stackedRemaining: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   usage: { fontSize: 12, lineHeight: 16 },
 });

@@ -80,7 +80,7 @@ export function ProfileScreen() {
         <ThemePicker />
         <SectionLabel label={t('auth.language')} />
         <LanguagePicker />
-        <QueryView query={profile} skeleton={<SkeletonRows rowCount={4} />}>
+        <QueryView isCompact query={profile} skeleton={<SkeletonRows rowCount={4} />}>
           {(data) => <ProfileDetails profile={data} />}
         </QueryView>
         <SectionLabel label={t('profile.security.title')} />

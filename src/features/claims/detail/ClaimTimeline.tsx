@@ -21,6 +21,7 @@ export function ClaimTimeline({ claim }: { claim: Claim }) {
   }
 
   const approval = getWaitingStep(claim.approvers);
+  const approverNames = claim.approvers.map(({ name }) => name).join(t('approvals.nameSeparator'));
   const payment: TimelineStep = {
     state: 'upcoming',
     icon: 'wallet-outline',
@@ -35,7 +36,13 @@ export function ClaimTimeline({ claim }: { claim: Claim }) {
         title: t('claims.timeline.notSubmitted'),
         detail: t('claims.timeline.onlyYou'),
       },
-      { ...approval, state: 'upcoming', title: t('claims.timeline.approval') },
+      {
+        state: 'upcoming',
+        title: t('claims.timeline.approval'),
+        detail: approverNames
+          ? t('claims.timeline.byApprovers', { names: approverNames })
+          : approval.detail,
+      },
       payment,
     ],
     submitted: [approval, payment],
