@@ -31,7 +31,12 @@ class Serializer(serializers.Serializer[Any]):
 
 @cache
 def build_shared_fields(serializer_class: type[Serializer]) -> BindingDict:
-    return super(Serializer, serializer_class()).fields
+    fields = super(Serializer, serializer_class()).fields
+    for field in fields.values():
+        if isinstance(field, serializers.DateTimeField):
+            # Otherwise DRF looks up the active time zone for each value. Rakan activates none.
+            field.timezone = timezone.get_default_timezone()
+    return fields
 
 
 def parse_data(serializer_class: type[Serializer], data: object) -> dict[str, Any]:
