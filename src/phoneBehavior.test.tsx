@@ -6,7 +6,7 @@ import { createLeaveBalance, createLeavePreview, createLeaveRequest } from '@tes
 import { deferModalDismissal } from '@testing/mockModal';
 import { launchSignedInApp } from '@testing/renderApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Dimensions, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Dimensions, Platform, StyleSheet } from 'react-native';
 
 const ADMIN_HOME = { employee: createEmployee({ role: 'admin' }) };
 
@@ -149,6 +149,16 @@ test.each([
   const subtitle = await screen.findByText(/Profile and settings/);
 
   expect(subtitle).toHaveProp('numberOfLines', expectedLineCount);
+});
+
+test('at font scale 2 a balance card is too wide to share a row', async () => {
+  const width = 390;
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 844, scale: 3, fontScale: 2 });
+  await openLeave();
+
+  const { style } = screen.getByRole('button', { name: /days left/ }).props;
+
+  expect(StyleSheet.flatten(style).minWidth).toBeGreaterThan(width / 2);
 });
 
 describe('while a password change is in progress', () => {

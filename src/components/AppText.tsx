@@ -18,14 +18,21 @@ export function useForegroundColor({ color = 'text', tone }: ForegroundProps): s
 type AppTextProps = TextProps &
   ForegroundProps & { variant?: keyof Typography; align?: 'center' | 'right' };
 
-const LARGE_VARIANTS: readonly string[] = ['clock', 'display', 'title'];
+const MAX_FONT_SCALE = 2;
+/** Large type, and spaced capitals, would break inside a word at MAX_FONT_SCALE. */
+const MAX_FONT_SCALES: Partial<Record<keyof Typography, number>> = {
+  clock: 1.3,
+  display: 1.3,
+  title: 1.3,
+  label: 1.5,
+};
 
 export function AppText({ variant = 'body', color, tone, align, style, ...props }: AppTextProps) {
   const { typography } = useTheme();
   const foregroundColor = useForegroundColor({ color, tone });
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { color: foregroundColor, textAlign: align }, style]}
       {...props}
     />

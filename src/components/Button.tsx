@@ -72,7 +72,12 @@ export function TextButton({
   const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} style={[styles.textButton, style]}>
-      <AppText variant="smallStrong" tone="accent" style={styles.textButtonLabel}>
+      <AppText
+        variant="smallStrong"
+        tone="accent"
+        maxFontSizeMultiplier={1.4}
+        style={styles.textButtonLabel}
+      >
         {label}
       </AppText>
     </Touchable>

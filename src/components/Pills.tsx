@@ -32,7 +32,7 @@ export function Pill({ label, onPress, icon, isSelected, onLayout }: PillProps) 
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         {icon && <Icon name={icon} size={17} color={color} />}
-        <AppText variant="smallStrong" color={color} numberOfLines={1}>
+        <AppText variant="smallStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {label}
         </AppText>
       </View>

@@ -31,7 +31,7 @@ function UploadState({ item, attachments }: AttachmentTileProps) {
   if (!isOnline) {
     return (
       <View style={[styles.status, styles.waiting]}>
-        <AppText variant="caption" color="muted" numberOfLines={1}>
+        <AppText variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {t('media.waiting')}
         </AppText>
       </View>
@@ -45,7 +45,7 @@ function UploadState({ item, attachments }: AttachmentTileProps) {
         style={[StyleSheet.absoluteFill, styles.failure]}
       >
         <Icon name="refresh" tone="danger" size={24} />
-        <AppText variant="caption" tone="danger" align="center">
+        <AppText variant="caption" tone="danger" align="center" maxFontSizeMultiplier={1.3}>
           {t('common.retry')}
         </AppText>
       </Touchable>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -13,6 +13,8 @@ import type { LeaveBalance } from '@/services/generated/types.gen';
 import { spacing } from '@/theme';
 
 import { getTypeTone } from './leaveTypes';
+
+const MIN_CARD_WIDTH = 120;
 
 type BalanceCardProps = { balance: LeaveBalance; showsUsage?: boolean };
 
@@ -55,10 +57,16 @@ type BalanceGridProps = Pick<BalanceCardProps, 'showsUsage'> & {
 };
 
 export function BalanceGrid({ balances, showsUsage, onPress }: BalanceGridProps) {
+  // With large text each card takes a row, so that a type's name is not broken inside a word.
+  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   return (
     <Row wrap gap="md" align="stretch">
       {balances.map((balance) => (
-        <Touchable key={balance.leaveTypeId} onPress={() => onPress(balance)} style={styles.cell}>
+        <Touchable
+          key={balance.leaveTypeId}
+          onPress={() => onPress(balance)}
+          style={[styles.cell, { minWidth }]}
+        >
           <BalanceCard balance={balance} showsUsage={showsUsage} />
         </Touchable>
       ))}
