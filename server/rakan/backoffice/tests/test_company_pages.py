@@ -1,5 +1,6 @@
 import pytest
 
+from rakan.accounts.tests.factories import EmployeeFactory
 from rakan.company.models import Site
 from rakan.company.selectors import get_company_settings
 from rakan.company.tests.factories import PublicHolidayFactory, SiteFactory
@@ -49,3 +50,12 @@ def test_site_that_a_holiday_names_cannot_be_deleted(backoffice_client):
 
     assert "Thaipusam on 31/08/2027 names this site." in response.text
     assert Site.objects.count() == 1
+
+
+def test_deletion_page_of_a_site_in_use_offers_no_delete_button(backoffice_client):
+    site = EmployeeFactory(site=SiteFactory()).site
+
+    page = backoffice_client.get(f"/admin/company/site/{site.id}/delete/").text
+
+    assert "cannot be deleted, because other records use it" in page
+    assert ">Delete</button>" not in page

@@ -2,7 +2,6 @@ from typing import Any
 
 from django import forms
 from django.utils import timezone
-from unfold.widgets import UnfoldAdminSelect2Widget
 
 from rakan.accounts.form_fields import EmployeeChoiceField
 from rakan.accounts.selectors import list_active_employees
@@ -17,11 +16,7 @@ class YearField(forms.IntegerField):
 
 
 class FileLeaveForm(PageForm):
-    employee = EmployeeChoiceField(
-        list_active_employees().order_by("name"),
-        empty_label="Choose a person",
-        widget=UnfoldAdminSelect2Widget,
-    )
+    employee = EmployeeChoiceField(list_active_employees().order_by("name"))
     leave_type = forms.ModelChoiceField(LeaveType.objects.filter(is_active=True), empty_label=None)
     start = SupportedDateField(label="First date")
     end = SupportedDateField(label="Last date")

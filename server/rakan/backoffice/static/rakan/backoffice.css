@@ -224,6 +224,9 @@ a.rk-card:hover {
   text-align: left;
   vertical-align: baseline;
 }
+.rk-table tr:has(select) > * {
+  vertical-align: middle;
+}
 .rk-table th {
   color: var(--rk-text);
   font-weight: 600;
