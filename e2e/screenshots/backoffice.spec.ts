@@ -11,7 +11,7 @@ import { API_URL } from '../support/environment';
 import { signInToBackOffice } from '../support/phone';
 import { expectNoSeriousViolations } from '../support/screenshots';
 import { createEmployee, getDemoAccount, seedDemoCompany } from '../support/server';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 /** Pages that neither the sidebar nor the first row of a list opens. */
 const OTHER_PATHS = [
@@ -23,20 +23,40 @@ const OTHER_PATHS = [
   'claims/batches/new',
   'company/publicholiday/add',
   'company/publicholiday/load',
+  'company/site/add',
   'handbook/document/add',
   'imports/employees',
   'leave/leavebalance/carry-forward',
   'leave/leaverequest/file',
   'password_change',
+  'payslips/payslip/add',
 ];
+
+const VIEWPORT = { width: 1360, height: 900 };
+const MAX_CAPTURE_HEIGHT = 1600;
 
 // Django marks each date field when the browser is in another time zone than the company.
 test.use({ timezoneId: 'Asia/Kuala_Lumpur' });
 
-/** Saves the page as screenshots/backoffice-<theme>/<name>.png in both themes, and audits it. */
+async function expectEmptyConsole(page: Page, name: string): Promise<void> {
+  const warnings = (await page.consoleMessages())
+    .filter((message) => message.type() === 'warning' || message.type() === 'error')
+    .map((message) => message.text());
+  const errors = (await page.pageErrors()).map(({ message }) => message);
+  expect.soft([...warnings, ...errors], `console of ${name}`).toEqual([]);
+}
+
+/** A full-page screenshot would draw the sticky footer across the middle of a long page. */
+async function fitViewportToPage(page: Page): Promise<void> {
+  const pageHeight = await page.locator('html').evaluate((html) => html.scrollHeight);
+  await page.setViewportSize({ ...VIEWPORT, height: Math.min(pageHeight, MAX_CAPTURE_HEIGHT) });
+}
+
+/** Saves the page as screenshots/backoffice-<theme>/<name>.png in both themes, and audits each. */
 async function capturePage(page: Page, name: string): Promise<void> {
   const fileName = name.toLowerCase().replace(/\W+/g, '-');
   await page.waitForLoadState('networkidle');
+  await fitViewportToPage(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     // unfold reads the colour scheme only when the page loads.
@@ -47,8 +67,10 @@ async function capturePage(page: Page, name: string): Promise<void> {
       path: `screenshots/backoffice-${colorScheme}/${fileName}.png`,
       animations: 'disabled',
     });
+    await expectNoSeriousViolations(page, `${name} (${colorScheme})`);
   }
-  await expectNoSeriousViolations(page, name);
+  await expectEmptyConsole(page, name);
+  await page.setViewportSize(VIEWPORT);
 }
 
 async function openDemoCompany(page: Page): Promise<void> {
@@ -57,16 +79,24 @@ async function openDemoCompany(page: Page): Promise<void> {
 }
 
 test('back office: a new installation', async ({ page }) => {
-  await page.setViewportSize({ width: 1360, height: 900 });
+  await page.setViewportSize(VIEWPORT);
   await page.goto(`${API_URL}/admin/`);
   await capturePage(page, 'sign-in');
+  await page.getByRole('link', { name: 'Forgot password?' }).click();
+  await capturePage(page, 'forgot-password');
   await signInToBackOffice(page, await createEmployee({ name: 'Aina Yusof', role: 'admin' }));
   await capturePage(page, 'checklist');
   await openFromSidebar(page, 'Sites');
   await capturePage(page, 'sites-empty');
+  await clickLink(page, 'Add site');
+  await clickButton(page, /^Save$/);
+  await capturePage(page, 'site-errors');
+  await page.goto(`${API_URL}/admin/company/publicholiday/load/`);
+  await capturePage(page, 'holiday-selection');
 });
 
-test('back office: every list, record and form', async ({ page }) => {
+test('back office: every list and record', async ({ page }) => {
+  test.slow();
   await openDemoCompany(page);
   for (const title of await page.locator('#nav-sidebar-apps a > span:last-child').allInnerTexts()) {
     await openFromSidebar(page, title);
@@ -77,6 +107,10 @@ test('back office: every list, record and form', async ({ page }) => {
       await capturePage(page, `${title}-record`);
     }
   }
+});
+
+test('back office: forms', async ({ page }) => {
+  await openDemoCompany(page);
   for (const path of OTHER_PATHS) {
     await page.goto(`${API_URL}/admin/${path}/`);
     await capturePage(page, path);
@@ -129,4 +163,38 @@ test('back office: previews and confirmations', async ({ page }) => {
   await capturePage(page, 'pay-run-columns');
   await clickButton(page, 'Save and check totals');
   await capturePage(page, 'pay-run-totals');
+});
+
+test('back office: decisions and record actions', async ({ page }) => {
+  await openDemoCompany(page);
+  await openFromSidebar(page, 'Leave requests');
+  await page.getByText('filter_list', { exact: true }).click();
+  await capturePage(page, 'filters');
+  await page.goto(`${API_URL}/admin/leave/leaverequest/?status__exact=pending`);
+  await page.locator('#result_list tbody a').first().click();
+  await clickLink(page, 'Reject');
+  await capturePage(page, 'leave-rejection');
+  await openFromSidebar(page, 'Leave balances');
+  await clickLink(page, 'Change');
+  await capturePage(page, 'leave-balance-change');
+
+  await openFromSidebar(page, 'Reimbursement batches');
+  await clickLink(page, 'New batch');
+  await clickButton(page, 'Create batch');
+  await capturePage(page, 'batch-open');
+  await clickLink(page, 'Mark paid');
+  await capturePage(page, 'batch-payment');
+
+  await openFromSidebar(page, 'Announcements');
+  await clickLink(page, /people$/);
+  await capturePage(page, 'announcement-unread');
+  await openFromSidebar(page, 'Company events');
+  await page.locator('#result_list tbody a').first().click();
+  await clickLink(page, 'History');
+  await capturePage(page, 'history');
+  await page.goBack();
+  await clickLink(page, /^Delete/);
+  await capturePage(page, 'deletion');
+  await clickButton(page, 'Delete');
+  await expect(page.getByText('was deleted successfully')).toBeVisible();
 });
