@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { API_URL } from './support/environment';
@@ -27,7 +29,6 @@ test('an unusable file is refused with its reason, and the form is kept', async 
     [photo.buffer.subarray(0, 3000), 'This file is damaged or incomplete.'],
     [Buffer.from('<html></html>'), 'This file isn’t a readable photo or PDF.'],
     [Buffer.alloc(0), 'This file is empty.'],
-    [Buffer.alloc(26 * 1024 * 1024), 'This file is larger than 25 MB.'],
   ];
   const removeButton = page.getByRole('button', { name: 'Remove photo.jpg' });
   await page.getByLabel('Description').fill('Client lunch');
@@ -39,6 +40,20 @@ test('an unusable file is refused with its reason, and the form is kept', async 
   }
 
   await expect(page.getByLabel('Description')).toHaveValue('Client lunch');
+  expect(await listUploadedNames()).toEqual([]);
+});
+
+test('a file over 25 MB is refused before it is uploaded', async ({ page }, testInfo) => {
+  // Playwright copies a buffer into the page as base64, which is too slow for this size.
+  const path = testInfo.outputPath('large.pdf');
+  await writeFile(path, Buffer.alloc(26 * 1024 * 1024));
+  await page.getByRole('button', { name: 'Add receipt' }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a PDF' }).click();
+
+  await (await chooser).setFiles(path);
+
+  await expect(page.getByText('This file is larger than 25 MB.')).toBeVisible();
   expect(await listUploadedNames()).toEqual([]);
 });
 
