@@ -224,3 +224,14 @@ test('HR exports a batch and marks it paid', async ({ page, openPhone }) => {
 
   await expect(getSteps(employeePhone).last()).toContainText('Aina Yusof · Ref. Payroll March');
 });
+
+test('clearing the status filter scrolls its first choice back into view', async ({ page }) => {
+  const { employee } = await createTeam();
+  await createClaim(employee);
+  await signIn(page, employee, '/claims');
+  await page.getByRole('radio', { name: 'Rejected' }).click();
+
+  await getButton(page, 'Show all claims').click();
+
+  await expect(page.getByRole('radio', { name: 'All' })).toBeInViewport({ ratio: 1 });
+});

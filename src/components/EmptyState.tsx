@@ -18,16 +18,16 @@ export type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps) {
-  const { tones } = useTheme();
+  const { scheme, tones } = useTheme();
   const styles = useStyles();
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const haloColor = { backgroundColor: tones[tone].background };
+  const tint = { backgroundColor: tones[tone].background };
   return (
     <View style={[styles.container, isTall && styles.tallContainer]}>
       <View style={styles.illustration}>
-        <View style={[styles.halo, styles.outerHalo, haloColor]} />
-        <View style={[styles.halo, styles.innerHalo, haloColor]} />
-        <View style={styles.tile}>
+        <View style={[styles.halo, styles.outerHalo, tint]} />
+        <View style={[styles.halo, styles.innerHalo, tint]} />
+        <View style={[styles.tile, scheme === 'dark' && tint]}>
           <Icon name={icon} tone={tone} size={34} />
         </View>
       </View>
@@ -44,7 +44,7 @@ export function EmptyState({ icon, title, message, tone = 'accent', action }: Em
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   container: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
   tallContainer: { paddingTop: 64 },
   illustration: {
@@ -55,8 +55,8 @@ const useStyles = createStyles(({ colors }) => ({
     marginBottom: spacing.sm,
   },
   halo: { position: 'absolute', borderRadius: radius.pill },
-  outerHalo: { width: 148, height: 148, opacity: 0.45 },
-  innerHalo: { width: 116, height: 116 },
+  outerHalo: { width: 148, height: 148, opacity: scheme === 'dark' ? 0.25 : 0.45 },
+  innerHalo: { width: 116, height: 116, opacity: scheme === 'dark' ? 0.35 : 1 },
   tile: {
     width: 68,
     height: 68,

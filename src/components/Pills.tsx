@@ -1,14 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-/** How much of the row stays visible before the selected pill, to show that it scrolls. */
-const SCROLL_MARGIN = 72;
 
 type PillProps = {
   label: string;
@@ -53,12 +50,14 @@ export function PillGroup<Value>(props: ChoiceProps<Value> & { wrap?: boolean })
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+  const { width: windowWidth } = useWindowDimensions();
   const selectedOffset = offsetsByValue[String(props.value)];
 
+  // Keeps the selected pill near the middle, with its neighbours visible.
   useEffect(() => {
     if (selectedOffset === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - windowWidth / 3, 0) });
+  }, [selectedOffset, windowWidth]);
 
   const group = (
     <View

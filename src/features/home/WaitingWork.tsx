@@ -7,6 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Home } from '@/services/generated/types.gen';
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -32,6 +33,7 @@ function WaitingApprovals({ kinds }: { kinds: WaitingKind[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const [firstKind] = kinds;
   if (!firstKind) return null;
 
@@ -57,7 +59,7 @@ function WaitingApprovals({ kinds }: { kinds: WaitingKind[] }) {
               key={kind.kind}
               aria-label={describeKind(kind)}
               onPress={() => openKind(kind)}
-              style={styles.shortcut}
+              style={[styles.shortcut, !isNarrow && styles.equalShortcut]}
             >
               <AppText variant="heading">{kind.count}</AppText>
               <AppText variant="caption" color="muted">
@@ -112,4 +114,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.input,
     backgroundColor: colors.fill,
   },
+  equalShortcut: { flexBasis: '30%' },
 }));

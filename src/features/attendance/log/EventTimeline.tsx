@@ -75,7 +75,7 @@ export function EventTimeline({ entries, date }: { entries: LogEntry[]; date: st
           marker={type}
           detail={joinDetails(otherDay, t('attendance.log.savedOnPhone'))}
           chips={[
-            { tone: 'info', icon: 'cloud-upload-outline', label: t('attendance.log.queued') },
+            { tone: 'warning', icon: 'cloud-upload-outline', label: t('attendance.log.queued') },
           ]}
         />
       );
