@@ -1,3 +1,4 @@
+import { MockModal as mockModal } from './mockModal';
 import { createRoutedClient as mockCreateClient } from './socketRoute';
 
 // Each native mock is the one that its library ships for Jest.
@@ -21,5 +22,5 @@ jest.mock('socket.io-client', () => mockCreateClient(jest.requireActual('socket.
 
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
-  default: jest.requireActual('./mockModal').MockModal,
+  default: mockModal,
 }));
