@@ -1,10 +1,15 @@
 import { memoryBlobStore } from '@dev/fakes/FakeFileService';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { Animated } from 'react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Testing Library's own hook yields to the event loop before it unmounts, so a timer that is due
+// (`useNow`, `useDebouncedValue`) would set state outside `act`. The `pure` entry registers no hook,
+// so this one runs first.
+afterEach(cleanupAsync);
 
 // A query notifies on a timer, which can fire between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(() => notify()));
