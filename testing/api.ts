@@ -73,12 +73,10 @@ export function createPage<Item>(results: Item[], nextCursor: string | null = nu
   return { results, nextCursor };
 }
 
-/** Holds back the response of `path`, and returns a function that fails it like a lost connection. */
-export function mockPendingEndpoint(method: Method, path: string): () => void {
-  let failRequest = () => {};
-  const response = new Promise<Response>((resolve) => {
-    failRequest = () => resolve(failWithNetworkError());
-  });
+/** Defers the response of `path`. The returned function sends `reply`, by default a network error. */
+export function mockPendingEndpoint(method: Method, path: string): (reply?: Reply) => void {
+  let resolveResponse: (reply: Reply) => void;
+  const response = new Promise<Reply>((resolve) => (resolveResponse = resolve));
   mockEndpoint(method, path, () => response);
-  return failRequest;
+  return (reply = failWithNetworkError()) => resolveResponse(reply);
 }

@@ -8,29 +8,29 @@ import { spacing } from '@/theme';
 import { Notice } from '../Notice';
 import { Screen, ScreenFooter, type ScreenProps } from '../Screen';
 import { Column, Row } from '../Stack';
-import { DiscardPrompt } from './DiscardPrompt';
+import { DiscardPrompt, type DiscardPromptProps } from './DiscardPrompt';
 
 /** Route options of a screen that renders FormScreen. */
 export const FORM_SCREEN_OPTIONS = { presentation: 'fullScreenModal' } as const;
 
-type FormScreenProps = Omit<ScreenProps, 'footer'> & {
-  /** The footer's buttons, which stay above the keyboard. */
-  buttons: ReactNode;
-  /** A failure that belongs to no field. It is shown above the buttons. */
-  error?: string;
-  /** Locks the fields, because an edit would be missing from the values that are being sent. */
-  isSaving?: boolean;
-  /** Pass false while saving and after a save, so that the screen can close itself. */
-  hasUnsavedChanges?: boolean;
-  onDiscard?: () => void;
-};
+type FormScreenProps = Omit<ScreenProps, 'footer'> &
+  DiscardPromptProps & {
+    /** The footer's buttons, which stay above the keyboard. */
+    buttons: ReactNode;
+    /** A failure that belongs to no field. It is shown above the buttons. */
+    error?: string;
+    /** Locks the fields, because an edit would be missing from the values that are being sent. */
+    isSaving?: boolean;
+  };
 
 export function FormScreen(props: FormScreenProps) {
   const {
     buttons,
     error,
     isSaving,
-    hasUnsavedChanges = false,
+    isSaved,
+    hasUnsavedChanges,
+    closeSavedScreen,
     onDiscard,
     children,
     ...screenProps
@@ -67,7 +67,13 @@ export function FormScreen(props: FormScreenProps) {
       >
         <View style={[styles.fields, isSaving && styles.lockedFields]}>{children}</View>
       </KeyboardAwareScrollView>
-      <DiscardPrompt hasUnsavedChanges={hasUnsavedChanges} onDiscard={onDiscard} />
+      <DiscardPrompt
+        hasUnsavedChanges={hasUnsavedChanges}
+        isSaving={isSaving}
+        isSaved={isSaved}
+        closeSavedScreen={closeSavedScreen}
+        onDiscard={onDiscard}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -30,7 +29,6 @@ type AnnouncementValues = { title: string; bodyMd: string };
 /** Two steps, because a push to everyone cannot be taken back: write, then preview and post. */
 export function PostAnnouncementScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const author = useEmployee();
   const nowMs = useNow();
   const getRequestId = useRequestIds();
@@ -46,7 +44,6 @@ export function PostAnnouncementScreen() {
     onSuccess() {
       invalidateAnnouncements();
       showToast({ title: t('announcements.post.done') });
-      if (navigation.isFocused()) navigation.goBack();
     },
     onError(error) {
       setPreview(null);
@@ -71,7 +68,9 @@ export function PostAnnouncementScreen() {
     <FormScreen
       title={t('announcements.post.title')}
       error={errors.root?.message}
-      hasUnsavedChanges={isDirty && !post.isPending && !post.isSuccess}
+      isSaving={post.isPending}
+      isSaved={post.isSuccess}
+      hasUnsavedChanges={isDirty}
       buttons={
         preview ? (
           <>

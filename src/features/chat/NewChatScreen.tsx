@@ -6,7 +6,7 @@ import { listColleaguesInfiniteOptions } from '@/services/generated/@tanstack/re
 import type { Colleague } from '@/services/generated/types.gen';
 
 import { ColleaguePicker } from './ColleaguePicker';
-import { useCreateChannel } from './useCreateChannel';
+import { useCreateChannel, useOpenThread } from './useCreateChannel';
 import { useSearch } from './useSearch';
 
 export function NewChatScreen() {
@@ -18,10 +18,11 @@ export function NewChatScreen() {
     ...search.queryOptions,
   });
   const creation = useCreateChannel();
+  const openThread = useOpenThread();
 
   function startChat(members: Colleague[]) {
     if (members.length > 1) navigation.navigate('NewGroup', { members });
-    else creation.mutate({ memberIds: members.map(({ id }) => id) });
+    else creation.mutate({ memberIds: members.map(({ id }) => id) }, { onSuccess: openThread });
   }
 
   return (

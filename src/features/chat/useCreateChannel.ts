@@ -6,19 +6,23 @@ import type { Channel, NewChannelRequest } from '@/services/generated/types.gen'
 
 import { storeChannel } from './channelCache';
 
-/** A mutation that creates or finds a channel, closes the forms and opens its thread. */
+/** A mutation that creates or finds a channel. */
 export function useCreateChannel() {
-  const navigation = useNavigation();
   const { queryClient, socket } = useServices();
   return useMutation({
     mutationFn: (request: NewChannelRequest) =>
       socket.emitWithAck<Channel>('channel:create', request),
-    onSuccess(channel) {
-      storeChannel(queryClient, channel);
-      // The form can have been closed during the request.
-      if (!navigation.isFocused()) return;
-      navigation.dispatch(StackActions.popToTop());
-      navigation.navigate('Thread', { id: channel.id });
-    },
+    onSuccess: (channel) => storeChannel(queryClient, channel),
   });
+}
+
+/** Returns a function that closes the forms and opens the thread of `channel`. */
+export function useOpenThread(): (channel: Channel) => void {
+  const navigation = useNavigation();
+  return (channel) => {
+    // The form can have been closed during the request.
+    if (!navigation.isFocused()) return;
+    navigation.dispatch(StackActions.popToTop());
+    navigation.navigate('Thread', { id: channel.id });
+  };
 }

@@ -45,7 +45,8 @@ export function LeaveApplicationForm({ leaveTypes, defaultType, defaultDate }: F
     halfDay: leaveType.allowHalfDay ? period.halfDay : 'none',
   };
   const submission = useSubmitLeave(attachments);
-  const isSending = submission.isPending || Boolean(submission.data);
+  const isSent = Boolean(submission.data);
+  const isSending = submission.isPending || isSent;
   const isAwaitingRetry =
     isConnectionFailure(submission.error) &&
     shallowEqual({ ...selection, reason: submission.variables?.reason }, submission.variables);
@@ -57,7 +58,8 @@ export function LeaveApplicationForm({ leaveTypes, defaultType, defaultDate }: F
     <FormScreen
       title={t('leave.apply.title')}
       isSaving={isSending}
-      hasUnsavedChanges={!isSending && (chosenPeriod !== undefined || hasReason || hasAttachment)}
+      isSaved={isSent}
+      hasUnsavedChanges={chosenPeriod !== undefined || hasReason || hasAttachment}
       error={
         submission.error && preview.isAcceptable ? getErrorMessage(submission.error) : undefined
       }

@@ -30,7 +30,7 @@ it('confirms a request whose first response was lost, although it now overlaps i
   expect(await screen.findByText('Leave request sent')).toBeOnTheScreen();
 });
 
-it('reports a request that fails after the form was closed', async () => {
+it('reports a request that fails after its unchanged form was closed', async () => {
   await openApplication();
   const failRequest = mockPendingEndpoint('post', '/leave-requests');
   await pressButton('Submit');

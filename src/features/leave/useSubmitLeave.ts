@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -14,10 +13,9 @@ import type { LeaveApplicationRequest } from '@/services/generated/types.gen';
 import { LEAVE_TAGS } from './queryTags';
 import { useLeaveTexts } from './useLeaveTexts';
 
-/** Sends an application and closes the form. Sending the same values again is a replay. */
+/** Sends an application. Sending the same values again is a replay. */
 export function useSubmitLeave(attachments: Attachments) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { haptics } = useDevice();
   const { formatApprovers } = useLeaveTexts();
   const getRequestId = useRequestIds();
@@ -41,7 +39,6 @@ export function useSubmitLeave(attachments: Attachments) {
         title: t('leave.apply.sent'),
         message: `${t('leave.goesTo')}: ${formatApprovers(request.approvers)}`,
       });
-      if (navigation.isFocused()) navigation.goBack();
     },
   });
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/TextField';
+import { useFailureToast } from '@/components/form/useFailureToast';
 import { Notice } from '@/components/Notice';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen, ScrollContent } from '@/components/Screen';
@@ -23,7 +23,6 @@ const PHONE_PROPS = { icon: 'call-outline', keyboardType: 'phone-pad', maxLength
 
 function ProfileForm({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useForm({
     defaultValues: {
       preferredName: profile.preferredName,
@@ -33,25 +32,25 @@ function ProfileForm({ profile }: { profile: Profile }) {
     },
   });
   const { errors, isDirty } = useFormState({ control: form.control });
+  const showErrors = useFormErrors(form, 'profile');
+  const showFailureToast = useFailureToast(t('profile.contact.editTitle'), 'profile');
   const save = useMutation({
     mutationFn: useSaveProfile(),
-    onError: useFormErrors(form, 'profile'),
+    onSuccess: () => showToast({ title: t('profile.contact.saved') }),
+    onError(error) {
+      showErrors(error);
+      showFailureToast(error);
+    },
   });
-
-  function closeAfterSave() {
-    showToast({ title: t('profile.contact.saved') });
-    navigation.goBack();
-  }
-
-  const submitForm = form.handleSubmit((values) =>
-    save.mutate(values, { onSuccess: closeAfterSave }),
-  );
+  const submitForm = form.handleSubmit((values) => save.mutate(values));
 
   return (
     <FormScreen
       title={t('profile.contact.editTitle')}
       error={errors.root?.message}
-      hasUnsavedChanges={isDirty && !save.isPending && !save.isSuccess}
+      isSaving={save.isPending}
+      isSaved={save.isSuccess}
+      hasUnsavedChanges={isDirty}
       buttons={
         <Button
           label={t('common.save')}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +11,9 @@ import { Notice } from '@/components/Notice';
 import { PillGroup } from '@/components/Pills';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Column, Row } from '@/components/Stack';
-import { showToast } from '@/components/Toast';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormErrors } from '@/hooks/useFormErrors';
 import { useNow } from '@/hooks/useNow';
-import { useDevice } from '@/hooks/useServices';
 import type { DailyLog } from '@/services/generated/types.gen';
 
 import { useAttendanceText } from '../useAttendanceText';
@@ -44,8 +41,6 @@ type CorrectionFormProps = { title: string; prefill: CorrectionPrefill; log: Dai
 
 export function CorrectionForm({ title, prefill, log }: CorrectionFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { haptics } = useDevice();
   const { utcOffsetMinutes, formatDate, formatTime, getCompanyDate } = useFormatters();
   const { formatDayOf, formatPeriod } = useAttendanceText();
   const nowMs = useNow();
@@ -65,7 +60,7 @@ export function CorrectionForm({ title, prefill, log }: CorrectionFormProps) {
   const times = useWatch({ control: form.control, name: 'times' });
   const period = toPeriod(times, utcOffsetMinutes);
   const showErrors = useFormErrors(form, 'attendance');
-  const { sendCorrection, isSending } = useSendCorrection(prefill);
+  const { sendCorrection, isSending, isSent } = useSendCorrection(prefill);
   const preview = useCorrectionPreview(period, { enabled: !isSending });
 
   function changeTimes(changes: Partial<PeriodFields>) {
@@ -73,17 +68,8 @@ export function CorrectionForm({ title, prefill, log }: CorrectionFormProps) {
     form.setValue('times', { ...times, ...changes }, { shouldDirty: true });
   }
 
-  function closeForm() {
-    haptics.play('success');
-    showToast({ title: t('attendance.form.sent') });
-    navigation.goBack();
-  }
-
   const submitForm = form.handleSubmit(({ reason }) =>
-    sendCorrection(
-      { ...period, reason: reason.trim() },
-      { onSuccess: closeForm, onError: showErrors },
-    ),
+    sendCorrection({ ...period, reason: reason.trim() }, { onError: showErrors }),
   );
 
   function renderDay() {
@@ -136,7 +122,8 @@ export function CorrectionForm({ title, prefill, log }: CorrectionFormProps) {
       title={title}
       error={errors.root?.message === preview.refusal ? undefined : errors.root?.message}
       isSaving={isSending}
-      hasUnsavedChanges={isDirty && !isSending}
+      isSaved={isSent}
+      hasUnsavedChanges={isDirty}
       buttons={
         <Button
           label={t('attendance.form.send')}

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useFailureToast } from '@/components/form/useFailureToast';
+import { showToast } from '@/components/Toast';
 import { useLocalClockEvents } from '@/features/clock/useLocalClockEvents';
 import { useInvalidateTags } from '@/hooks/useInvalidateTags';
 import { useRequestIds } from '@/hooks/useRequestIds';
+import { useDevice } from '@/hooks/useServices';
 import { createCorrectionMutation } from '@/services/generated/@tanstack/react-query.gen';
 import { removeClockEvent } from '@/store/clockQueue';
 
@@ -16,6 +18,7 @@ import { CORRECTION_TAGS } from './correctionTags';
 export function useSendCorrection(prefill: Partial<Period> & { refusedEventId?: string }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { haptics } = useDevice();
   const { refusedEvents } = useLocalClockEvents();
   const invalidateQueries = useInvalidateTags(CORRECTION_TAGS);
   const getRequestId = useRequestIds();
@@ -29,14 +32,17 @@ export function useSendCorrection(prefill: Partial<Period> & { refusedEventId?: 
         }
       }
       invalidateQueries();
+      haptics.play('success');
+      showToast({ title: t('attendance.form.sent') });
     },
   });
 
   return {
     isSending: creation.isPending || creation.isSuccess,
+    isSent: creation.isSuccess,
     sendCorrection(
       fields: Period & { reason: string },
-      callbacks: { onSuccess: () => void; onError: (error: unknown) => void },
+      callbacks: { onError: (error: unknown) => void },
     ): void {
       creation.mutate({ body: { ...fields, id: getRequestId(fields) } }, callbacks);
     },

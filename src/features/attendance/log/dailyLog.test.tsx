@@ -1,4 +1,4 @@
-import { failWithNetworkError, mockEndpoint, refuseWith } from '@testing/api';
+import { failWithNetworkError, mockEndpoint, mockPendingEndpoint, refuseWith } from '@testing/api';
 import { createDailyLog, createDay, createInstant } from '@testing/attendance';
 import { NIGHT_SHIFT, OPEN_WORK_SESSION, QUEUED_CLOCK_IN, STORED_CLOCK_IN } from '@testing/clock';
 import { pressButton, typeText } from '@testing/interactions';
@@ -193,6 +193,21 @@ describe('a correction of refused events', () => {
     expect(
       await screen.findByText('A correction for these hours is already waiting.'),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the reason when the request fails after Back was pressed', async () => {
+    const failRequest = mockPendingEndpoint('post', '/attendance-corrections');
+    await openCorrectionForm();
+    await typeText('Reason', 'No signal at the site');
+    await pressButton('Send request');
+    await screen.findByRole('button', { name: 'Send request', busy: true });
+    await pressButton('Back');
+    await screen.findByText('Still saving');
+
+    failRequest();
+
+    expect(await screen.findByText(/Can’t reach Rakan/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No signal at the site');
   });
 
   it('needs a reason', async () => {

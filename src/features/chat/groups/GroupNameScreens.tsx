@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormTextField } from '@/components/form/TextField';
+import { useFailureToast } from '@/components/form/useFailureToast';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useEmployee } from '@/hooks/useEmployee';
@@ -20,7 +21,7 @@ import type { Colleague } from '@/services/generated/types.gen';
 import { countCharacters } from '@/utils/text';
 
 import { CHAT_TAGS } from '../channelCache';
-import { useCreateChannel } from '../useCreateChannel';
+import { useCreateChannel, useOpenThread } from '../useCreateChannel';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -29,6 +30,9 @@ type GroupNameFormProps = {
   submitLabel: string;
   initialName?: string;
   saveName: (name: string) => Promise<unknown>;
+  /** The mutation that `saveName` starts. */
+  saving: { isPending: boolean; isSuccess: boolean };
+  closeSavedScreen?: () => void;
   children?: ReactNode;
 };
 
@@ -37,13 +41,21 @@ function GroupNameForm({
   submitLabel,
   initialName = '',
   saveName,
+  saving,
+  closeSavedScreen,
   children,
 }: GroupNameFormProps) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { name: initialName } });
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty } = useFormState({ control: form.control });
   const showErrors = useFormErrors(form, 'chat');
-  const submitForm = form.handleSubmit(({ name }) => saveName(name.trim()).catch(showErrors));
+  const showFailureToast = useFailureToast(title, 'chat');
+  const submitForm = form.handleSubmit(({ name }) =>
+    saveName(name.trim()).catch((error: unknown) => {
+      showErrors(error);
+      showFailureToast(error);
+    }),
+  );
 
   function validateName(name: string): string | undefined {
     const length = countCharacters(name);
@@ -57,12 +69,15 @@ function GroupNameForm({
     <FormScreen
       title={title}
       error={errors.root?.message}
-      hasUnsavedChanges={isDirty && !isSubmitting}
+      isSaving={saving.isPending}
+      isSaved={saving.isSuccess}
+      hasUnsavedChanges={isDirty}
+      closeSavedScreen={closeSavedScreen}
       buttons={
         <Button
           label={submitLabel}
           requiresNetwork
-          isBusy={isSubmitting}
+          isBusy={saving.isPending}
           onPress={submitForm}
           style={{ flex: 1 }}
         />
@@ -88,12 +103,15 @@ export function NewGroupScreen({ route }: StaticScreenProps<{ members: Colleague
   const employee = useEmployee();
   const { system } = useDevice();
   const creation = useCreateChannel();
+  const openThread = useOpenThread();
   const [id] = useState(() => system.createUuid());
 
   return (
     <GroupNameForm
       title={t('chat.group.new')}
       submitLabel={t('chat.group.create')}
+      saving={creation}
+      closeSavedScreen={() => creation.data && openThread(creation.data)}
       saveName={(name) =>
         creation.mutateAsync({ id, name, memberIds: members.map((member) => member.id) })
       }
@@ -116,7 +134,6 @@ export function NewGroupScreen({ route }: StaticScreenProps<{ members: Colleague
 export function RenameGroupScreen({ route }: StaticScreenProps<{ id: string; name: string }>) {
   const { id, name: initialName } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const invalidateChat = useInvalidateTags(CHAT_TAGS);
   const renaming = useMutation({ ...renameGroupMutation(), onSuccess: invalidateChat });
 
@@ -125,12 +142,8 @@ export function RenameGroupScreen({ route }: StaticScreenProps<{ id: string; nam
       title={t('chat.group.rename')}
       submitLabel={t('common.save')}
       initialName={initialName}
-      saveName={(name) =>
-        renaming.mutateAsync(
-          { path: { id }, body: { name } },
-          { onSuccess: () => navigation.goBack() },
-        )
-      }
+      saving={renaming}
+      saveName={(name) => renaming.mutateAsync({ path: { id }, body: { name } })}
     />
   );
 }
