@@ -34,9 +34,9 @@ test('posting an announcement', async ({ page }) => {
   await captureScreen(page, 'announcements-empty');
 
   await page.getByRole('button', { name: 'Post announcement' }).first().click();
-  await page.getByRole('button', { name: 'Preview' }).click();
-  await page.getByText('Fill this in.').first().waitFor();
-  await captureScreen(page, 'announcement-form-errors');
+  await captureScreen(page, 'announcement-form-errors', {
+    submitButton: page.getByRole('button', { name: 'Preview' }),
+  });
 
   await page.getByLabel('Title').fill('Raya open house on Friday');
   await page

@@ -17,7 +17,9 @@ test('conversations and threads', async ({ page }) => {
 
   await clickButton(/^Sales team/);
   await page.getByRole('button', { name: /Photo/ }).locator('img').waitFor();
-  await captureScreen(page, 'chat-thread');
+  await captureScreen(page, 'chat-thread', {
+    scrollTarget: page.getByText('Kuih in the pantry').last(),
+  });
 
   await page.mouse.move(195, 400);
   await page.mouse.wheel(0, -2000);

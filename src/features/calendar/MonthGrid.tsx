@@ -136,7 +136,7 @@ export function Legend() {
 
 const useStyles = createStyles(({ colors, tones }) => ({
   // The dots are nearer to their own date than to the date below.
-  cell: { flex: 1, alignItems: 'center', gap: 1, paddingBottom: 11 },
+  cell: { flex: 1, alignItems: 'center', gap: 2, paddingBottom: 11 },
   circle: {
     width: 32,
     height: 32,

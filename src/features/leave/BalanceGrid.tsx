@@ -89,7 +89,7 @@ export function BalanceGridSkeleton({ cardCount }: { cardCount: number }) {
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexBasis: '40%' },
   card: { flexGrow: 1, gap: spacing.sm, padding: 14 },
-  figures: { flexGrow: 1, gap: 2 },
+  figures: { gap: 2 },
   remaining: { columnGap: spacing.xs },
   stackedRemaining: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
   usage: { fontSize: 12, lineHeight: 16 },
