@@ -45,7 +45,7 @@ it('names the refused clock-in, not the clock-out that was refused because of it
     );
   });
 
-  expect(screen.getByText('More than 24 hours old')).toBeOnTheScreen();
+  expect(screen.getByText('Sent more than 24 hours late')).toBeOnTheScreen();
 });
 
 it('sends a queued event as soon as /home answers', async () => {
