@@ -125,6 +125,13 @@ class Employee(Record, AbstractBaseUser):
                 condition=models.Q(is_active=True),
                 name="employee_active_dept",
             ),
+            # A search reads this index alone, and not the table's much wider rows.
+            models.Index(
+                fields=("name", "id"),
+                include=("dept", "photo", "search_text"),
+                condition=models.Q(is_active=True),
+                name="employee_directory",
+            ),
             models.Index(fields=("role",), name="employee_role"),
             models.Index(
                 fields=("id",), condition=models.Q(is_active=False), name="employee_inactive"

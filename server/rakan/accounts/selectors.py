@@ -7,13 +7,16 @@ from django.db.models.functions import Upper
 
 from rakan.accounts.models import Employee, Role
 
+# The columns that ColleagueSerializer reads.
+COLLEAGUE_FIELDS = ("id", "name", "dept", "photo")
+
 
 def list_private_fields(relation: str) -> list[str]:
-    """Return the `defer()` arguments that load only what ColleagueSerializer reads of `relation`."""
+    """Return the `defer()` arguments that load only the COLLEAGUE_FIELDS of `relation`."""
     return [
         f"{relation}__{field.name}"
         for field in Employee._meta.fields
-        if field.name not in ("id", "name", "dept", "photo")
+        if field.name not in COLLEAGUE_FIELDS
     ]
 
 
@@ -50,10 +53,7 @@ def list_site_employees(
     )
 
 
-def build_search_filter(search: str) -> Q:
-    """Match the employees whose name, preferred name or department contains `search`, in any case."""
-    return Q(search_text__contains=Upper(Value(search)))
-
-
 def search_colleagues(*, viewer: Employee, search: str) -> QuerySet[Employee]:
-    return list_active_employees().exclude(id=viewer.id).filter(build_search_filter(search))
+    """Match `search` in the name, preferred name or department, in any case."""
+    colleagues = list_active_employees().exclude(id=viewer.id).only(*COLLEAGUE_FIELDS)
+    return colleagues.filter(search_text__contains=Upper(Value(search)))
