@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createClockEventMinutesAgo } from '../support/clocking';
 import { API_URL } from '../support/environment';
-import { setAirplaneMode, signIn } from '../support/phone';
+import { setAirplaneMode, signIn, waitForCachedText } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { createApiClient, createEmployee, FACTORY_PASSWORD } from '../support/server';
 import { test } from '../support/test';
@@ -81,4 +81,53 @@ test('a claim that was left unsent', async ({ page }) => {
   await getButton(page, 'Back').click();
   await page.getByText('A claim hasn’t been sent').waitFor();
   await captureScreen(page, 'claims-unsent');
+});
+
+test('closing a form during its save', async ({ page }) => {
+  await signIn(page, await createAisyah(), '/profile');
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Phone', { exact: true }).fill('012-345 6789');
+  await page.route(`${API_URL}/me`, () => {});
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Back').last().click();
+  await page.getByText('Still saving').waitFor();
+  await captureScreen(page, 'form-still-saving');
+});
+
+test('a conversation with a deactivated colleague', async ({ page }) => {
+  const [employee, colleague] = [
+    await createAisyah(),
+    await createEmployee({ name: 'Priya Nair' }),
+  ];
+  const callApi = await createApiClient(colleague);
+  const { id } = await callApi('POST', '/channels', { memberIds: [employee.id] });
+  await callApi('POST', '/messages', { channelId: id, text: 'Last day today. Keep in touch!' });
+  await page.route(`${API_URL}/channels/${id}`, async (route) => {
+    const response = await route.fetch();
+    const channel = await response.json();
+    const peer = { ...channel.peer, isActive: false };
+    await route.fulfill({ response, json: { ...channel, peer } });
+  });
+  await signIn(page, employee, `/chat/${id}`);
+  await page.getByText('no longer active').waitFor();
+  await captureScreen(page, 'chat-thread-deactivated');
+
+  await waitForCachedText(page, 'Last day today');
+  await page.route(`${API_URL}/channels/${id}/messages*`, (route) => route.abort());
+  await page.reload();
+  await page.getByText('Couldn’t check for new messages').waitFor();
+  await captureScreen(page, 'chat-thread-outdated');
+});
+
+test('a colleague list that does not load', async ({ page }) => {
+  await signIn(page, await createAisyah(), '/chat');
+  await page.getByText('No conversations yet').waitFor();
+  await page.route(`${API_URL}/employees*`, () => {});
+  await getButton(page, 'New chat').last().click();
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, 'chat-new-loading');
+
+  await page.route(`${API_URL}/employees*`, (route) => route.abort());
+  await getButton(page, 'Retry').waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'chat-new-error');
 });
