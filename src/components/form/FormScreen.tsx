@@ -81,5 +81,5 @@ export function FormScreen(props: FormScreenProps) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
   fields: { gap: 14 },
-  lockedFields: { pointerEvents: 'none', opacity: 0.6 },
+  lockedFields: { pointerEvents: 'none' },
 });

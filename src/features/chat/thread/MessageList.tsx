@@ -35,13 +35,14 @@ const SCROLL_POSITION = {
   animateAutoScrollToBottom: false,
 };
 
-function isFarFromEnd({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent): boolean {
-  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distance > layoutMeasurement.height * FOLLOW_THRESHOLD;
+/**
+ * A scroll event can report a reduced height before `onLayout` has updated `frameHeight`. The
+ * reader has not moved then, so the larger height counts.
+ */
+function isFarFromEnd(event: NativeScrollEvent, frameHeight: number): boolean {
+  const height = Math.max(event.layoutMeasurement.height, frameHeight);
+  const distance = event.contentSize.height - event.contentOffset.y - height;
+  return distance > height * FOLLOW_THRESHOLD;
 }
 
 function getEntryType({ change, file }: ThreadEntry): string {
@@ -122,7 +123,9 @@ export function MessageList({ channel, messages, isFetching }: MessageListProps)
           <MessageRow entry={item} isInGroup={!channel.peer} threadFiles={files} />
         )}
         maintainVisibleContentPosition={SCROLL_POSITION}
-        onScroll={({ nativeEvent }) => setIsScrolledAway(isFarFromEnd(nativeEvent))}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledAway(isFarFromEnd(nativeEvent, frameHeight.current))
+        }
         onStartReached={older.loadPage}
         onStartReachedThreshold={1}
         keyboardDismissMode="interactive"
