@@ -49,6 +49,34 @@ const typeMessage = (text: string) => typeText('Message', text);
 
 const getSendButton = () => screen.getByRole('button', { name: 'Send' });
 
+describe('scrolling', () => {
+  /** Reports a scroll position in 2,000 points of content, after a layout 700 points high. */
+  async function reportScroll({ offset, height }: { offset: number; height: number }) {
+    await openThread(createMessages(1));
+    const list = screen.UNSAFE_getByProps({ onStartReachedThreshold: 1 });
+    fireEvent(list, 'layout', { nativeEvent: { layout: { height: 700 } } });
+    fireEvent.scroll(list, {
+      nativeEvent: {
+        contentOffset: { y: offset },
+        contentSize: { height: 2000 },
+        layoutMeasurement: { height },
+      },
+    });
+  }
+
+  it('offers Jump to latest once the reader has scrolled up', async () => {
+    await reportScroll({ offset: 600, height: 700 });
+
+    expect(screen.getByText('Jump to latest')).toBeOnTheScreen();
+  });
+
+  it('does not take the height that a keyboard removes for scrolling up', async () => {
+    await reportScroll({ offset: 1300, height: 340 });
+
+    expect(screen.queryByText('Jump to latest')).toBeNull();
+  });
+});
+
 describe('receiving', () => {
   it('fetches the missed messages after a gap in the sequence numbers', async () => {
     const messages = createMessages(1);
